@@ -1,0 +1,18 @@
+import type { CrashReporterAdapter } from './crashReporter';
+import type { FileSharingAdapter } from './fileSharing';
+import type { NetworkAdapter } from './network';
+import type { PushTokenAdapter } from './pushToken';
+import type { SecureStorageAdapter } from './secureStorage';
+import type { SocketAdapter } from './socket';
+import type { UploadAdapter } from './upload';
+
+/** The device capabilities that an entry point passes to `<App>`. */
+export interface Adapters {
+  crashReporter: CrashReporterAdapter;
+  fileSharing: FileSharingAdapter;
+  network: NetworkAdapter;
+  pushToken: PushTokenAdapter;
+  secureStorage: SecureStorageAdapter;
+  socket: SocketAdapter;
+  upload: UploadAdapter;
+}

@@ -1,0 +1,18 @@
+import type { Adapters } from './adapters';
+import { nativeCrashReporter } from './crashReporter';
+import { nativeFileSharing } from './fileSharing';
+import { nativeNetwork } from './network';
+import { nativePushToken } from './pushToken';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeSocket } from './socket';
+import { nativeUpload } from './upload';
+
+export const nativeAdapters: Adapters = {
+  crashReporter: nativeCrashReporter,
+  fileSharing: nativeFileSharing,
+  network: nativeNetwork,
+  pushToken: nativePushToken,
+  secureStorage: nativeSecureStorage,
+  socket: nativeSocket,
+  upload: nativeUpload,
+};

@@ -1,0 +1,56 @@
+import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+
+import { ApiError, hasErrorCode } from './errors';
+import { termsQueryKey } from './terms';
+import type { Topic } from './topics';
+
+interface AppQueryMeta extends Record<string, unknown> {
+  /** The realtime topics whose events refetch the query. */
+  topics?: readonly Topic[];
+  /** Keeps the data (of a paged query, the first page) on the device for offline use. */
+  persist?: boolean;
+  /** The data is the same for every account, so an account change keeps it. */
+  isAccountIndependent?: boolean;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: AppQueryMeta;
+  }
+}
+
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const STALE_TIME_MS = 15_000;
+
+/** A refusal (4xx) would repeat, and a timeout has already taken 15 s. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  if (failureCount > 0 || !(error instanceof ApiError)) return false;
+  return error.status === undefined ? error.code !== 'timeout' : error.status >= 500;
+}
+
+export function createQueryClient(): QueryClient {
+  // The server has newer terms than the app: reloading them makes the guard show the gate.
+  function reloadTermsIfRequired(error: Error): void {
+    if (!hasErrorCode(error, 'terms_required')) return;
+    void queryClient.invalidateQueries({ queryKey: termsQueryKey });
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: reloadTermsIfRequired }),
+    mutationCache: new MutationCache({ onError: reloadTermsIfRequired }),
+    defaultOptions: {
+      queries: { staleTime: STALE_TIME_MS, gcTime: CACHE_MAX_AGE_MS, retry: shouldRetry },
+      // An offline write fails at once instead of being sent later without the user watching.
+      mutations: { networkMode: 'always' },
+      hydrate: { queries: { gcTime: CACHE_MAX_AGE_MS } },
+    },
+  });
+  return queryClient;
+}
+
+/** Drops everything that was loaded for the previous account and reloads the mounted queries. */
+export function resetAccountQueries(queryClient: QueryClient): void {
+  const predicate = (query: Query) => !query.meta?.isAccountIndependent;
+  queryClient.getMutationCache().clear();
+  void queryClient.resetQueries({ predicate });
+}

@@ -1,0 +1,20 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+/** The subjects of the server's realtime events. */
+export type Topic =
+  | 'account'
+  | 'listing'
+  | 'moderation'
+  | 'news'
+  | 'notification'
+  | 'order'
+  | 'product'
+  | 'profile'
+  | 'store';
+
+/** Refetches the mounted queries that list `topic` in `meta.topics` and marks the others stale. */
+export function invalidateTopic(queryClient: QueryClient, topic: Topic): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: (query) => query.meta?.topics?.includes(topic) ?? false,
+  });
+}

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeDefinition';
+
+export type ConsolesParamList = {
+  MerchantConsole: undefined;
+  RiderConsole: undefined;
+  OrderCases: undefined;
+};
+
+export const consolesRoutes: RouteTable<ConsolesParamList> = {};
