@@ -47,6 +47,303 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/AppConfig'}
         default: {$ref: '#/components/responses/Error'}
+  /courier-points:
+    get:
+      operationId: listCourierPoints
+      tags: [couriers]
+      summary: List the whole directory, by name in pinyin order
+      security: [{}, {bearerAuth: []}]
+      responses:
+        '200':
+          description: Every point; nextCursor is always null
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CourierPointList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCourierPoint
+      tags: [couriers]
+      summary: Add a point
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CourierPointInput'}
+      responses:
+        '201':
+          description: The point
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CourierPoint'}
+        default: {$ref: '#/components/responses/Error'}
+  /courier-points/{id}:
+    put:
+      operationId: updateCourierPoint
+      tags: [couriers]
+      summary: Edit a point
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CourierPointInput'}
+      responses:
+        '200':
+          description: The point
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CourierPoint'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCourierPoint
+      tags: [couriers]
+      summary: Delete a point
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted
+        default: {$ref: '#/components/responses/Error'}
+  /courier-points/import-template:
+    get:
+      operationId: getCourierImportTemplate
+      tags: [couriers]
+      summary: Get a CSV template in the language of the request
+      x-role: moderator
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark
+          content:
+            text/csv:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /courier-points/import-preview:
+    post:
+      operationId: previewCourierImport
+      tags: [couriers]
+      summary: Report what an import would change, and its row errors
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/CourierImportDatum'
+        - $ref: '#/components/parameters/CourierImportEncoding'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/CourierImportFile'}
+      responses:
+        '200':
+          description: The report; nothing is saved
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CourierImportReport'}
+        default: {$ref: '#/components/responses/Error'}
+  /courier-points/import:
+    post:
+      operationId: importCourierPoints
+      tags: [couriers]
+      summary: Import a CSV file, all rows or none
+      description: A row with the name and address of an existing point updates that point. Any row error is 422.
+      x-role: moderator
+      parameters:
+        - $ref: '#/components/parameters/CourierImportDatum'
+        - $ref: '#/components/parameters/CourierImportEncoding'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/CourierImportFile'}
+      responses:
+        '200':
+          description: The report of the saved import
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CourierImportReport'}
+        default: {$ref: '#/components/responses/Error'}
+  /news:
+    get:
+      operationId: listNewsPosts
+      tags: [news]
+      summary: List public posts, most recently published first
+      security: [{}, {bearerAuth: []}]
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NewsPostPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createNewsPost
+      tags: [news]
+      summary: Submit a post for review
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewsPostInput'}
+      responses:
+        '201':
+          description: The pending post
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NewsPost'}
+        default: {$ref: '#/components/responses/Error'}
+  /news/{id}:
+    get:
+      operationId: getNewsPost
+      tags: [news]
+      summary: Get a public post, or an own post in any state
+      security: [{}, {bearerAuth: []}]
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The post
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NewsPost'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateNewsPost
+      tags: [news]
+      summary: Edit an own post, which returns it to review
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/NewsPostUpdate'}
+      responses:
+        '200':
+          description: The pending post
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NewsPost'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteNewsPost
+      tags: [news]
+      summary: Delete an own post with its comments and likes
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted
+        default: {$ref: '#/components/responses/Error'}
+  /news/{id}/like:
+    post:
+      operationId: toggleNewsLike
+      tags: [news]
+      summary: Add the like of the caller to a public post, or remove it
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The state after the toggle
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/LikeState'}
+        default: {$ref: '#/components/responses/Error'}
+  /news/{id}/comments:
+    get:
+      operationId: listComments
+      tags: [news]
+      summary: List public comments and own comments in any state, newest first
+      security: [{}, {bearerAuth: []}]
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of comments
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CommentPage'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createComment
+      tags: [news]
+      summary: Submit a comment on a public post for review
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CommentInput'}
+      responses:
+        '201':
+          description: The pending comment
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
+        default: {$ref: '#/components/responses/Error'}
+  /comments/{id}:
+    put:
+      operationId: updateComment
+      tags: [news]
+      summary: Edit an own comment, which returns it to review
+      x-terms-required: true
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CommentUpdate'}
+      responses:
+        '200':
+          description: The pending comment
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Comment'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteComment
+      tags: [news]
+      summary: Delete an own comment
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: Deleted
+        default: {$ref: '#/components/responses/Error'}
+  /me/news:
+    get:
+      operationId: listMyNewsPosts
+      tags: [news]
+      summary: List own posts in any state, newest first
+      description: Needs no terms acceptance, so that an author can always find and delete a post.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/NewsPostPage'}
+        default: {$ref: '#/components/responses/Error'}
   /me/notifications:
     get:
       operationId: listNotifications
@@ -132,6 +429,16 @@ components:
       in: header
       description: Repeating a request with the same key returns the first result; a different body is 409 with `resourceId`.
       schema: {type: string, minLength: 1, maxLength: 100}
+    CourierImportDatum:
+      name: datum
+      in: query
+      description: The coordinate system of the file. The default is wgs84.
+      schema: {$ref: '#/components/schemas/CourierFileDatum'}
+    CourierImportEncoding:
+      name: encoding
+      in: query
+      description: The character encoding of the file. The default is utf8.
+      schema: {$ref: '#/components/schemas/CourierFileEncoding'}
   responses:
     Error:
       description: A refusal or failure. Status 429 also sets `Retry-After`.
@@ -213,6 +520,155 @@ components:
         assistant: {type: boolean}
         transcription: {type: boolean}
         push: {type: boolean}
+    CourierPointType:
+      type: string
+      enum: [express, freight, pickup]
+    CourierFileDatum:
+      type: string
+      enum: [wgs84, gcj02, bd09]
+    CourierFileEncoding:
+      type: string
+      enum: [utf8, gb18030]
+    CourierPoint:
+      type: object
+      required: [id, name, type, hoursText, phone, addressText, lat, lng]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        type: {$ref: '#/components/schemas/CourierPointType'}
+        hoursText: {type: string, description: Empty when unknown.}
+        phone: {type: string, description: Empty when unknown.}
+        addressText: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    CourierPointList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CourierPoint'}}
+        nextCursor: {type: string, nullable: true}
+    CourierPointInput:
+      type: object
+      required: [name, type, addressText, lat, lng]
+      properties:
+        name: {type: string, description: 1 to 40 code points after trimming.}
+        type: {$ref: '#/components/schemas/CourierPointType'}
+        hoursText: {type: string, description: At most 60 code points after trimming.}
+        phone: {type: string, description: 'A mobile, landline or service number, or empty.'}
+        addressText: {type: string, description: 1 to 120 code points after trimming.}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lng: {$ref: '#/components/schemas/Longitude'}
+    CourierImportFile:
+      type: object
+      required: [file]
+      properties:
+        file: {type: string, format: binary, description: 'CSV of at most 5,000 rows and 4 MB.'}
+    CourierImportAction:
+      type: string
+      enum: [create, update, unchanged]
+    CourierImportRow:
+      type: object
+      required: [rowNumber, action, point]
+      properties:
+        rowNumber: {type: integer, description: The row number that a spreadsheet shows.}
+        action: {$ref: '#/components/schemas/CourierImportAction'}
+        point: {$ref: '#/components/schemas/CourierPointInput'}
+    CourierImportRowError:
+      type: object
+      required: [rowNumber, message]
+      properties:
+        rowNumber: {type: integer}
+        message: {type: string}
+    CourierImportReport:
+      type: object
+      required: [createCount, updateCount, unchangedCount, invalidCount, rows, errors]
+      properties:
+        createCount: {type: integer}
+        updateCount: {type: integer}
+        unchangedCount: {type: integer, description: Rows equal to an existing point or to an earlier row.}
+        invalidCount: {type: integer}
+        rows:
+          type: array
+          description: The first 20 valid rows, with WGS-84 coordinates.
+          items: {$ref: '#/components/schemas/CourierImportRow'}
+        errors:
+          type: array
+          description: The first 100 errors.
+          items: {$ref: '#/components/schemas/CourierImportRowError'}
+    NewsPost:
+      type: object
+      required: [id, authorId, author, text, imageUrls, likeCount, liked, commentCount, status, contentVersion, takenDown, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        authorId: {type: string, format: uuid}
+        author: {$ref: '#/components/schemas/PublicUser'}
+        text: {type: string}
+        imageUrls: {$ref: '#/components/schemas/ImageUrls'}
+        likeCount: {type: integer}
+        liked: {type: boolean, description: Whether the caller likes the post.}
+        commentCount: {type: integer, description: The approved comments that the caller can see.}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        contentVersion: {type: integer}
+        rejectReason: {type: string}
+        takenDown: {type: boolean}
+        createdAt: {type: string, format: date-time}
+        publishedAt: {type: string, format: date-time, description: The first approval.}
+    NewsPostPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/NewsPost'}}
+        nextCursor: {type: string, nullable: true}
+    NewsPostInput:
+      type: object
+      required: [text]
+      properties:
+        text: {type: string, description: 1 to 2000 code points after trimming.}
+        imageUrls: {$ref: '#/components/schemas/ImageUrls'}
+    NewsPostUpdate:
+      type: object
+      required: [text, contentVersion]
+      properties:
+        text: {type: string, description: 1 to 2000 code points after trimming.}
+        imageUrls: {$ref: '#/components/schemas/ImageUrls'}
+        contentVersion: {type: integer, format: int32, description: The version that the edit is based on.}
+    LikeState:
+      type: object
+      required: [liked, likeCount]
+      properties:
+        liked: {type: boolean}
+        likeCount: {type: integer}
+    Comment:
+      type: object
+      required: [id, postId, authorId, author, text, status, contentVersion, takenDown, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        postId: {type: string, format: uuid}
+        authorId: {type: string, format: uuid}
+        author: {$ref: '#/components/schemas/PublicUser'}
+        text: {type: string}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        contentVersion: {type: integer}
+        rejectReason: {type: string}
+        takenDown: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    CommentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Comment'}}
+        nextCursor: {type: string, nullable: true}
+    CommentInput:
+      type: object
+      required: [text]
+      properties:
+        text: {type: string, description: 1 to 500 code points after trimming.}
+    CommentUpdate:
+      type: object
+      required: [text, contentVersion]
+      properties:
+        text: {type: string, description: 1 to 500 code points after trimming.}
+        contentVersion: {type: integer, format: int32, description: The version that the edit is based on.}
     DevicePlatform:
       type: string
       enum: [ios, android]
