@@ -40,11 +40,11 @@ export function updateSessionUser(user: Account): void {
 
 /**
  * Completes the hydrated session with its token. The iOS keychain survives a reinstall and
- * AsyncStorage does not, so a token without a stored user is deleted.
+ * AsyncStorage does not, so a token without a stored user is deleted. An unreadable token signs out.
  */
 export async function restoreSessionToken(secureStorage: SecureStorageAdapter): Promise<void> {
   const { user } = useSession.getState();
-  const token = await secureStorage.getItem(TOKEN_KEY);
+  const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
   if (user && token) {
     startSession(token, user);
     return;

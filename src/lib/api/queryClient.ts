@@ -1,7 +1,8 @@
-import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
+import { accountQueryKey } from './account';
 import { ApiError, hasErrorCode } from './errors';
-import { termsQueryKey } from './terms';
+import { termsQuery } from './terms';
 import type { Topic } from './topics';
 
 interface AppQueryMeta extends Record<string, unknown> {
@@ -32,7 +33,8 @@ export function createQueryClient(): QueryClient {
   // The server has newer terms than the app: reloading them makes the guard show the gate.
   function reloadTermsIfRequired(error: Error): void {
     if (!hasErrorCode(error, 'terms_required')) return;
-    void queryClient.invalidateQueries({ queryKey: termsQueryKey });
+    void queryClient.invalidateQueries(termsQuery);
+    void queryClient.invalidateQueries({ queryKey: accountQueryKey });
   }
 
   const queryClient = new QueryClient({
@@ -46,11 +48,4 @@ export function createQueryClient(): QueryClient {
     },
   });
   return queryClient;
-}
-
-/** Drops everything that was loaded for the previous account and reloads the mounted queries. */
-export function resetAccountQueries(queryClient: QueryClient): void {
-  const predicate = (query: Query) => !query.meta?.isAccountIndependent;
-  queryClient.getMutationCache().clear();
-  void queryClient.resetQueries({ predicate });
 }

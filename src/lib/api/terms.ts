@@ -1,25 +1,30 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { saveGuestAcceptance } from '@/state/guestTerms';
 import { updateSessionUser, useSession } from '@/state/session';
 
 import bundledTerms from '../../../server/internal/terms/terms.json';
+import { accountQueryKey } from './account';
 import { api, type Schemas } from './client';
 import { hasErrorCode } from './errors';
 
-export const termsQueryKey = ['terms'];
+/** Loaded at launch, and again when the server reports that it has another version. */
+export const termsQuery = queryOptions({
+  queryKey: ['terms'],
+  queryFn: ({ signal }) => api.get('/terms', { signal }),
+  staleTime: Infinity,
+  refetchOnMount: false,
+  retryOnMount: false,
+  meta: { persist: true, isAccountIndependent: true },
+});
 
-/** The newest known terms: the server's, else the cached ones, else those of this release. */
+/**
+ * Returns the newest known terms: the server's, else the cached ones, else those of this release.
+ * `isVerifying` is true during the first attempt of a load.
+ */
 export function useTerms(): { terms: Schemas['Terms']; isVerifying: boolean } {
-  const { data, isStale, isFetching, failureCount } = useQuery({
-    queryKey: termsQueryKey,
-    queryFn: ({ signal }) => api.get('/terms', { signal }),
-    // Restoring the cache at launch and a `terms_required` response invalidate this query.
-    staleTime: Infinity,
-    retryOnMount: false,
-    meta: { persist: true, isAccountIndependent: true },
-  });
-  return { terms: data ?? bundledTerms, isVerifying: isStale && isFetching && failureCount === 0 };
+  const { data, isFetching, failureCount } = useQuery(termsQuery);
+  return { terms: data ?? bundledTerms, isVerifying: isFetching && failureCount === 0 };
 }
 
 /** Stores the acceptance of a version: on the account, or for a guest on the device. */
@@ -28,11 +33,14 @@ export function useAcceptTerms() {
   return useMutation({
     mutationFn: async (termsVersion: string) => {
       if (!useSession.getState().user) return saveGuestAcceptance(termsVersion);
-      updateSessionUser(await api.post('/me/terms-acceptance', { body: { termsVersion } }));
+      const account = await api.post('/me/terms-acceptance', { body: { termsVersion } });
+      await queryClient.cancelQueries({ queryKey: accountQueryKey });
+      updateSessionUser(account);
     },
     onError: async (error) => {
-      if (!hasErrorCode(error, 'terms_version_stale')) return;
-      await queryClient.invalidateQueries({ queryKey: termsQueryKey });
+      if (hasErrorCode(error, 'terms_version_stale')) {
+        await queryClient.invalidateQueries(termsQuery);
+      }
     },
   });
 }

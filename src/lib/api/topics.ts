@@ -18,3 +18,8 @@ export function invalidateTopic(queryClient: QueryClient, topic: Topic): Promise
     predicate: (query) => query.meta?.topics?.includes(topic) ?? false,
   });
 }
+
+/** Refetches whatever an undelivered event could have changed. */
+export function invalidateAllTopics(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: (query) => query.meta?.topics !== undefined });
+}

@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { stackRoutes, tabRoutes } from '@/navigation/routes';
+import { updatePreferences } from '@/state/preferences';
+
+import { previewAdapters } from './previewAdapters';
+import { showSentCodes } from './sentCodeBanner';
+
+const apiUrl =
+  window.testApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`;
+
+window.previewControls = {
+  screenNames: Object.keys({ ...tabRoutes, ...stackRoutes }),
+  setLanguage: (language) => updatePreferences({ language }),
+};
+
+if (!window.testApiUrl) showSentCodes(apiUrl);
+
+registerRootComponent(() => <App apiUrl={apiUrl} adapters={previewAdapters} />);

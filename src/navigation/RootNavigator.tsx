@@ -1,0 +1,47 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+
+import type { Theme } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { linking } from './linking';
+import { listRoutes, stackRoutes } from './routes';
+import { ScreenGuard } from './ScreenGuard';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ isDark, colors }: Theme) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
+
+export function RootNavigator() {
+  const theme = useTheme();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <NavigationContainer linking={linking} theme={createNavigationTheme(theme)}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {listRoutes(stackRoutes).map(([name, { component, requires, options }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+            layout={({ children }) => <ScreenGuard requires={requires}>{children}</ScreenGuard>}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
