@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en/resources';
@@ -14,7 +14,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.use(initReactI18next).init({
   resources: { en, 'zh-CN': zhCN },
