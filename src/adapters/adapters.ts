@@ -1,6 +1,7 @@
 import type { CrashReporterAdapter } from './crashReporter';
 import type { FileSharingAdapter } from './fileSharing';
 import type { NetworkAdapter } from './network';
+import type { PhotoAdapter } from './photos';
 import type { PushTokenAdapter } from './pushToken';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SocketAdapter } from './socket';
@@ -11,6 +12,7 @@ export interface Adapters {
   crashReporter: CrashReporterAdapter;
   fileSharing: FileSharingAdapter;
   network: NetworkAdapter;
+  photos: PhotoAdapter;
   pushToken: PushTokenAdapter;
   secureStorage: SecureStorageAdapter;
   socket: SocketAdapter;

@@ -1,6 +1,7 @@
 import type { Adapters } from './adapters';
 import { nativeCrashReporter } from './crashReporter';
 import { nativeFileSharing } from './fileSharing';
+import { nativePhotos } from './nativePhotos';
 import { nativeNetwork } from './network';
 import { nativePushToken } from './pushToken';
 import { nativeSecureStorage } from './secureStorage';
@@ -11,6 +12,7 @@ export const nativeAdapters: Adapters = {
   crashReporter: nativeCrashReporter,
   fileSharing: nativeFileSharing,
   network: nativeNetwork,
+  photos: nativePhotos,
   pushToken: nativePushToken,
   secureStorage: nativeSecureStorage,
   socket: nativeSocket,

@@ -1,0 +1,69 @@
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Screen, type ScreenProps } from '@/components/layout/Screen';
+import { spacing } from '@/constants/theme';
+
+import { ScrollToFieldContext } from './useFormField';
+
+type FormScreenProps = Pick<
+  ScreenProps,
+  'title' | 'headerRight' | 'onBack' | 'offlineMessage' | 'testID'
+> & {
+  children: ReactNode;
+  /** The submit area. It stays above the keyboard. */
+  footer: ReactNode;
+};
+
+/** A scrolling form that keeps the focused field above the keyboard and scrolls to the first invalid field. */
+export function FormScreen({ children, footer, ...screenProps }: FormScreenProps) {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const scrollToField = useCallback((field: View) => {
+    if (!contentRef.current) return;
+    field.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.lg) }),
+    );
+  }, []);
+
+  return (
+    <Screen {...screenProps}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={footerHeight - insets.bottom + 2 * spacing.lg}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        <BottomBar>{footer}</BottomBar>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});

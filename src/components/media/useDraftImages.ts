@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+import { getDraftImageKey, type DraftImage } from '@/lib/draftImages';
+
+/** Returns a function that deletes the local files of `images`. Call it when a draft is published or discarded. */
+export function useDeleteImageFiles(): (images: readonly DraftImage[]) => void {
+  const { photos } = useAdapters();
+  return (images) => {
+    for (const { fileName } of images) {
+      if (fileName) photos.deletePhoto(fileName);
+    }
+  };
+}
+
+type DraftImagesOptions = {
+  images: DraftImage[];
+  onChange: (images: DraftImage[]) => void;
+  maxCount: number;
+  keepsFiles: boolean;
+};
+
+/** Edits the value of an image field and keeps the local files in step with it. */
+export function useDraftImages({ images, onChange, maxCount, keepsFiles }: DraftImagesOptions) {
+  const deleteImageFiles = useDeleteImageFiles();
+  // Imports and uploads finish after the render that started them, so they edit the latest value.
+  const latestImages = useRef(images);
+  useEffect(() => {
+    latestImages.current = images;
+  }, [images]);
+
+  const releaseFiles = useEffectEvent(() => {
+    if (!keepsFiles) deleteImageFiles(latestImages.current);
+  });
+  useEffect(() => () => releaseFiles(), []);
+
+  function setImages(nextImages: DraftImage[]) {
+    latestImages.current = nextImages;
+    onChange(nextImages);
+  }
+
+  function getOtherImages(image: DraftImage) {
+    return latestImages.current.filter(
+      (other) => getDraftImageKey(other) !== getDraftImageKey(image),
+    );
+  }
+
+  return {
+    /** A field for one image replaces it; a full list ignores the photo. */
+    addImage(fileName: string) {
+      const nextImages =
+        maxCount === 1
+          ? [{ fileName }, ...latestImages.current]
+          : [...latestImages.current, { fileName }];
+      deleteImageFiles(nextImages.slice(maxCount));
+      setImages(nextImages.slice(0, maxCount));
+    },
+    markUploaded(fileName: string, url: string) {
+      setImages(
+        latestImages.current.map((image) =>
+          image.fileName === fileName ? { fileName, url, uploadedAt: Date.now() } : image,
+        ),
+      );
+    },
+    moveImage(image: DraftImage, index: number) {
+      const current = latestImages.current.find(
+        (other) => getDraftImageKey(other) === getDraftImageKey(image),
+      );
+      if (!current) return;
+      const others = getOtherImages(image);
+      setImages([...others.slice(0, index), current, ...others.slice(index)]);
+    },
+    removeImage(image: DraftImage) {
+      deleteImageFiles([image]);
+      setImages(getOtherImages(image));
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import * as Linking from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/overlay/toast';
+import { formatPhone } from '@/lib/phone';
+
+/** Returns a function that opens the dialer, or shows the number on a device that cannot call. */
+export function useDialPhone(): (phone: string) => Promise<void> {
+  const { t } = useTranslation('common');
+  return async (phone) => {
+    try {
+      await Linking.openURL(`tel:${phone}`);
+    } catch {
+      showToast(t('phone.dialFailed', { phone: formatPhone(phone) }), 'error');
+    }
+  };
+}
