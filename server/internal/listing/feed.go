@@ -1,0 +1,108 @@
+package listing
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zhenhao/server/internal/database"
+	"zhenhao/server/internal/input"
+	"zhenhao/server/internal/model"
+)
+
+const (
+	maxQueryLength = 100
+	// cardColumns are the columns of a Summary apart from its excerpt.
+	cardColumns = `listings.id, listings.owner_id, listings.category, listings.title, listings.image_urls[1] AS cover_url,
+		listings.price_fen, listings.price_max_fen, listings.price_unit, listings.property_deal, listings.area_name,
+		listings.published_at`
+	summaryColumns = cardColumns + ", " + excerptColumn
+)
+
+var feedOrder = database.Order{TimeColumn: "listings.published_at", IDColumn: "listings.id"}
+
+// Summary is what a card shows of a public listing.
+type Summary struct {
+	ID           uuid.UUID
+	OwnerID      uuid.UUID
+	Category     model.Category
+	Title        string
+	Excerpt      string
+	CoverURL     *string
+	PriceFen     *int64
+	PriceMaxFen  *int64
+	PriceUnit    *model.PriceUnit
+	PropertyDeal *model.PropertyDeal
+	AreaName     *string
+	PublishedAt  time.Time
+}
+
+// Filter narrows the public listings. A nil or empty field does not filter.
+type Filter struct {
+	Query        string
+	Category     *model.Category
+	OwnerID      *uuid.UUID
+	AreaName     *string
+	PriceUnit    *model.PriceUnit
+	MinPriceFen  *int64
+	MaxPriceFen  *int64
+	MaxAgeDays   *int
+	PropertyDeal *model.PropertyDeal
+}
+
+// ListListings returns a page of the public listings that match filter, newest first.
+func (s *Service) ListListings(
+	ctx context.Context, viewer model.Viewer, filter Filter, cursor *string,
+) (database.Page[Summary], error) {
+	if err := validateFilter(filter); err != nil {
+		return database.Page[Summary]{}, err
+	}
+	db := s.DB.WithContext(ctx)
+	filtered := applyFilter(db.Table(table), filter, s.Clock.Now())
+	if terms := input.SplitSearchTerms(filter.Query); len(terms) > 0 {
+		return search{db: db, candidates: filtered, viewer: viewer, terms: terms, category: filter.Category}.findPage(cursor)
+	}
+	query := filtered.Select(summaryColumns).Scopes(model.ScopePublic(table, viewer))
+	return database.FindPage(query, feedOrder, cursor, getFeedCursor)
+}
+
+func validateFilter(filter Filter) error {
+	var validator input.Validator
+	validator.CleanText("q", filter.Query, 0, maxQueryLength)
+	hasMin, hasMax := filter.MinPriceFen != nil, filter.MaxPriceFen != nil
+	if hasMin || hasMax {
+		validator.Check(filter.PriceUnit != nil, "priceUnit", messagePriceUnitMissing)
+	}
+	if hasMin && hasMax {
+		validator.Check(*filter.MinPriceFen <= *filter.MaxPriceFen, "maxPriceFen", messageEmptyPriceFilter)
+	}
+	return validator.Err()
+}
+
+// applyFilter adds every condition of filter except Query. A listing's price range matches if it overlaps the filter's.
+func applyFilter(query *gorm.DB, filter Filter, now time.Time) *gorm.DB {
+	query = whereIfSet(query, "listings.category = ?", filter.Category)
+	query = whereIfSet(query, "listings.owner_id = ?", filter.OwnerID)
+	query = whereIfSet(query, "listings.area_name = ?", filter.AreaName)
+	query = whereIfSet(query, "listings.property_deal = ?", filter.PropertyDeal)
+	query = whereIfSet(query, "listings.price_unit = ?", filter.PriceUnit)
+	query = whereIfSet(query, "coalesce(listings.price_max_fen, listings.price_fen) >= ?", filter.MinPriceFen)
+	query = whereIfSet(query, "listings.price_fen <= ?", filter.MaxPriceFen)
+	if filter.MaxAgeDays != nil {
+		query = query.Where("listings.published_at >= ?", now.Add(-time.Duration(*filter.MaxAgeDays)*day))
+	}
+	return query
+}
+
+func whereIfSet[T any](query *gorm.DB, condition string, value *T) *gorm.DB {
+	if value == nil {
+		return query
+	}
+	return query.Where(condition, *value)
+}
+
+func getFeedCursor(summary Summary) database.Cursor {
+	return database.Cursor{Time: summary.PublishedAt, ID: summary.ID}
+}
