@@ -3042,7 +3042,7 @@ components:
       enum: [ios, android]
     NotificationTargetType:
       type: string
-      enum: [listing, news, comment, product, profile, user, store, menuItem, order, afterSale, report]
+      enum: [listing, news, comment, product, profile, user, store, menuItem, order, merchantOrder, riderOrder, afterSale, report]
     Notification:
       type: object
       required: [id, title, body, targetType, targetId, read, createdAt]

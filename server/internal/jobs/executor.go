@@ -108,3 +108,10 @@ func getRetryDelay(earlierAttemptCount int) time.Duration {
 	const maxDoublingCount = 10
 	return min(minRetryDelay<<min(earlierAttemptCount, maxDoublingCount), maxRetryDelay)
 }
+
+// CountRetryingJobs returns the number of unfinished jobs that have been attempted more than once.
+func (e *Executor) CountRetryingJobs(ctx context.Context) (int64, error) {
+	var jobCount int64
+	err := e.DB.WithContext(ctx).Model(&job{}).Where("attempt_count > 1").Count(&jobCount).Error
+	return jobCount, err
+}

@@ -32,7 +32,10 @@ const (
 	TargetMenuItem  TargetType = "menuItem"
 	TargetOrder     TargetType = "order"
 	TargetAfterSale TargetType = "afterSale"
-	TargetReport    TargetType = "report"
+	// TargetMerchantOrder and TargetRiderOrder open an order in the console of that role.
+	TargetMerchantOrder TargetType = "merchantOrder"
+	TargetRiderOrder    TargetType = "riderOrder"
+	TargetReport        TargetType = "report"
 )
 
 // Content holds the columns that every moderated table shares.

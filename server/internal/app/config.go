@@ -1,0 +1,84 @@
+package app
+
+import (
+	"errors"
+	"fmt"
+	"math"
+	_ "time/tzdata" // TOWN_TIME_ZONE must resolve on hosts without a zone database.
+
+	"github.com/caarlos0/env/v11"
+
+	"zhenhao/server/internal/account"
+	"zhenhao/server/internal/address"
+	"zhenhao/server/internal/assistant"
+	"zhenhao/server/internal/core"
+	"zhenhao/server/internal/courier"
+	"zhenhao/server/internal/foodstore"
+	"zhenhao/server/internal/listing"
+	"zhenhao/server/internal/media"
+	"zhenhao/server/internal/moderation"
+	"zhenhao/server/internal/news"
+	"zhenhao/server/internal/openapi"
+	"zhenhao/server/internal/order"
+	"zhenhao/server/internal/product"
+)
+
+const minSecretLength = 32
+
+// Config holds the settings that every entry point shares.
+type Config struct {
+	DatabaseURL             string   `env:"DATABASE_URL,notEmpty"`
+	DatabaseConnectionCount int      `env:"DATABASE_CONNECTIONS" envDefault:"20"`
+	Secret                  string   `env:"APP_SECRET,notEmpty"`
+	TrustedProxies          []string `env:"TRUSTED_PROXIES"`
+
+	Town            core.Town
+	MapStyleURL     string           `env:"MAP_STYLE_URL"`
+	MapDatum        openapi.MapDatum `env:"MAP_DATUM" envDefault:"gcj02"`
+	OperatorName    string           `env:"OPERATOR_NAME,notEmpty"`
+	OperatorContact string           `env:"OPERATOR_CONTACT,notEmpty"`
+	ICPNumber       string           `env:"ICP_NUMBER"`
+
+	Account    account.Config
+	Address    address.Config
+	Assistant  assistant.Config
+	Courier    courier.Config
+	Listing    listing.Config
+	Media      media.Config
+	Moderation moderation.Config
+	News       news.Config
+	Order      order.Config
+	Product    product.Config
+	Store      foodstore.Config
+}
+
+// ParseEnvironment fills the env-tagged struct T from variables. Each error names its variable.
+func ParseEnvironment[T any](variables map[string]string) (T, error) {
+	config, err := env.ParseAsWithOptions[T](env.Options{Environment: variables})
+	if !errors.Is(err, env.ParseError{}) {
+		return config, err
+	}
+	// The library reports a malformed value by its Go field name, so each variable is parsed alone to find it.
+	for name, value := range variables {
+		_, err := env.ParseAsWithOptions[T](env.Options{Environment: map[string]string{name: value}})
+		if parseError, ok := errors.AsType[env.ParseError](err); ok {
+			return config, fmt.Errorf("%s is not valid: %w", name, parseError.Err)
+		}
+	}
+	return config, err
+}
+
+func (c Config) validate() error {
+	var problems []error
+	check := func(isValid bool, message string) {
+		if !isValid {
+			problems = append(problems, errors.New(message))
+		}
+	}
+	check(len(c.Secret) >= minSecretLength, fmt.Sprintf("APP_SECRET must have at least %d characters", minSecretLength))
+	check(c.DatabaseConnectionCount >= 2, "DATABASE_CONNECTIONS must be at least 2")
+	check(math.Abs(c.Town.Lat) <= 90, "TOWN_LAT must be between -90 and 90")
+	check(math.Abs(c.Town.Lng) <= 180, "TOWN_LNG must be between -180 and 180")
+	check(c.MapDatum.Valid(), "MAP_DATUM must be gcj02 or wgs84")
+	return errors.Join(problems...)
+}
