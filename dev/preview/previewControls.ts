@@ -1,4 +1,4 @@
-import type { Language } from '@/locales/languages';
+import type { LanguagePreference } from '@/state/preferences';
 
 /** What the browser tests can reach of the preview, through `window`. */
 declare global {
@@ -7,7 +7,7 @@ declare global {
     testApiUrl?: string;
     previewControls: {
       screenNames: string[];
-      setLanguage(language: Language): void;
+      setLanguage(language: LanguagePreference): void;
     };
   }
 }

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, else a Chromium on PATH, else undefined for Playwright's own build. */
+function findChromium(): string | undefined {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = directories.flatMap((directory) =>
+    CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+  );
+  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+}
+
+export default defineConfig({
+  globalSetup: './tests/support/browser/globalSetup.ts',
+  outputDir: 'artifacts/playwright',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 1,
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    timezoneId: 'Asia/Shanghai',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'browser', testDir: 'tests/browser', use: { locale: 'en-US' } },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      testMatch: '*.spec.ts',
+      use: { locale: 'zh-CN', deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
+    {
+      name: 'screenshot-coverage',
+      testDir: 'tests/screenshots',
+      testMatch: 'coverage.check.ts',
+      dependencies: ['screenshots'],
+    },
+  ],
+});

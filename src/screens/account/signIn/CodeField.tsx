@@ -1,0 +1,33 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { TextField } from '@/components/form/TextField';
+import type { FormFieldProps } from '@/components/form/useFormField';
+import { i18n } from '@/locales/i18n';
+
+/** Outputs six ASCII digits. Spaces and full-width digits are accepted. */
+export const codeSchema = z
+  .string()
+  .transform((text) => text.normalize('NFKC').replace(/\s/g, ''))
+  .refine((code) => /^\d{6}$/.test(code), { error: () => i18n.t('account:code.invalid') });
+
+type CodeFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
+  hint?: string;
+  autoFocus?: boolean;
+};
+
+export function CodeField<Values extends FieldValues, Output>(
+  props: CodeFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation('account');
+  return (
+    <TextField
+      keyboardType="number-pad"
+      autoComplete="sms-otp"
+      textContentType="oneTimeCode"
+      placeholder={t('code.placeholder')}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { PhoneField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { PageIntro } from '../PageIntro';
+import { CodeField } from './CodeField';
+import { PrivacyConsent } from './PrivacyConsent';
+import { ResendButton } from './ResendButton';
+import { useSignInForm } from './useSignInForm';
+
+export function SignInScreen() {
+  const { t } = useTranslation('account');
+  const isOnline = useIsOnline();
+  const { form, delivery, sendCode, submit, errorMessage, isSigningIn } = useSignInForm();
+
+  const footer = (
+    <>
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <Button
+        label={t(delivery.isSent ? 'signIn.submit' : 'code.send')}
+        loading={delivery.isSent ? isSigningIn : delivery.isSending}
+        disabled={!isOnline}
+        onPress={delivery.isSent ? submit : sendCode}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen title={t('signIn.title')} offlineMessage={t('signIn.offline')} footer={footer}>
+      <PageIntro icon="storefront" title={t('signIn.heading')} message={t('signIn.message')} />
+      <PhoneField
+        control={form.control}
+        name="phone"
+        label={t('signIn.phone')}
+        prefix="+86"
+        placeholder={t('signIn.phonePlaceholder')}
+      />
+      {delivery.isSent && (
+        <>
+          <CodeField
+            control={form.control}
+            name="code"
+            label={t('code.label')}
+            hint={t('code.sent')}
+            autoFocus
+          />
+          <ResendButton {...delivery} onPress={sendCode} />
+        </>
+      )}
+      <Controller
+        control={form.control}
+        name="hasConsented"
+        render={({ field, fieldState }) => (
+          <PrivacyConsent
+            checked={field.value}
+            onChange={(checked) => {
+              field.onChange(checked);
+              form.clearErrors('hasConsented');
+            }}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}

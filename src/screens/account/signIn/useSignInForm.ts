@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useRequestSignInCode, useSignIn } from '@/lib/api/auth';
+import { getErrorMessage } from '@/lib/api/errors';
+import { applyFieldErrors } from '@/lib/api/formErrors';
+import { showToast } from '@/components/overlay/toast';
+import { mobilePhoneSchema } from '@/lib/fieldSchemas';
+import { i18n } from '@/locales/i18n';
+
+import { codeSchema } from './CodeField';
+import { useCodeDelivery } from './useCodeDelivery';
+
+const signInSchema = z.object({
+  phone: mobilePhoneSchema,
+  code: codeSchema,
+  hasConsented: z.boolean().refine(Boolean, { error: () => i18n.t('account:signIn.needsConsent') }),
+});
+
+export function useSignInForm() {
+  const { t } = useTranslation('account');
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { phone: '', code: '', hasConsented: false },
+    mode: 'onTouched',
+  });
+  const phone = useWatch({ control: form.control, name: 'phone' });
+  const delivery = useCodeDelivery(useRequestSignInCode(), phone);
+  const signIn = useSignIn();
+
+  async function sendCode(): Promise<void> {
+    if (!(await form.trigger(['phone', 'hasConsented'], { shouldFocus: true }))) return;
+    form.resetField('code');
+    form.clearErrors('root');
+    delivery.sendCode(mobilePhoneSchema.parse(phone));
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      const { restored } = await signIn.mutateAsync({ phone: values.phone, code: values.code });
+      showToast(t(restored ? 'signIn.restored' : 'signIn.success'));
+    } catch (error) {
+      if (!applyFieldErrors(error, form)) form.setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  const errorMessage = form.formState.errors.root?.message ?? delivery.error?.message;
+  return { form, delivery, sendCode, submit, errorMessage, isSigningIn: signIn.isPending };
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useReturnHome } from '@/hooks/useReturnHome';
+import { useTermsAcceptance } from '@/hooks/useTermsAcceptance';
+import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
+import { useAcceptTerms } from '@/lib/api/terms';
+
+import { PageIntro } from '../PageIntro';
+import { LegalDocuments } from './LegalDocuments';
+import { useBackToHome } from './useBackToHome';
+
+export function TermsGateScreen() {
+  const { t } = useTranslation(['account', 'common']);
+  const language = useLanguage();
+  const { terms, acceptedVersion } = useTermsAcceptance();
+  const { mutate: acceptTerms, isPending, error } = useAcceptTerms();
+  const returnHome = useReturnHome();
+  useBackToHome();
+
+  const wasStale = hasErrorCode(error, 'terms_version_stale');
+  const isUpdate = acceptedVersion !== undefined || wasStale;
+
+  const footer = (
+    <>
+      {error && (
+        <Text role="alert" variant="secondary" color="danger" maxFontSizeMultiplier={1.3}>
+          {wasStale ? t('gate.stale') : t('gate.saveFailed', { reason: getErrorMessage(error) })}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          label={t('gate.decline')}
+          disabled={isPending}
+          onPress={returnHome}
+          style={styles.decline}
+        />
+        <Button
+          label={error && !wasStale ? t('common:actions.retry') : t('gate.agree')}
+          loading={isPending}
+          onPress={() => acceptTerms(terms.version)}
+          style={styles.agree}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    // The key scrolls a newly arrived version back to its start.
+    <Screen key={terms.version} scroll footer={footer}>
+      <PageIntro
+        icon="shield-checkmark"
+        title={t(isUpdate ? 'gate.updatedTitle' : 'gate.title')}
+        message={t('gate.message')}
+      />
+      {isUpdate && (
+        <Notice
+          tone="accent"
+          title={t('gate.changes', { date: terms.effectiveDate })}
+          message={terms.translations[language].changeSummary}
+        />
+      )}
+      <LegalDocuments terms={terms} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // At large font sizes the buttons wrap onto two rows instead of clipping.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  decline: { flexGrow: 1 },
+  agree: { flexGrow: 5 },
+});

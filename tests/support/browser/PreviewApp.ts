@@ -1,0 +1,86 @@
+import path from 'node:path';
+
+import type { Locator, Page, TestInfo } from '@playwright/test';
+
+import { createStoredState, SESSION_TOKEN_KEY, type DeviceOptions } from '../storedState';
+import { getTestApiUrl } from '../testApi';
+import { captureVariants } from './screenshots';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+// An iPhone's status bar and home indicator.
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+/** Drives the browser preview. Its locators skip covered screens, which stay in the DOM. */
+export class PreviewApp {
+  constructor(
+    readonly page: Page,
+    private readonly testInfo: TestInfo,
+  ) {}
+
+  /** Launches the app on a fresh device at a deep link's path, such as "me" or "" for Home. */
+  async open(linkPath = '', options: DeviceOptions = {}): Promise<void> {
+    const previewUrl = process.env.TEST_PREVIEW_URL;
+    const entries = createStoredState(options);
+    if (options.user) entries.push([SESSION_TOKEN_KEY, options.user.token]);
+
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await this.page.addInitScript((apiUrl) => (window.testApiUrl = apiUrl), getTestApiUrl());
+    // A static file of the same origin gives access to storage before the app runs.
+    await this.page.goto(`${previewUrl}/metadata.json`);
+    await this.page.evaluate((storedEntries) => {
+      localStorage.clear();
+      storedEntries.forEach(([key, value]) => localStorage.setItem(key, value));
+    }, entries);
+    await this.page.goto(`${previewUrl}/${linkPath}`);
+  }
+
+  getByRole(role: Role, name: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
+  }
+
+  getByText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    return this.getByRole(role, name).click();
+  }
+
+  fillField(label: string | RegExp, text: string): Promise<void> {
+    return this.getByRole('textbox', label).fill(text);
+  }
+
+  setOnline(isOnline: boolean): Promise<void> {
+    return this.page.context().setOffline(!isOnline);
+  }
+
+  /** Answers requests to the API path `apiPath` (a glob) with `json`. */
+  async stubRequests(apiPath: string, json: unknown, status = 200): Promise<void> {
+    await this.page.route(this.matchApiPath(apiPath), (route) =>
+      route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+  }
+
+  /** For the error state. */
+  failRequests(apiPath: string, status = 503, message = '服务暂时不可用，请稍后再试') {
+    return this.stubRequests(apiPath, { code: 'unavailable', message }, status);
+  }
+
+  /** Leaves requests unanswered, for the loading and submitting states. */
+  async holdRequests(apiPath: string): Promise<void> {
+    await this.page.route(this.matchApiPath(apiPath), () => {});
+  }
+
+  /** Saves the current screen as "<area>/<Screen>-<state>.<variant>.png" and scans it with axe. */
+  async capture(state: string): Promise<void> {
+    const area = path.basename(this.testInfo.file).split('.')[0];
+    // React Navigation sets the document's title to the focused route's name.
+    await captureVariants(this.page, `${area}/${await this.page.title()}-${state}`);
+  }
+
+  private matchApiPath(apiPath: string): string {
+    return `${getTestApiUrl()}${apiPath}{,\\?**}`;
+  }
+}

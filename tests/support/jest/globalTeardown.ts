@@ -1,0 +1,3 @@
+export default function tearDownTestServer(): Promise<void> {
+  return globalThis.stopTestServer();
+}
