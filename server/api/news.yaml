@@ -73,6 +73,7 @@ paths:
       operationId: deleteNewsPost
       tags: [news]
       summary: Delete an own post with its comments and likes
+      x-allow-suspended: true
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -156,6 +157,7 @@ paths:
       operationId: deleteComment
       tags: [news]
       summary: Delete an own comment
+      x-allow-suspended: true
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:

@@ -1,10 +1,53 @@
+// Package news implements the local news feed: posts, comments and likes.
 package news
 
 import (
+	"github.com/google/uuid"
+
 	"zhenhao/server/internal/core"
+	"zhenhao/server/internal/quota"
 )
 
-type Config struct{}
-type Service struct{ core.Core }
+// Length limits, in code points.
+const (
+	maxPostLength    = 2000
+	maxCommentLength = 500
+)
 
-func NewService(c core.Core, _ Config) *Service { return &Service{Core: c} }
+// Config holds the per-user daily limits.
+type Config struct {
+	DailyPostLimit    int `env:"NEWS_DAILY_POST_LIMIT" envDefault:"20"`
+	DailyCommentLimit int `env:"NEWS_DAILY_COMMENT_LIMIT" envDefault:"200"`
+}
+
+// Service reads and writes posts, comments and likes.
+type Service struct {
+	core.Core
+	postQuota    quota.Counter
+	commentQuota quota.Counter
+}
+
+// NewService returns a Service that enforces the limits in config.
+func NewService(c core.Core, config Config) *Service {
+	return &Service{
+		Core: c,
+		postQuota: quota.Counter{
+			Name: "news_post", Limit: config.DailyPostLimit, Town: c.Town,
+			Message: messagePostQuota.Format(config.DailyPostLimit),
+		},
+		commentQuota: quota.Counter{
+			Name: "comment", Limit: config.DailyCommentLimit, Town: c.Town,
+			Message: messageCommentQuota.Format(config.DailyCommentLimit),
+		},
+	}
+}
+
+// Author is the public profile that accompanies a post or comment.
+type Author struct {
+	ID        uuid.UUID
+	Nickname  string
+	AvatarURL *string
+}
+
+// authorColumns fills an Author that is embedded with the prefix "author_".
+const authorColumns = "users.id AS author_id, users.nickname AS author_nickname, users.avatar_url AS author_avatar_url"
