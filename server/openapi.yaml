@@ -1262,6 +1262,7 @@ paths:
       operationId: deleteNewsPost
       tags: [news]
       summary: Delete an own post with its comments and likes
+      x-allow-suspended: true
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1345,6 +1346,7 @@ paths:
       operationId: deleteComment
       tags: [news]
       summary: Delete an own comment
+      x-allow-suspended: true
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/adapters';
+import { nativeDocumentPicker } from '@/adapters/documentPicker';
 import { nativePushToken } from '@/adapters/pushToken';
 import { nativeSocket } from '@/adapters/socket';
 
@@ -9,10 +10,14 @@ import {
   browserSecureStorage,
   browserUpload,
 } from './browserAdapters';
+import { previewLocation, previewMap } from './previewGeography';
 
 export const previewAdapters: Adapters = {
   crashReporter: createFakeCrashReporter(),
+  documentPicker: nativeDocumentPicker,
   fileSharing: browserFileSharing,
+  location: previewLocation,
+  map: previewMap,
   network: browserNetwork,
   pushToken: nativePushToken,
   secureStorage: browserSecureStorage,

@@ -6,11 +6,17 @@ import type { PushTokenAdapter } from './pushToken';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SocketAdapter } from './socket';
 import type { UploadAdapter } from './upload';
+import type { DocumentPickerAdapter } from './documentPicker';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 
 /** The device capabilities that an entry point passes to `<App>`. */
 export interface Adapters {
   crashReporter: CrashReporterAdapter;
+  documentPicker: DocumentPickerAdapter;
   fileSharing: FileSharingAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
   network: NetworkAdapter;
   photos: PhotoAdapter;
   pushToken: PushTokenAdapter;

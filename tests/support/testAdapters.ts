@@ -9,11 +9,17 @@ import {
   createNodeSocket,
   nodeUpload,
 } from './nodeAdapters';
+import { createFakeDocumentPicker } from '../../dev/fakes/documentPicker';
+import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakeMap } from '../../dev/fakes/map';
 
 export function createTestAdapters() {
   return {
     crashReporter: createFakeCrashReporter(),
+    documentPicker: createFakeDocumentPicker(),
     fileSharing: createFakeFileSharing(),
+    location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     pushToken: nativePushToken,
     secureStorage: createFakeSecureStorage(),

@@ -34,7 +34,7 @@ func (s *Service) CreatePost(ctx context.Context, viewer model.Viewer, submitted
 		if err := tx.Create(&post).Error; err != nil {
 			return fmt.Errorf("insert post: %w", err)
 		}
-		if err := media.SetReferences(tx, viewer.ID, media.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
+		if err := media.SetReferences(tx, viewer.ID, model.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
 			return err
 		}
 		return publishQueueChange(tx, id)
@@ -63,7 +63,7 @@ func (s *Service) UpdatePost(
 		if err := tx.Model(&model.NewsPost{}).Where("id = ?", id).Updates(columns).Error; err != nil {
 			return fmt.Errorf("update post %s: %w", id, err)
 		}
-		if err := media.SetReferences(tx, viewer.ID, media.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
+		if err := media.SetReferences(tx, viewer.ID, model.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
 			return err
 		}
 		return publishQueueChange(tx, id)
@@ -83,7 +83,7 @@ func (s *Service) DeletePost(ctx context.Context, viewer model.Viewer, id uuid.U
 		if err := tx.Delete(&model.NewsPost{}, "id = ?", id).Error; err != nil {
 			return fmt.Errorf("delete post %s: %w", id, err)
 		}
-		if err := media.DeleteReferences(tx, media.TargetNews, id); err != nil {
+		if err := media.DeleteReferences(tx, model.TargetNews, id); err != nil {
 			return err
 		}
 		return publishQueueChange(tx, id)
