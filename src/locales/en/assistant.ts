@@ -1,1 +1,107 @@
-export const assistant = {};
+export const assistant = {
+  title: 'AI Assistant',
+  generatedLabel: 'AI-generated',
+  offline: 'You are offline. The assistant needs a connection.',
+  unavailable: {
+    title: 'The assistant is not available',
+    text: 'It has not been set up for this town.',
+  },
+  disclosure: {
+    title: 'Before you use AI',
+    introduction: 'Chat, voice input and polish are provided by a third party: {{providerName}}.',
+    sent: {
+      title: 'What is sent',
+      text: 'The text you enter, your last five questions with their answers, and your recordings.',
+    },
+    withheld: {
+      title: 'What is not sent',
+      text: 'Your account’s phone number, nickname and location. Do not enter ID or card numbers.',
+    },
+    stored: {
+      title: 'What we keep',
+      text: 'Your chat history, until you clear it. We do not keep recordings.',
+    },
+    choice: {
+      title: 'It is your choice',
+      text: 'Everything else works without AI. You can withdraw under Me › Security.',
+    },
+    accept: 'Accept',
+    decline: 'Decline',
+  },
+  declined: {
+    title: 'The assistant is off',
+    text: 'Nothing has been sent. Accept the data notice whenever you want to use it.',
+    review: 'Read the notice',
+  },
+  welcome: {
+    title: 'What can I help with?',
+    text: 'Ask about daily life or business, or get help writing.',
+    prompts: {
+      jobAd: 'Write a job ad for sewing machinists',
+      renting: 'What should I check before renting a room?',
+      pricing: 'How do I price surplus kidswear?',
+      wages: 'What can I do about unpaid wages?',
+    },
+  },
+  chat: {
+    inputLabel: 'Your question',
+    placeholder: 'Ask anything',
+    send: 'Send',
+    thinking: 'Thinking…',
+    generatedNotice: 'AI-generated. It may be wrong.',
+    copy: 'Copy reply',
+    copied: 'Copied',
+    tooLong: 'Use at most {{max}} characters. This has {{length}}.',
+    draftPreview: 'Not sent yet: {{draft}}',
+    useVoice: 'Use voice',
+    useKeyboard: 'Use keyboard',
+    disabled: {
+      consent: 'Accept the notice to ask',
+      offline: 'Reconnect to ask',
+      quota: 'No requests left today',
+    },
+  },
+  history: {
+    clear: 'Clear history',
+    clearTitle: 'Clear the chat history?',
+    clearText: 'This cannot be undone, and it does not reset today’s limit.',
+    cleared: 'History cleared',
+  },
+  quota: { remaining: '{{remainingCount}} of {{limit}} left today · resets at {{time}}' },
+  voice: {
+    permissionTitle: 'Use the microphone?',
+    permissionReason: 'It records only while you hold the button, to turn your speech into text.',
+    holdToTalk: 'Hold to talk',
+    releaseToSend: 'Release to send',
+    releaseToCancel: 'Release to cancel',
+    slideToCancel: 'Slide up to cancel',
+    willDiscard: 'This recording will not be sent',
+    screenReaderHint: 'Activate to start recording, and again to send.',
+    recording: 'Recording',
+    transcribing: 'Transcribing…',
+    quotaUsed: 'No voice inputs are left today. You can still type.',
+    faults: {
+      microphoneDenied: 'Microphone access is off. Allow it in Settings to use your voice.',
+      tooShort: 'That was too short. Speak for at least a second.',
+      silent: 'Nothing was heard. Move closer to the microphone and try again.',
+      recordingFailed: 'Could not record. A call or another app may be using the microphone.',
+    },
+  },
+  voiceNote: {
+    action: 'Voice note',
+    explanation:
+      'The microphone records up to 60 seconds, and your words are added to the description.',
+    suggestion: 'Say what it is, the sizes, the price and the quantity.',
+    start: 'Start recording',
+    finish: 'Finish',
+  },
+  polish: {
+    action: 'AI polish',
+    needsText: 'Write a few words first, then polish them',
+    tooLong: 'AI can polish up to {{max}} characters',
+    original: 'Original',
+    apply: 'Use this text',
+    keep: 'Keep original',
+    undo: 'Undo polish',
+  },
+};

@@ -1,0 +1,74 @@
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+  type RecordingOptions,
+} from 'expo-audio';
+import { File } from 'expo-file-system';
+
+import type { RecorderAdapter } from './recorder';
+import type { LocalFile } from './upload';
+
+// Mono AAC for speech, about 240 KB a minute. The low preset would record AMR on Android.
+const SPEECH_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  sampleRate: 16_000,
+  numberOfChannels: 1,
+  bitRate: 32_000,
+  isMeteringEnabled: true,
+};
+
+async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
+  recorder.release();
+  // While recording is allowed, iOS plays other sounds through the earpiece.
+  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+}
+
+async function stopRecorder(recorder: AudioRecorder): Promise<LocalFile> {
+  try {
+    await recorder.stop();
+    if (!recorder.uri) throw new Error('AudioRecorder.uri is null after stop()');
+    return { uri: recorder.uri, name: 'recording.m4a', type: 'audio/mp4' };
+  } finally {
+    await releaseRecorder(recorder);
+  }
+}
+
+export const nativeRecorder: RecorderAdapter = {
+  async needsPermissionPrompt() {
+    const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+    return !granted && canAskAgain;
+  },
+
+  async requestPermission() {
+    return (await requestRecordingPermissionsAsync()).granted;
+  },
+
+  async startRecording() {
+    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    const recorder = new AudioModule.AudioRecorder(SPEECH_OPTIONS);
+    try {
+      // Only this call, not the constructor, applies the options' `ios` and `android` parts.
+      await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
+      recorder.record();
+    } catch (error) {
+      await releaseRecorder(recorder);
+      throw error;
+    }
+    return {
+      getStatus() {
+        const { durationMillis, metering } = recorder.getStatus();
+        return { durationMs: durationMillis, decibels: metering };
+      },
+      stop: () => stopRecorder(recorder),
+    };
+  },
+
+  deleteRecording({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};

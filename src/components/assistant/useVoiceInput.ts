@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+import type { LocalFile } from '@/adapters/upload';
+import { useTranscribeRecording } from '@/lib/api/assistant';
+
+import {
+  startRecordingSession,
+  type RecordingFault,
+  type RecordingProgress,
+  type RecordingSession,
+} from './recordingSession';
+
+export type VoiceInput = ReturnType<typeof useVoiceInput>;
+
+/**
+ * Records speech and passes its transcript to `onTranscript`. After a failed transcription the
+ * recording is kept for `retry`, until the next recording or until the component unmounts.
+ */
+export function useVoiceInput(onTranscript: (transcript: string) => void) {
+  const { recorder } = useAdapters();
+  const transcription = useTranscribeRecording();
+  const session = useRef<RecordingSession | null>(null);
+  const [progress, setProgress] = useState<RecordingProgress | null>(null);
+  const [fault, setFault] = useState<RecordingFault | 'microphoneDenied' | null>(null);
+  const [file, setFile] = useState<LocalFile | null>(null);
+
+  useEffect(() => () => void session.current?.cancel(), []);
+  useEffect(() => (file ? () => recorder.deleteRecording(file) : undefined), [file, recorder]);
+
+  // An effect, unlike a mutation callback, sees the text that the user typed in the meantime.
+  const deliverTranscript = useEffectEvent(onTranscript);
+  const transcript = transcription.data?.text;
+  useEffect(() => {
+    if (transcript !== undefined) deliverTranscript(transcript);
+  }, [transcript]);
+
+  function transcribe(recording: LocalFile): void {
+    setFile(recording);
+    transcription.mutate(recording, { onSuccess: () => setFile(null) });
+  }
+
+  function takeSession(): RecordingSession | null {
+    const current = session.current;
+    session.current = null;
+    setProgress(null);
+    return current;
+  }
+
+  async function finish(): Promise<void> {
+    const result = await takeSession()?.finish();
+    if (!result) return;
+    if ('file' in result) transcribe(result.file);
+    else setFault(result.fault);
+  }
+
+  function start(): void {
+    if (session.current) return;
+    transcription.reset();
+    setFile(null);
+    setFault(null);
+    setProgress({ durationMs: 0, levels: [] });
+    session.current = startRecordingSession(recorder, {
+      onProgress: setProgress,
+      onEnd: () => void finish(),
+    });
+  }
+
+  async function requestPermission(): Promise<boolean> {
+    const isGranted = await recorder.requestPermission();
+    setFault(isGranted ? null : 'microphoneDenied');
+    return isGranted;
+  }
+
+  return {
+    /** Null unless recording. */
+    progress,
+    fault,
+    isTranscribing: transcription.isPending,
+    transcriptionError: transcription.error,
+    needsPermissionPrompt: () => recorder.needsPermissionPrompt(),
+    requestPermission,
+    start,
+    finish: () => void finish(),
+    cancel: () => void takeSession()?.cancel(),
+    retry: () => file && transcribe(file),
+  };
+}
