@@ -23,13 +23,14 @@ export interface FakeRecorderState {
 
 export type FakeRecorder = RecorderAdapter & { state: FakeRecorderState };
 
-export function createFakeRecorder(): FakeRecorder {
+export function createFakeRecorder(initialState?: Partial<FakeRecorderState>): FakeRecorder {
   const state: FakeRecorderState = {
     grantsPermission: true,
     hasPrompted: false,
     isSilent: false,
     isRecording: false,
     storedFileCount: 0,
+    ...initialState,
   };
   return {
     state,
