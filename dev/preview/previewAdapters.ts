@@ -11,6 +11,7 @@ import {
   browserUpload,
 } from './browserAdapters';
 import { previewLocation, previewMap } from './previewGeography';
+import { previewRecorder } from './previewRecorder';
 
 export const previewAdapters: Adapters = {
   crashReporter: createFakeCrashReporter(),
@@ -20,6 +21,7 @@ export const previewAdapters: Adapters = {
   map: previewMap,
   network: browserNetwork,
   pushToken: nativePushToken,
+  recorder: previewRecorder,
   secureStorage: browserSecureStorage,
   socket: nativeSocket,
   upload: browserUpload,

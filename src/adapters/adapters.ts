@@ -3,6 +3,7 @@ import type { FileSharingAdapter } from './fileSharing';
 import type { NetworkAdapter } from './network';
 import type { PhotoAdapter } from './photos';
 import type { PushTokenAdapter } from './pushToken';
+import type { RecorderAdapter } from './recorder';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SocketAdapter } from './socket';
 import type { UploadAdapter } from './upload';
@@ -20,6 +21,7 @@ export interface Adapters {
   network: NetworkAdapter;
   photos: PhotoAdapter;
   pushToken: PushTokenAdapter;
+  recorder: RecorderAdapter;
   secureStorage: SecureStorageAdapter;
   socket: SocketAdapter;
   upload: UploadAdapter;

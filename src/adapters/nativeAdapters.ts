@@ -2,6 +2,7 @@ import type { Adapters } from './adapters';
 import { nativeCrashReporter } from './crashReporter';
 import { nativeFileSharing } from './fileSharing';
 import { nativePhotos } from './nativePhotos';
+import { nativeRecorder } from './nativeRecorder';
 import { nativeNetwork } from './network';
 import { nativePushToken } from './pushToken';
 import { nativeSecureStorage } from './secureStorage';
@@ -20,6 +21,7 @@ export const nativeAdapters: Adapters = {
   network: nativeNetwork,
   photos: nativePhotos,
   pushToken: nativePushToken,
+  recorder: nativeRecorder,
   secureStorage: nativeSecureStorage,
   socket: nativeSocket,
   upload: nativeUpload,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { nativePushToken } from '@/adapters/pushToken';
 
 import { createFakeCrashReporter } from '../../dev/fakes/crashReporter';
+import { createFakeRecorder } from '../../dev/fakes/fakeRecorder';
 import {
   createFakeFileSharing,
   createFakeNetwork,
@@ -22,6 +23,7 @@ export function createTestAdapters() {
     map: createFakeMap(),
     network: createFakeNetwork(),
     pushToken: nativePushToken,
+    recorder: createFakeRecorder(),
     secureStorage: createFakeSecureStorage(),
     socket: createNodeSocket(),
     upload: nodeUpload,

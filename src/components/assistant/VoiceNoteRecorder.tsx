@@ -31,7 +31,11 @@ export function VoiceNoteRecorder({ status, onTranscript }: VoiceNoteRecorderPro
   return (
     <>
       <Card style={styles.card}>
-        {voice.progress ? <LevelMeter progress={voice.progress} /> : <IconTile icon="mic" size={64} />}
+        {voice.progress ? (
+          <LevelMeter progress={voice.progress} />
+        ) : (
+          <IconTile icon="mic" size={64} />
+        )}
         <Text variant="secondary" color="textMuted" align="center">
           {voice.progress ? t('voiceNote.suggestion') : t('voiceNote.explanation')}
         </Text>

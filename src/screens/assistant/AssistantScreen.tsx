@@ -19,7 +19,11 @@ export function AssistantScreen() {
   if (isUnavailable) {
     return (
       <Screen title={t('title')}>
-        <EmptyState icon="sparkles" title={t('unavailable.title')} message={t('unavailable.text')} />
+        <EmptyState
+          icon="sparkles"
+          title={t('unavailable.title')}
+          message={t('unavailable.text')}
+        />
       </Screen>
     );
   }

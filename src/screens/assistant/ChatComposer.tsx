@@ -56,7 +56,11 @@ export function ChatComposer({ status, chat }: { status: AssistantStatus; chat: 
   return (
     <>
       {chat.error && (
-        <Notice tone="danger" message={getErrorMessage(chat.error)} action={canSend ? retry : undefined} />
+        <Notice
+          tone="danger"
+          message={getErrorMessage(chat.error)}
+          action={canSend ? retry : undefined}
+        />
       )}
       {isTooLong && (
         <Notice tone="danger" message={t('chat.tooLong', { length, max: MAX_AI_TEXT_LENGTH })} />
@@ -86,7 +90,11 @@ export function ChatComposer({ status, chat }: { status: AssistantStatus; chat: 
             onCancellingChange={setIsCancelling}
           />
         ) : (
-          <QuestionInput value={chat.draft} onChangeText={chat.setDraft} disabledReason={disabledReason} />
+          <QuestionInput
+            value={chat.draft}
+            onChangeText={chat.setDraft}
+            disabledReason={disabledReason}
+          />
         )}
         <IconButton
           variant="filled"

@@ -20,7 +20,15 @@ export function ConsentView({ status }: { status: AssistantStatus }) {
 
   if (hasDeclined) {
     return (
-      <Screen title={t('title')} offlineMessage={t('offline')} footer={<View style={styles.inputRow}><QuestionInput value="" disabledReason={t('chat.disabled.consent')} /></View>}>
+      <Screen
+        title={t('title')}
+        offlineMessage={t('offline')}
+        footer={
+          <View style={styles.inputRow}>
+            <QuestionInput value="" disabledReason={t('chat.disabled.consent')} />
+          </View>
+        }
+      >
         <EmptyState
           icon="lock-closed"
           title={t('declined.title')}
@@ -46,4 +54,7 @@ export function ConsentView({ status }: { status: AssistantStatus }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { marginTop: spacing.md }, inputRow: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  tile: { marginTop: spacing.md },
+  inputRow: { flexDirection: 'row' },
+});

@@ -16,7 +16,11 @@ type MessageListProps = {
 };
 
 function renderMessage({ item }: { item: ChatMessage }) {
-  return item.role === 'user' ? <QuestionBubble text={item.text} /> : <ReplyBubble text={item.text} />;
+  return item.role === 'user' ? (
+    <QuestionBubble text={item.text} />
+  ) : (
+    <ReplyBubble text={item.text} />
+  );
 }
 
 /** The list is inverted, so that the newest message stays above the keyboard as older pages load. */
