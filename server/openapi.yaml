@@ -688,6 +688,7 @@ paths:
       operationId: deleteListing
       tags: [listings]
       summary: Delete the caller's listing and its products
+      x-allow-suspended: true
       responses:
         '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Error'}
@@ -698,6 +699,7 @@ paths:
       operationId: closeListing
       tags: [listings]
       summary: Close the caller's approved listing
+      x-allow-suspended: true
       responses:
         '200':
           description: The closed listing.
@@ -766,6 +768,7 @@ paths:
       operationId: removeFavorite
       tags: [favorites]
       summary: Remove the listing with this ID from the favorites; repeating it succeeds
+      x-allow-suspended: true
       responses:
         '204': {description: Removed.}
         default: {$ref: '#/components/responses/Error'}
