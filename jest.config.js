@@ -14,7 +14,6 @@ function createProject(displayName, preset) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: '<rootDir>/tests/support/jest/resolver.js',
     setupFiles: [
-      '<rootDir>/tests/support/jest/saveNodeGlobals.js',
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/jest/mockNativeModules.ts',

@@ -7,7 +7,7 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, else a Chromium on PATH, else undefined for Playwright's own build. */
 function findChromium(): string | undefined {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories = String(process.env.PATH).split(path.delimiter);
   const candidates = directories.flatMap((directory) =>
     CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
   );

@@ -11,8 +11,8 @@ import { startTestServer } from '../testServer';
 const EXPORT_DIRECTORY = path.resolve('artifacts/preview');
 
 function exportPreview(): void {
-  const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
-  execFileSync('npx', ['expo', 'export', 'dev/preview', ...options], {
+  const options = ['--no-minify', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY];
+  execFileSync('npx', ['expo', 'export', ...options, 'dev/preview'], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }

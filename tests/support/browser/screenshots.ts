@@ -33,7 +33,7 @@ async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Pro
 
 async function waitForImages(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  const areImagesLoaded = () => [...document.images].every((image) => image.complete);
+  const areImagesLoaded = () => Array.from(document.images).every((image) => image.complete);
   // A loading state holds its images back on purpose.
   await page.waitForFunction(areImagesLoaded, null, { timeout: IMAGE_TIMEOUT_MS }).catch(() => {});
 }

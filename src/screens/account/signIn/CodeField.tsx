@@ -12,7 +12,7 @@ export const codeSchema = z
   .transform((text) => text.normalize('NFKC').replace(/\s/g, ''))
   .refine((code) => /^\d{6}$/.test(code), { error: () => i18n.t('account:code.invalid') });
 
-type CodeFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
+type CodeFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output, string> & {
   hint?: string;
   autoFocus?: boolean;
 };
