@@ -3,7 +3,6 @@ import { nativeDocumentPicker } from '@/adapters/documentPicker';
 import { nativePushToken } from '@/adapters/pushToken';
 import { nativeSocket } from '@/adapters/socket';
 
-import { browserPhotos } from '../fakes/browserPhotos';
 import { createFakeCrashReporter } from '../fakes/crashReporter';
 import {
   browserFileSharing,
@@ -21,7 +20,6 @@ export const previewAdapters: Adapters = {
   location: previewLocation,
   map: previewMap,
   network: browserNetwork,
-  photos: browserPhotos,
   pushToken: nativePushToken,
   recorder: previewRecorder,
   secureStorage: browserSecureStorage,

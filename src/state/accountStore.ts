@@ -19,6 +19,10 @@ interface RegisteredStore {
 
 const registeredStores: RegisteredStore[] = [];
 
+function useAccountId(): string {
+  return useSession((session) => session.user?.id ?? GUEST_ID);
+}
+
 function getCurrentAccountId(): string {
   return useSession.getState().user?.id ?? GUEST_ID;
 }
@@ -53,19 +57,20 @@ export function createAccountStore<Value>(
   }
 
   /** The setter is bound to the rendering account, so a late write cannot reach another one. */
+  function useSetValue(): (update: Update<Value>) => void {
+    const accountId = useAccountId();
+    return useCallback((update) => writeValue(accountId, update), [accountId]);
+  }
+
   function useValue(): [Value, (update: Update<Value>) => void] {
-    const accountId = useSession((session) => session.user?.id ?? GUEST_ID);
-    const value = useValues((values) => values[accountId] ?? initialValue);
-    const setValue = useCallback(
-      (update: Update<Value>) => writeValue(accountId, update),
-      [accountId],
-    );
-    return [value, setValue];
+    const accountId = useAccountId();
+    return [useValues((values) => values[accountId] ?? initialValue), useSetValue()];
   }
 
   registeredStores.push({ adoptGuestValue, deleteValue });
   return {
     useValue,
+    useSetValue,
     getValue: () => readValue(getCurrentAccountId()),
     setValue: (update: Update<Value>) => writeValue(getCurrentAccountId(), update),
   };

@@ -20,7 +20,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 15_000;
 
 /** A refusal (4xx) would repeat, and a timeout has already taken 15 s. */
@@ -41,10 +40,10 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({ onError: reloadTermsIfRequired }),
     mutationCache: new MutationCache({ onError: reloadTermsIfRequired }),
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, gcTime: CACHE_MAX_AGE_MS, retry: shouldRetry },
+      // A query that is collected would also leave the stored cache.
+      queries: { staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetry },
       // An offline write fails at once instead of being sent later without the user watching.
-      mutations: { networkMode: 'always' },
-      hydrate: { queries: { gcTime: CACHE_MAX_AGE_MS } },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
   return queryClient;

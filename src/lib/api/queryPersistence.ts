@@ -11,9 +11,9 @@ import {
 import { appVersion } from '@/constants/buildConfig';
 
 import { hasErrorStatus } from './errors';
-import { CACHE_MAX_AGE_MS } from './queryClient';
 
-export const QUERY_CACHE_KEY = 'query-cache';
+const QUERY_CACHE_KEY = 'query-cache';
+const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 // AsyncStorage on Android cannot read a row of more than about 2 MB.
 const MAX_CACHE_BYTES = 1_800_000;
@@ -49,7 +49,8 @@ export function serializeCache(client: PersistedClient, maxBytes = MAX_CACHE_BYT
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
   const isRemoved = hasErrorStatus(state.error, 404);
-  return meta?.persist === true && state.data !== undefined && !isRemoved;
+  const isRecent = Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS;
+  return meta?.persist === true && isRecent && !isRemoved;
 }
 
 const persister = createAsyncStoragePersister({
