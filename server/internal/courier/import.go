@@ -3,7 +3,6 @@ package courier
 import (
 	"context"
 	"fmt"
-	"io"
 	"strconv"
 
 	"github.com/samber/lo"
@@ -18,7 +17,7 @@ import (
 
 // ImportFile is a CSV file with what the moderator states about it.
 type ImportFile struct {
-	Content  io.Reader
+	Content  []byte
 	Encoding Encoding
 	Datum    geo.Datum
 }

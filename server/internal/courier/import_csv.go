@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/csv"
 	"errors"
-	"fmt"
 	"io"
 	"slices"
 	"strings"
@@ -53,8 +52,8 @@ type table struct {
 }
 
 // readTable returns an error when the file as a whole is unusable. It does not validate cells.
-func readTable(file io.Reader, encoding Encoding) (table, error) {
-	text, err := readText(file, encoding)
+func readTable(data []byte, encoding Encoding) (table, error) {
+	text, err := decodeText(data, encoding)
 	if err != nil {
 		return table{}, err
 	}
@@ -67,14 +66,9 @@ func readTable(file io.Reader, encoding Encoding) (table, error) {
 	return table{}, errHeaderMissing
 }
 
-// readText decodes file and converts its line endings to "\n".
-func readText(file io.Reader, encoding Encoding) (string, error) {
-	const maxBytes = maxImportMegabytes << 20
-	data, err := io.ReadAll(io.LimitReader(file, maxBytes+1))
-	if err != nil {
-		return "", fmt.Errorf("read import file: %w", err)
-	}
-	if len(data) > maxBytes {
+// decodeText decodes data and converts its line endings to "\n".
+func decodeText(data []byte, encoding Encoding) (string, error) {
+	if len(data) > maxImportMegabytes<<20 {
 		return "", errFileTooLarge
 	}
 	for _, signature := range workbookSignatures {
