@@ -26,7 +26,8 @@ CREATE TABLE stores (
     CHECK (delivery_radius_meters IS NULL OR lat IS NOT NULL)
 );
 
-CREATE INDEX stores_list_index ON stores (open DESC, id DESC) WHERE taken_down_at IS NULL;
+CREATE INDEX stores_list_idx ON stores ((CASE WHEN open THEN created_at ELSE 'epoch' END) DESC, id DESC)
+    WHERE taken_down_at IS NULL;
 
 CREATE TABLE menu_items (
     id          uuid PRIMARY KEY,
@@ -42,7 +43,7 @@ CREATE TABLE menu_items (
     updated_at  timestamptz NOT NULL
 );
 
-CREATE INDEX menu_items_store_index ON menu_items (store_id);
+CREATE INDEX menu_items_store_idx ON menu_items (store_id);
 
 CREATE TABLE addresses (
     id           uuid PRIMARY KEY,
@@ -57,7 +58,7 @@ CREATE TABLE addresses (
     CHECK ((lat IS NULL) = (lng IS NULL))
 );
 
-CREATE INDEX addresses_user_index ON addresses (user_id);
+CREATE INDEX addresses_user_idx ON addresses (user_id);
 
 -- +goose Down
 DROP TABLE addresses;

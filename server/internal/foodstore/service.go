@@ -1,10 +1,20 @@
+// Package foodstore manages food stores and their menus.
 package foodstore
 
-import (
-	"zhenhao/server/internal/core"
-)
+import "zhenhao/server/internal/core"
 
-type Config struct{}
-type Service struct{ core.Core }
+// Config holds the operator's settings for stores.
+type Config struct {
+	MaxMenuItemCount int `env:"STORE_MAX_MENU_ITEMS" envDefault:"200"`
+}
 
-func NewService(c core.Core, _ Config) *Service { return &Service{Core: c} }
+// Service reads and edits stores and menus.
+type Service struct {
+	core.Core
+	config Config
+}
+
+// NewService returns the store service.
+func NewService(c core.Core, config Config) *Service {
+	return &Service{Core: c, config: config}
+}
