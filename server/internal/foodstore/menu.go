@@ -69,7 +69,7 @@ func (s *Service) DeleteItem(ctx context.Context, viewer model.Viewer, id uuid.U
 		if err := tx.Delete(item).Error; err != nil {
 			return fmt.Errorf("delete item %s: %w", id, err)
 		}
-		return media.DeleteReferences(tx, media.TargetMenuItem, id)
+		return media.DeleteReferences(tx, model.TargetMenuItem, id)
 	})
 	return err
 }
@@ -110,5 +110,5 @@ func loadItem(db *gorm.DB, id uuid.UUID) (model.MenuItem, error) {
 }
 
 func setItemImage(tx *gorm.DB, owner model.Viewer, item model.MenuItem) error {
-	return media.SetReferences(tx, owner.ID, media.TargetMenuItem, item.ID, "imageUrl", listURLs(item.ImageURL))
+	return media.SetReferences(tx, owner.ID, model.TargetMenuItem, item.ID, "imageUrl", listURLs(item.ImageURL))
 }

@@ -99,10 +99,10 @@ func lockOwnStore(tx *gorm.DB, viewer model.Viewer, id uuid.UUID) (model.Store, 
 }
 
 func setStoreImages(tx *gorm.DB, store model.Store) error {
-	if err := media.SetReferences(tx, store.OwnerID, media.TargetStore, store.ID, "imageUrl", listURLs(store.ImageURL)); err != nil {
+	if err := media.SetReferences(tx, store.OwnerID, model.TargetStore, store.ID, "imageUrl", listURLs(store.ImageURL)); err != nil {
 		return err
 	}
-	return media.SetReferences(tx, store.OwnerID, media.TargetStore, store.ID, "licenseImageUrl", listURLs(store.LicenseImageURL))
+	return media.SetReferences(tx, store.OwnerID, model.TargetStore, store.ID, "licenseImageUrl", listURLs(store.LicenseImageURL))
 }
 
 func listURLs(url *string) []string {
