@@ -3,6 +3,7 @@ import { nativeDocumentPicker } from '@/adapters/documentPicker';
 import { nativePushToken } from '@/adapters/pushToken';
 import { nativeSocket } from '@/adapters/socket';
 
+import { browserPhotos } from '../fakes/browserPhotos';
 import { createFakeCrashReporter } from '../fakes/crashReporter';
 import {
   browserFileSharing,
@@ -20,6 +21,7 @@ export const previewAdapters: Adapters = {
   location: previewLocation,
   map: previewMap,
   network: browserNetwork,
+  photos: browserPhotos,
   pushToken: nativePushToken,
   recorder: previewRecorder,
   secureStorage: browserSecureStorage,

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { nativePushToken } from '@/adapters/pushToken';
 
 import { createFakeCrashReporter } from '../../dev/fakes/crashReporter';
+import { createFakePhotos } from '../../dev/fakes/fakePhotos';
 import { createFakeRecorder } from '../../dev/fakes/fakeRecorder';
 import {
   createFakeFileSharing,
@@ -22,6 +23,7 @@ export function createTestAdapters() {
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    photos: createFakePhotos(),
     pushToken: nativePushToken,
     recorder: createFakeRecorder(),
     secureStorage: createFakeSecureStorage(),
