@@ -825,6 +825,10 @@ paths:
         - name: targetType
           in: query
           schema: {$ref: '#/components/schemas/ReviewTargetType'}
+        - name: ownerId
+          in: query
+          description: Keeps the content of this user. The counts are not filtered.
+          schema: {type: string, format: uuid}
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -941,6 +945,10 @@ paths:
       summary: List open reports grouped by target, oldest first
       x-role: moderator
       parameters:
+        - name: ownerId
+          in: query
+          description: Keeps the reports about this user and their content.
+          schema: {type: string, format: uuid}
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -2813,7 +2821,7 @@ components:
       properties:
         targetType: {$ref: '#/components/schemas/ReviewTargetType'}
         targetId: {type: string, format: uuid}
-        contentVersion: {type: integer, format: int32}
+        contentVersion: {type: integer}
         decision: {$ref: '#/components/schemas/ModerationDecision'}
         reason: {type: string, description: '1 to 200 characters; required for a rejection.'}
     CommentVersion:
@@ -2821,7 +2829,7 @@ components:
       required: [targetId, contentVersion]
       properties:
         targetId: {type: string, format: uuid}
-        contentVersion: {type: integer, format: int32}
+        contentVersion: {type: integer}
     CommentApprovalRequest:
       type: object
       required: [items]
