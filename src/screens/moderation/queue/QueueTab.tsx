@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PagedList } from '@/components/query/PagedList';
+import { useReasonPrompt, type PromptKind } from '@/components/safety/useReasonPrompt';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { spacing } from '@/constants/theme';
+import type { Schemas } from '@/lib/api/client';
+import { useDecideContent, useModerationQueue } from '@/lib/api/moderation';
+
+
+import { BulkApprovalBar } from './BulkApprovalBar';
+import { QueueCard } from './QueueCard';
+import { useCommentSelection } from './useCommentSelection';
+import { CardSkeletons } from '../components/CardSkeletons';
+import { useOneTapAction } from '../components/useOneTapAction';
+
+type TargetType = Schemas['ReviewTargetType'];
+
+const TARGET_TYPES = ['listing', 'news', 'comment', 'product', 'profile'] as const;
+
+const REJECTION_PROMPTS: Record<TargetType, PromptKind> = {
+  listing: 'reject',
+  product: 'reject',
+  news: 'rejectSocial',
+  comment: 'rejectSocial',
+  profile: 'rejectProfile',
+};
+
+type QueueTabProps = { ownerId?: string; counts?: Schemas['ModerationCounts'] };
+
+export function QueueTab({ ownerId, counts }: QueueTabProps) {
+  const { t } = useTranslation(['moderation', 'common']);
+  const [filter, setFilter] = useState<TargetType | 'all'>('all');
+  const queue = useModerationQueue({ targetType: filter === 'all' ? undefined : filter, ownerId });
+  const decide = useDecideContent();
+  const approval = useOneTapAction(t('queue.approved'));
+  const { promptForReason, reasonSheet } = useReasonPrompt();
+  const isBulkMode = filter === 'comment';
+  const selection = useCommentSelection(isBulkMode ? (queue.data ?? []) : []);
+
+  function renderItem(item: Schemas['ModerationQueueItem']) {
+    const { targetType, targetId, contentVersion } = item;
+    const seenVersion = { targetType, targetId, contentVersion };
+    return (
+      <QueueCard
+        item={item}
+        isApproving={approval.pendingIds.includes(targetId)}
+        onApprove={() =>
+          void approval.runAction(targetId, () =>
+            decide.mutateAsync({ ...seenVersion, decision: 'approve' }),
+          )
+        }
+        onReject={() =>
+          promptForReason(REJECTION_PROMPTS[targetType], (reason) =>
+            decide.mutateAsync({ ...seenVersion, decision: 'reject', reason }),
+          )
+        }
+        selection={isBulkMode && item.canDecide ? selection : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <ChipRow<TargetType | 'all'>
+          options={[
+            { value: 'all', label: t('common:all') },
+            ...TARGET_TYPES.map((value) => ({
+              value,
+              label: t(`queue.filter.${value}`),
+              count: counts?.[value],
+            })),
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <PagedList
+        key={filter}
+        testID="moderation-queue"
+        query={queue}
+        keyExtractor={(item) => item.targetId}
+        getItemType={(item) => item.targetType}
+        renderItem={renderItem}
+        skeleton={<CardSkeletons />}
+        empty={{
+          icon: 'checkmark-done',
+          hue: 'green',
+          title: t('queue.emptyTitle'),
+          message: t('queue.emptyMessage'),
+        }}
+      />
+      {selection.hasCandidates && <BulkApprovalBar selection={selection} />}
+      {reasonSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingBottom: spacing.xs } });

@@ -1,0 +1,3 @@
+export const GRANTABLE_ROLES = ['merchant', 'rider', 'productManager', 'moderator'] as const;
+
+export type GrantableRole = (typeof GRANTABLE_ROLES)[number];
