@@ -56,7 +56,7 @@ type App struct {
 
 // New connects to the migrated database and builds the instance. The caller must call Close.
 func New(ctx context.Context, config Config, dependencies Dependencies) (*App, error) {
-	if err := config.validate(); err != nil {
+	if err := config.Validate(); err != nil {
 		return nil, err
 	}
 	pool, err := database.OpenPool(config.DatabaseURL, config.DatabaseConnectionCount)

@@ -68,7 +68,8 @@ func ParseEnvironment[T any](variables map[string]string) (T, error) {
 	return config, err
 }
 
-func (c Config) validate() error {
+// Validate reports every setting that is out of range.
+func (c Config) Validate() error {
 	var problems []error
 	check := func(isValid bool, message string) {
 		if !isValid {

@@ -42,7 +42,12 @@ func BuildContainsPattern(term string) string {
 // NormalizePhone converts full-width digits and removes separators and the +86 prefix. It does not validate.
 func NormalizePhone(value string) string {
 	digits := phoneSeparators.ReplaceAllString(norm.NFKC.String(value), "")
-	return countryPrefixPattern.ReplaceAllString(digits, "$2")
+	national := countryPrefixPattern.ReplaceAllString(digits, "$2")
+	// The international form of a landline drops the area code's leading zero.
+	if national != digits && !IsBusinessPhone(national) && IsBusinessPhone("0"+national) {
+		return "0" + national
+	}
+	return national
 }
 
 // IsMobilePhone reports whether a normalised phone is an 11-digit mainland mobile number.

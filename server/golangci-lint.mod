@@ -1,0 +1,3 @@
+module zhenhao/server
+
+go 1.26.0
