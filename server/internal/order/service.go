@@ -1,16 +1,60 @@
+// Package order implements food orders from the quote to after-sales, with payments and refunds.
 package order
 
 import (
+	"time"
+
 	"zhenhao/server/internal/core"
 	"zhenhao/server/internal/jobs"
 	"zhenhao/server/internal/payment"
+	"zhenhao/server/internal/quota"
 	"zhenhao/server/internal/sms"
 )
 
-type Config struct{}
-type Service struct{ core.Core }
+const (
+	paymentTimeout           = 15 * time.Minute
+	reminderDelay            = 2 * time.Minute
+	acceptanceTimeout        = 10 * time.Minute
+	escalationDelay          = 3 * time.Hour
+	afterSaleWindow          = 7 * 24 * time.Hour
+	afterSaleResponseTimeout = 24 * time.Hour
+)
 
-func NewService(c core.Core, _ Config, _ payment.Gateway, _ sms.Gateway) *Service {
-	return &Service{Core: c}
+const (
+	paymentTimeoutJob    jobs.Kind = "order_payment_timeout"
+	reminderJob          jobs.Kind = "order_reminder"
+	acceptanceTimeoutJob jobs.Kind = "order_acceptance_timeout"
+	refundJob            jobs.Kind = "order_refund"
+)
+
+// Config holds the operator's settings.
+type Config struct {
+	// RemindersPerDay caps the reminder SMS per merchant and day.
+	RemindersPerDay int `env:"ORDER_REMINDERS_PER_DAY" envDefault:"20"`
 }
-func (s *Service) RegisterJobs(*jobs.Registry) {}
+
+// Service runs the order life cycle.
+type Service struct {
+	core.Core
+	paymentGateway payment.Gateway
+	smsGateway     sms.Gateway
+	reminderQuota  quota.Counter
+}
+
+// NewService returns the service. With a nil paymentGateway, orders can only be paid at handover.
+func NewService(c core.Core, config Config, paymentGateway payment.Gateway, smsGateway sms.Gateway) *Service {
+	return &Service{
+		Core:           c,
+		paymentGateway: paymentGateway,
+		smsGateway:     smsGateway,
+		reminderQuota:  quota.Counter{Name: "order_reminder", Limit: config.RemindersPerDay, Town: c.Town},
+	}
+}
+
+// RegisterJobs registers the timeouts, the reminder and the refund job.
+func (s *Service) RegisterJobs(registry *jobs.Registry) {
+	registry.Handle(paymentTimeoutJob, s.cancelUnpaidOrder)
+	registry.Handle(reminderJob, s.sendReminder)
+	registry.Handle(acceptanceTimeoutJob, s.cancelUnacceptedOrder)
+	registry.Handle(refundJob, s.sendRefund)
+}

@@ -1,0 +1,84 @@
+package order
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zhenhao/server/internal/media"
+	"zhenhao/server/internal/model"
+)
+
+// CancelForDeletedUser cancels the user's pending orders and the open orders of the user's store,
+// with refunds, and returns the orders that the user was delivering to their stores.
+func CancelForDeletedUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
+	var orderIDs []uuid.UUID
+	err := selectOrdersOfUser(tx, userID).Where("finished_at IS NULL").Order("id").Pluck("id", &orderIDs).Error
+	if err != nil {
+		return fmt.Errorf("list open orders of user %s: %w", userID, err)
+	}
+	for _, orderID := range orderIDs {
+		if _, err := changeOrder(tx, orderID, now, func(c change) error { return c.removeUser(userID) }); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (c change) removeUser(userID uuid.UUID) error {
+	isOwnPendingOrder := isSameUser(c.order.UserID, userID) && c.order.Status == model.OrderPending
+	switch {
+	case !c.order.IsOpen():
+		return nil
+	case isOwnPendingOrder || isSameUser(c.order.MerchantID, userID):
+		return c.cancel(model.CancelByAccountDeletion, nil)
+	case isSameUser(c.order.RiderID, userID):
+		return c.returnToStore()
+	default:
+		return nil
+	}
+}
+
+// HasOutstandingRefunds reports whether a refund to the user, or from the user's store, is still pending.
+func HasOutstandingRefunds(tx *gorm.DB, userID uuid.UUID) (bool, error) {
+	var refundCount int64
+	err := tx.Model(&model.Refund{}).
+		Joins("JOIN orders ON orders.id = refunds.order_id").
+		Where("refunds.state = ? AND ? IN (orders.user_id, orders.merchant_id)", model.RefundPending, userID).
+		Count(&refundCount).Error
+	if err != nil {
+		return false, fmt.Errorf("count pending refunds of user %s: %w", userID, err)
+	}
+	return refundCount > 0, nil
+}
+
+// RedactUser removes the personal data and free text that the user left in orders. Call it before
+// deleting the user's row, which clears the user's ID in them.
+func RedactUser(tx *gorm.DB, userID uuid.UUID) error {
+	var afterSaleIDs []uuid.UUID
+	err := tx.Raw(`
+		UPDATE after_sales SET reason = '', image_urls = '{}', store_reason = NULL, moderator_reason = NULL
+		WHERE order_id IN (SELECT id FROM orders WHERE user_id = ?)
+		RETURNING id`, userID).Scan(&afterSaleIDs).Error
+	if err != nil {
+		return fmt.Errorf("redact after-sales cases of user %s: %w", userID, err)
+	}
+	for _, afterSaleID := range afterSaleIDs {
+		if err := media.DeleteReferences(tx, model.TargetAfterSale, afterSaleID); err != nil {
+			return err
+		}
+	}
+	err = tx.Exec(`
+		UPDATE orders SET recipient = NULL, distance_meters = NULL, note = NULL, cancel_reason = NULL
+		WHERE user_id = ?`, userID).Error
+	if err != nil {
+		return fmt.Errorf("redact orders of user %s: %w", userID, err)
+	}
+	return nil
+}
+
+func selectOrdersOfUser(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return tx.Model(&model.Order{}).Where("user_id = ? OR merchant_id = ? OR rider_id = ?", userID, userID, userID)
+}
