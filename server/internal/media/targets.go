@@ -21,7 +21,7 @@ var targets = map[model.TargetType]target{
 	model.TargetProduct:   {"products", scopePublicProducts},
 	model.TargetNews:      {"news_posts", model.ScopePublic("news_posts", guest)},
 	model.TargetUser:      {"users", scopePublicUsers},
-	model.TargetStore:     {"stores", scopePublicStores},
+	model.TargetStore:     {"stores", model.ScopePublicStores(guest)},
 	model.TargetMenuItem:  {"menu_items", scopePublicMenuItems},
 	model.TargetProfile:   {"profile_changes", nil},
 	model.TargetAfterSale: {"after_sales", nil},
@@ -38,10 +38,6 @@ func scopePublicUsers(db *gorm.DB) *gorm.DB {
 	return db.Where(model.BuildVisibleUserCondition("users.id", guest))
 }
 
-func scopePublicStores(db *gorm.DB) *gorm.DB {
-	return db.Where("stores.taken_down_at IS NULL").Where(model.BuildVisibleUserCondition("stores.owner_id", guest))
-}
-
 func scopePublicMenuItems(db *gorm.DB) *gorm.DB {
-	return scopePublicStores(db.Joins("JOIN stores ON stores.id = menu_items.store_id"))
+	return model.ScopePublicStores(guest)(db.Joins("JOIN stores ON stores.id = menu_items.store_id"))
 }
