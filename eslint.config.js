@@ -99,7 +99,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/components/media/RemoteImage.tsx', 'src/components/store/StoreImage.tsx'],
+    files: ['src/components/media/RemoteImage.tsx', 'src/components/ui/AppIcon.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: [alertImport, clientImport] }] },
   },
   {

@@ -101,10 +101,11 @@ export function useDeletionPreview() {
 }
 
 /** Requests deletion, signs out, and removes the account's drafts and carts from the device. */
-export function useRequestAccountDeletion(accountId: string) {
+export function useRequestAccountDeletion(accountId: string, onRequested: (schedule: Schemas['DeletionSchedule']) => void) {
   return useMutation({
     mutationFn: () => api.post('/me/deletion-request'),
-    onSuccess: () => {
+    onSuccess: (schedule) => {
+      onRequested(schedule);
       endSession();
       deleteAccountValues(accountId);
     },

@@ -1,23 +1,23 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { spacing, type Hue } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
+
+export const INTRO_ICON_SIZE = 64;
 
 interface PageIntroProps {
-  icon: IconName;
-  hue?: Hue;
+  icon: ReactNode;
   title: string;
   message: string;
 }
 
 /** The icon, heading and explanation that open a screen which asks for a decision. */
-export function PageIntro({ icon, hue, title, message }: PageIntroProps) {
+export function PageIntro({ icon, title, message }: PageIntroProps) {
   return (
     <View style={styles.intro}>
-      <IconTile icon={icon} hue={hue} size={64} style={styles.tile} />
-      <Text role="heading" variant="pageTitle">
+      {icon}
+      <Text role="heading" variant="pageTitle" style={styles.title}>
         {title}
       </Text>
       <Text color="textMuted">{message}</Text>
@@ -27,5 +27,5 @@ export function PageIntro({ icon, hue, title, message }: PageIntroProps) {
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.xs, paddingTop: spacing.md },
-  tile: { marginBottom: spacing.sm },
+  title: { marginTop: spacing.sm },
 });

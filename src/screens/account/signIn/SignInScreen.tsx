@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/TextField';
+import { AppIcon } from '@/components/ui/AppIcon';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { PageIntro } from '../PageIntro';
+import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { CodeField } from './CodeField';
 import { PrivacyConsent } from './PrivacyConsent';
 import { ResendButton } from './ResendButton';
@@ -32,7 +33,7 @@ export function SignInScreen() {
 
   return (
     <FormScreen title={t('signIn.title')} offlineMessage={t('signIn.offline')} footer={footer}>
-      <PageIntro icon="storefront" title={t('signIn.heading')} message={t('signIn.message')} />
+      <PageIntro icon={<AppIcon size={INTRO_ICON_SIZE} />} title={t('signIn.heading')} message={t('signIn.message')} />
       <PhoneField
         control={form.control}
         name="phone"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -12,7 +13,7 @@ import { useTermsAcceptance } from '@/hooks/useTermsAcceptance';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { useAcceptTerms } from '@/lib/api/terms';
 
-import { PageIntro } from '../PageIntro';
+import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { LegalDocuments } from './LegalDocuments';
 import { useBackToHome } from './useBackToHome';
 
@@ -56,7 +57,7 @@ export function TermsGateScreen() {
     // The key scrolls a newly arrived version back to its start.
     <Screen key={terms.version} scroll footer={footer}>
       <PageIntro
-        icon="shield-checkmark"
+        icon={<IconTile icon="shield-checkmark" size={INTRO_ICON_SIZE} />}
         title={t(isUpdate ? 'gate.updatedTitle' : 'gate.title')}
         message={t('gate.message')}
       />
