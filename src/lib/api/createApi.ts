@@ -1,11 +1,4 @@
-import type {
-  Method,
-  OptionsArgument,
-  PathFor,
-  SuccessBody,
-  TransportOptions,
-} from './operationTypes';
-import type { paths } from './schema.gen';
+import type { Method, RequestFunction, TransportOptions } from './operationTypes';
 
 interface UntypedOptions extends TransportOptions {
   path?: Record<string, string | number>;
@@ -27,11 +20,9 @@ function expandPath(template: string, parameters: UntypedOptions['path'] = {}): 
 /** Wraps `sendRequest` in one function per HTTP method, typed from openapi.yaml. */
 export function createApi(sendRequest: (request: ApiRequest) => Promise<unknown>) {
   function bindMethod<M extends Method>(method: M) {
-    return <P extends PathFor<M>>(template: P, ...[options]: OptionsArgument<paths[P][M]>) => {
-      const { path, ...request } = (options ?? {}) as UntypedOptions;
-      const response = sendRequest({ ...request, method, url: expandPath(template, path) });
-      return response as Promise<SuccessBody<paths[P][M]>>;
-    };
+    const sendUntyped = (template: string, { path, ...request }: UntypedOptions = {}) =>
+      sendRequest({ ...request, method, url: expandPath(template, path) });
+    return sendUntyped as unknown as RequestFunction<M>;
   }
   return {
     get: bindMethod('get'),

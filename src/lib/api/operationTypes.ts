@@ -3,7 +3,7 @@ import type { paths } from './schema.gen';
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 /** The paths in openapi.yaml that have an operation for method `M`. */
-export type PathFor<M extends Method> = {
+type PathFor<M extends Method> = {
   [P in keyof paths]: paths[P][M] extends { responses: unknown } ? P : never;
 }[keyof paths];
 
@@ -38,11 +38,16 @@ export interface TransportOptions {
 type Options<Operation> = ParameterOptions<Operation> & BodyOption<Operation> & TransportOptions;
 
 /** The options argument, which is optional when the operation requires no parameter or body. */
-export type OptionsArgument<Operation> =
+type OptionsArgument<Operation> =
   object extends Options<Operation>
     ? [options?: Options<Operation>]
     : [options: Options<Operation>];
 
-export type SuccessBody<Operation> = Operation extends { responses: infer Responses }
+type SuccessBody<Operation> = Operation extends { responses: infer Responses }
   ? ContentOf<Responses[Extract<keyof Responses, 200 | 201 | 202 | 204>]>
   : never;
+
+export type RequestFunction<M extends Method> = <P extends PathFor<M>>(
+  template: P,
+  ...options: OptionsArgument<paths[P][M]>
+) => Promise<SuccessBody<paths[P][M]>>;
