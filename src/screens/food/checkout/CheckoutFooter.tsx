@@ -1,0 +1,83 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Price } from '@/components/ui/Price';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import type { Checkout } from './useCheckout';
+
+type CheckoutFooterProps = { storeId: string; checkout: Checkout };
+
+export function CheckoutFooter({ storeId, checkout }: CheckoutFooterProps) {
+  const { t } = useTranslation('food');
+  const isOnline = useIsOnline();
+  const { quote, quoteQuery } = checkout;
+  return (
+    <>
+      <CheckoutNotice storeId={storeId} checkout={checkout} />
+      <View style={styles.row}>
+        <View accessible style={styles.total}>
+          <Text variant="secondary" color="textMuted">
+            {t('fees.total')}
+          </Text>
+          {quote ? (
+            <Price
+              fen={quote.totalFen}
+              size="large"
+              color={quoteQuery.isPlaceholderData ? 'textMuted' : 'price'}
+            />
+          ) : (
+            <Skeleton width={88} height={24} />
+          )}
+        </View>
+        <Button
+          label={t('checkout.placeOrder')}
+          loading={checkout.isPlacingOrder}
+          disabled={!isOnline || !checkout.canPlaceOrder}
+          onPress={checkout.placeOrder}
+          style={styles.submit}
+        />
+      </View>
+    </>
+  );
+}
+
+/** The most important reason why the order cannot be, or was not, placed. */
+function CheckoutNotice({ storeId, checkout }: CheckoutFooterProps) {
+  const { t } = useTranslation('food');
+  const navigation = useNavigation();
+  const { quote, priceChanges, errorMessage, noteError } = checkout;
+  const blocker = quote?.blockers.at(0);
+
+  if (blocker) {
+    const addDishes = {
+      label: t('checkout.addMore'),
+      onPress: () => navigation.dispatch(StackActions.popTo('Store', { storeId })),
+    };
+    return (
+      <Notice
+        message={blocker.message}
+        action={blocker.code === 'below_minimum' ? addDishes : undefined}
+      />
+    );
+  }
+  if (priceChanges.length > 0)
+    return (
+      <Notice tone="danger" title={t('checkout.pricesChanged')} message={priceChanges.join('\n')} />
+    );
+  if (errorMessage) return <Notice tone="danger" message={errorMessage} />;
+  if (noteError) return <Notice title={t('checkout.note')} message={noteError} />;
+  return null;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  total: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  submit: { minWidth: 132 },
+});

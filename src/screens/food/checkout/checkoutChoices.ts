@@ -1,0 +1,32 @@
+import type { Address } from '@/lib/api/addresses';
+import type { Schemas } from '@/lib/api/client';
+import type { Store } from '@/lib/api/stores';
+import type { Cart } from '@/state/carts';
+
+export type CheckoutChoices = {
+  mode: Schemas['OrderMode'];
+  /** Undefined for pickup, and for a customer without an address. */
+  address: Address | undefined;
+  payMethod: Schemas['PayMethod'];
+};
+
+type CheckoutOptions = {
+  store: Store;
+  addresses: readonly Address[];
+  offersOnlinePayment: boolean;
+};
+
+/** Keeps each choice saved in `cart` while it is still possible, and otherwise takes the default. */
+export function resolveChoices(
+  cart: Cart,
+  { store, addresses, offersOnlinePayment }: CheckoutOptions,
+): CheckoutChoices {
+  const isPickup = !store.supportsDelivery || (store.supportsPickup && cart.mode === 'pickup');
+  return {
+    mode: isPickup ? 'pickup' : 'delivery',
+    address: isPickup
+      ? undefined
+      : (addresses.find(({ id }) => id === cart.addressId) ?? addresses.at(0)),
+    payMethod: offersOnlinePayment ? (cart.payMethod ?? 'online') : 'onPickup',
+  };
+}
