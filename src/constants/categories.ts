@@ -15,6 +15,8 @@ type CategoryDefinition = {
   isJob?: boolean;
   /** A property listing says whether it is for rent or for sale. */
   isProperty?: boolean;
+  /** The editor offers an upper price. */
+  hasPriceRange?: boolean;
   /** The units that the editor and the filter offer; the first is the default. */
   priceUnits: readonly [Schemas['PriceUnit'], ...Schemas['PriceUnit'][]];
 };
@@ -28,6 +30,7 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
     hue: 'violet',
     allowsImages: false,
     isJob: true,
+    hasPriceRange: true,
     priceUnits: SALARY_UNITS,
   },
   seekJob: {
@@ -35,10 +38,17 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
     hue: 'blue',
     allowsImages: false,
     isJob: true,
+    hasPriceRange: true,
     priceUnits: SALARY_UNITS,
   },
   sell: { icon: 'pricetags', hue: 'orange', allowsImages: true, priceUnits: ['total', 'piece'] },
-  wantBuy: { icon: 'bag-handle', hue: 'pink', allowsImages: true, priceUnits: ['total', 'piece'] },
+  wantBuy: {
+    icon: 'bag-handle',
+    hue: 'pink',
+    allowsImages: true,
+    hasPriceRange: true,
+    priceUnits: ['total', 'piece'],
+  },
   propertyOffer: {
     icon: 'home',
     hue: 'green',
@@ -51,6 +61,7 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
     hue: 'cyan',
     allowsImages: false,
     isProperty: true,
+    hasPriceRange: true,
     priceUnits: PROPERTY_UNITS,
   },
   service: {
@@ -70,6 +81,7 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
     hue: 'pink',
     allowsImages: true,
     isIndustry: true,
+    hasPriceRange: true,
     priceUnits: ['piece', 'total'],
   },
   processing: {
@@ -77,6 +89,7 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
     hue: 'blue',
     allowsImages: true,
     isIndustry: true,
+    hasPriceRange: true,
     priceUnits: ['piece', 'total'],
   },
   surplus: { icon: 'cube', hue: 'amber', allowsImages: true, priceUnits: ['piece', 'total'] },
@@ -84,3 +97,8 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
 
 /** Every category, in display order. */
 export const LISTING_CATEGORIES = Object.keys(CATEGORIES) as ListingCategory[];
+
+/** Narrows a value from outside the app, such as a deep link's parameter. */
+export function parseCategory(value: string | undefined): ListingCategory | undefined {
+  return LISTING_CATEGORIES.find((category) => category === value);
+}

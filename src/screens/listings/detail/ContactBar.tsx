@@ -1,0 +1,101 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+import { useDialPhone } from '@/hooks/useDialPhone';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Listing } from '@/lib/api/listings';
+import { formatPhone } from '@/lib/phone';
+import { useSession } from '@/state/session';
+
+/** The poster, and the main action: Call for a visitor, Edit for the owner. */
+export function ContactBar({
+  listing,
+  onToggleFavorite,
+}: {
+  listing: Listing;
+  onToggleFavorite: () => void;
+}) {
+  const { t } = useTranslation(['listings', 'common']);
+  const navigation = useNavigation();
+  const dialPhone = useDialPhone();
+  const isOnline = useIsOnline();
+  const isOwner = useSession((session) => session.user?.id === listing.ownerId);
+  const { owner, contactPhone, isFavorite } = listing;
+
+  function renderMainAction() {
+    if (isOwner) {
+      const openEditor = () => navigation.navigate('PostEditor', { listingId: listing.id });
+      return (
+        <Button
+          icon="create-outline"
+          label={t('common:actions.edit')}
+          disabled={Boolean(listing.takenDownAt)}
+          onPress={openEditor}
+          style={styles.action}
+        />
+      );
+    }
+    if (listing.isPhoneMasked) {
+      return (
+        <Button
+          label={t('detail.signInToCall')}
+          onPress={() => navigation.navigate('SignIn')}
+          style={styles.action}
+        />
+      );
+    }
+    return (
+      <Button
+        icon="call"
+        label={t('common:actions.call')}
+        onPress={() => dialPhone(contactPhone)}
+        style={styles.action}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        accessibilityHint={t('detail.posterListings', { name: owner.nickname })}
+        onPress={() => navigation.dispatch(StackActions.push('ListingList', { ownerId: owner.id }))}
+        style={styles.poster}
+      >
+        <Avatar name={owner.nickname} url={owner.avatarUrl} />
+        <View style={styles.posterTexts}>
+          <Text variant="secondary" weight="semibold" numberOfLines={1}>
+            {owner.nickname}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatPhone(contactPhone)}
+          </Text>
+        </View>
+      </Touchable>
+      {!isOwner && (
+        <IconButton
+          icon={isFavorite ? 'heart' : 'heart-outline'}
+          color={isFavorite ? 'danger' : 'textMuted'}
+          size={26}
+          label={t(isFavorite ? 'detail.removeFavorite' : 'detail.addFavorite')}
+          disabled={!isOnline}
+          onPress={onToggleFavorite}
+        />
+      )}
+      {renderMainAction()}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  poster: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48 },
+  posterTexts: { flex: 1 },
+  action: { minWidth: '36%', maxWidth: '42%' },
+});

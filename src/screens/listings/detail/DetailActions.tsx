@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Share, StyleSheet, View } from 'react-native';
+
+import { showToast } from '@/components/overlay/toast';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Listing } from '@/lib/api/listings';
+
+/** Share, report and block. */
+export function DetailActions({
+  listing,
+  variant,
+}: {
+  listing: Listing;
+  variant: 'plain' | 'overlay';
+}) {
+  const { t } = useTranslation(['listings', 'common']);
+  const navigation = useNavigation();
+  const isPublic = listing.status === 'approved' && !listing.takenDownAt;
+
+  // The message omits the phone number, which only the rate-limited detail route reveals.
+  async function shareListing() {
+    const message = t('detail.shareMessage', {
+      title: listing.title,
+      link: Linking.createURL(`listings/${listing.id}`),
+    });
+    try {
+      await Share.share({ message });
+    } catch {
+      await Clipboard.setStringAsync(message);
+      showToast(t('detail.linkCopied'));
+    }
+  }
+
+  return (
+    <View style={styles.actions}>
+      {isPublic && (
+        <IconButton
+          icon="share-outline"
+          size={22}
+          variant={variant}
+          label={t('common:actions.share')}
+          onPress={shareListing}
+        />
+      )}
+      <SafetyMenu
+        targetType="listing"
+        targetId={listing.id}
+        owner={listing.owner}
+        variant={variant}
+        onBlocked={navigation.goBack}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { Listing } from '@/lib/api/listings';
+import { trimText } from '@/lib/text';
+import { findListingDraft, useListingDrafts } from '@/state/listingDrafts';
+
+import { ListingStatusNotice } from '../components/ListingStatusNotice';
+import type { EditorDraft } from './useDraftAutosave';
+
+export function DraftSavedLabel({ draftId }: { draftId: string }) {
+  const { t } = useTranslation('listings');
+  const isSaved = useListingDrafts().some(({ id }) => id === draftId);
+  if (!isSaved) return null;
+  return (
+    <Text variant="caption" color="textMuted" align="right" style={styles.savedLabel}>
+      {t('editor.draftSaved')}
+    </Text>
+  );
+}
+
+type ResumeDraftNoticeProps = { currentDraft: EditorDraft; onResume: (draft: EditorDraft) => void };
+
+/** Offers an earlier draft of the same category in a form that was opened empty. */
+export function ResumeDraftNotice({ currentDraft, onResume }: ResumeDraftNoticeProps) {
+  const { t } = useTranslation('listings');
+  const [wasOpenedEmpty] = useState(() => findListingDraft(currentDraft.id) === undefined);
+  const earlierDraft = useListingDrafts().find(
+    ({ id, editedVersion, values }) =>
+      id !== currentDraft.id &&
+      editedVersion === undefined &&
+      values.category === currentDraft.values.category,
+  );
+  if (!wasOpenedEmpty || !earlierDraft) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="document-text"
+      message={t('editor.resumeDraft', {
+        title: trimText(earlierDraft.values.title) || t('drafts.untitled'),
+      })}
+      action={{ label: t('drafts.continue'), onPress: () => onResume(earlierDraft) }}
+    />
+  );
+}
+
+/** What the owner should know before resubmitting `listing`. */
+export function EditNotices({ listing, draft }: { listing: Listing; draft: EditorDraft }) {
+  const { t } = useTranslation('listings');
+  return (
+    <>
+      {listing.status === 'rejected' && <ListingStatusNotice listing={listing} />}
+      {listing.status === 'approved' && <Notice tone="accent" message={t('editor.reviewAgain')} />}
+      {draft.editedVersion !== listing.contentVersion && (
+        <Notice message={t('editor.changedElsewhere')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ savedLabel: { flexShrink: 1, paddingRight: spacing.md } });

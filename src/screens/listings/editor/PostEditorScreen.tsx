@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { QueryFallback } from '@/components/query/QueryFallback';
+import { getUsableData } from '@/components/query/queryState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { parseCategory, type ListingCategory } from '@/constants/categories';
+import { createIdempotencyKey } from '@/lib/api/idempotency';
+import { useListing } from '@/lib/api/listings';
+import { convertListingToValues, createEmptyValues } from '@/lib/listingForm';
+import type { ScreenProps } from '@/navigation/types';
+import { findListingDraft } from '@/state/listingDrafts';
+import { useSession } from '@/state/session';
+
+import { CategoryStep } from './CategoryStep';
+import { ListingForm } from './ListingForm';
+import type { EditorDraft } from './useDraftAutosave';
+
+export function PostEditorScreen({ route }: ScreenProps<'PostEditor'>) {
+  const { listingId, draftId, category } = route.params ?? {};
+  if (listingId) return <ExistingListingEditor key={listingId} listingId={listingId} />;
+  return <NewListingEditor initialDraftId={draftId} initialCategory={parseCategory(category)} />;
+}
+
+function NewListingEditor({
+  initialDraftId,
+  initialCategory,
+}: {
+  initialDraftId?: string;
+  initialCategory?: ListingCategory;
+}) {
+  const accountPhone = useSession((session) => session.user?.phone ?? '');
+  const createDraft = (category: ListingCategory) => ({
+    id: createIdempotencyKey(),
+    values: createEmptyValues(category, accountPhone),
+  });
+  const [draft, setDraft] = useState<EditorDraft | undefined>(
+    () => findListingDraft(initialDraftId) ?? (initialCategory && createDraft(initialCategory)),
+  );
+
+  if (!draft)
+    return (
+      <CategoryStep
+        onSelectCategory={(category) => setDraft(createDraft(category))}
+        onResumeDraft={setDraft}
+      />
+    );
+  return <ListingForm key={draft.id} draft={draft} onResumeDraft={setDraft} />;
+}
+
+function ExistingListingEditor({ listingId }: { listingId: string }) {
+  const { t } = useTranslation(['listings', 'common']);
+  const listingQuery = useListing(listingId);
+  const listing = getUsableData(listingQuery);
+  const accountId = useSession((session) => session.user?.id);
+
+  if (!listing) {
+    return (
+      <Screen scroll title={t('editor.editTitle')}>
+        <QueryFallback
+          query={listingQuery}
+          skeleton={<SkeletonRows imageSize={0} />}
+          removedTitle={t('detail.removed')}
+        />
+      </Screen>
+    );
+  }
+  if (listing.ownerId !== accountId || listing.takenDownAt) {
+    return (
+      <Screen scroll title={t('editor.editTitle')}>
+        <EmptyState
+          icon="lock-closed"
+          hue="indigo"
+          title={t('editor.notEditable')}
+          message={t(listing.takenDownAt ? 'status.takenDown' : 'editor.notOwner')}
+        />
+      </Screen>
+    );
+  }
+  const draft = findListingDraft(listingId) ?? {
+    id: listingId,
+    editedVersion: listing.contentVersion,
+    values: convertListingToValues(listing),
+  };
+  // An untouched form restarts from a newer version of the listing; a saved draft keeps its own.
+  return <ListingForm key={draft.editedVersion} draft={draft} editedListing={listing} />;
+}

@@ -1,0 +1,62 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteImageFiles } from '@/components/media/useDraftImages';
+import { showToast } from '@/components/overlay/toast';
+import { ApiError, getErrorMessage } from '@/lib/api/errors';
+import { applyFieldErrors } from '@/lib/api/formErrors';
+import { useSubmitListing, type Listing, type ListingInput } from '@/lib/api/listings';
+import { FORM_FIELD_NAMES } from '@/lib/listingForm';
+import { useListingDraftWriter } from '@/state/listingDrafts';
+
+import { useDraftAutosave, type EditorDraft, type ListingFormMethods } from './useDraftAutosave';
+
+const FIRST_CONTENT_VERSION = 1;
+
+/** Keeps the draft until the server has the listing. A retry reuses the draft's ID as its idempotency key. */
+export function useListingSubmission(
+  form: ListingFormMethods,
+  draft: EditorDraft,
+  editedListing: Listing | undefined,
+) {
+  const { t } = useTranslation('listings');
+  const navigation = useNavigation();
+  const { saveNow, finishDraft } = useDraftAutosave(form, draft, editedListing);
+  const { saveDraft } = useListingDraftWriter();
+  const deleteImageFiles = useDeleteImageFiles();
+  const mutation = useSubmitListing();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  /** An earlier attempt did reach the server, and the form has changed since. */
+  function openSubmittedListing(listingId: string) {
+    finishDraft();
+    saveDraft({ id: listingId, editedVersion: FIRST_CONTENT_VERSION, values: form.getValues() });
+    showToast(t('editor.alreadySubmitted'), 'info');
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace('ListingDetail', { listingId }));
+  }
+
+  async function sendListing(input: ListingInput) {
+    saveNow();
+    setErrorMessage(undefined);
+    try {
+      await mutation.mutateAsync({ input, idempotencyKey: draft.id, editedListing });
+    } catch (error) {
+      if (error instanceof ApiError && error.resourceId) openSubmittedListing(error.resourceId);
+      else if (!applyFieldErrors(error, form, FORM_FIELD_NAMES))
+        setErrorMessage(getErrorMessage(error));
+      return;
+    }
+    finishDraft();
+    deleteImageFiles(form.getValues('images'));
+    showToast(t('editor.submitted'));
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('MyPosts'));
+  }
+
+  return {
+    submitForm: () => form.handleSubmit(sendListing)(),
+    isSubmitting: mutation.isPending,
+    errorMessage,
+  };
+}

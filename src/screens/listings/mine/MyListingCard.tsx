@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ContentStatusTag } from '@/components/ui/ContentStatusTag';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Listing } from '@/lib/api/listings';
+import { joinDetails } from '@/lib/text';
+import { formatDate, formatRelativeTime } from '@/lib/time';
+
+import { formatListingKind } from '../components/listingLabels';
+import { ListingStatusNotice } from '../components/ListingStatusNotice';
+import { PostActions, PostSummary } from '../components/PostSummary';
+import { useOpenListing } from '../components/useOpenListing';
+import { useOwnerActions } from './useOwnerActions';
+
+export function MyListingCard({ listing }: { listing: Listing }) {
+  const { t } = useTranslation(['listings', 'common']);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const openListing = useOpenListing(listing.id);
+  const actions = useOwnerActions(listing);
+  const { status, expiresAt } = listing;
+  const isTakenDown = listing.takenDownAt !== undefined;
+  const isPublic = status === 'approved' && !isTakenDown;
+  const buttonProps = { size: 'small', variant: 'secondary', disabled: !isOnline } as const;
+
+  return (
+    <Card testID={`my-listing-${listing.id}`} style={styles.card}>
+      <PostSummary
+        category={listing.category}
+        title={listing.title}
+        coverUrl={listing.imageUrls[0]}
+        details={joinDetails(
+          formatListingKind(listing),
+          formatRelativeTime(listing.submittedAt),
+          isPublic && expiresAt && t('mine.expiresOn', { date: formatDate(expiresAt) }),
+        )}
+        tag={<ContentStatusTag status={status} isTakenDown={isTakenDown} />}
+        onPress={openListing}
+      />
+      {(isTakenDown || status !== 'pending') && <ListingStatusNotice listing={listing} />}
+      <PostActions>
+        <Button {...buttonProps} label={t('common:actions.delete')} {...actions.delete} />
+        {isPublic && (
+          <Button {...buttonProps} label={t('common:actions.close')} {...actions.close} />
+        )}
+        {!isTakenDown && (
+          <Button
+            {...buttonProps}
+            variant={status === 'rejected' ? 'primary' : 'secondary'}
+            label={t(status === 'rejected' ? 'mine.fixAndResubmit' : 'common:actions.edit')}
+            onPress={() => navigation.navigate('PostEditor', { listingId: listing.id })}
+          />
+        )}
+        {status === 'closed' && !isTakenDown && (
+          <Button {...buttonProps} variant="primary" label={t('mine.renew')} {...actions.renew} />
+        )}
+      </PostActions>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10 } });

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { PagedList } from '@/components/query/PagedList';
+import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Schemas } from '@/lib/api/client';
+import { useMyListingCounts, useMyListings } from '@/lib/api/listings';
+import type { ScreenProps } from '@/navigation/types';
+import { useListingDrafts, type ListingDraft } from '@/state/listingDrafts';
+
+import { DraftCard } from '../components/DraftCard';
+import { MyListingCard } from './MyListingCard';
+
+type Status = Schemas['ContentStatus'];
+
+const STATUSES: Status[] = ['pending', 'approved', 'rejected', 'closed'];
+
+export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
+  const { t } = useTranslation(['listings', 'common']);
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState<Status>();
+  const listingsQuery = useMyListings(status);
+  const countsQuery = useMyListingCounts();
+  const drafts = useListingDrafts();
+
+  function openDraft({ id, editedVersion }: ListingDraft) {
+    navigation.navigate(
+      'PostEditor',
+      editedVersion === undefined ? { draftId: id } : { listingId: id },
+    );
+  }
+
+  return (
+    <Screen
+      title={t('mine.title')}
+      headerRight={
+        <Button
+          size="small"
+          variant="text"
+          label={t('mine.newsPosts')}
+          onPress={() => navigation.navigate('MyNewsPosts')}
+          style={styles.newsLink}
+        />
+      }
+    >
+      <View style={styles.filters}>
+        <ChipRow<Status | undefined>
+          options={[
+            { value: undefined, label: t('common:all') },
+            ...STATUSES.map((value) => ({
+              value,
+              label: t(`common:contentStatus.${value}`),
+              count: countsQuery.data?.[value],
+            })),
+          ]}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      <PagedList
+        key={status}
+        query={listingsQuery}
+        onRefresh={() => Promise.all([listingsQuery.refetch(), countsQuery.refetch()])}
+        keyExtractor={(listing) => listing.id}
+        // The key keeps a recycled cell from inheriting another listing's request state.
+        renderItem={(listing) => <MyListingCard key={listing.id} listing={listing} />}
+        header={
+          status === undefined &&
+          drafts.length > 0 &&
+          drafts.map((draft) => (
+            <DraftCard key={draft.id} draft={draft} onOpen={() => openDraft(draft)} />
+          ))
+        }
+        empty={{
+          icon: 'document-text',
+          title: t(status ? 'mine.emptyForStatus' : 'list.empty'),
+          action: {
+            label: t('list.emptyAction'),
+            disabled: !isOnline,
+            onPress: () => navigation.navigate('PostEditor'),
+          },
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: spacing.xs },
+  newsLink: { flexShrink: 1, paddingHorizontal: spacing.md },
+});
