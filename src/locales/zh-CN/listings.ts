@@ -111,7 +111,7 @@ export const listings = {
     priceRequiredForRange: '请把最低金额也填上',
     contactPhone: '联系电话',
     area: '区域',
-    location: '位置（选填）',
+    location: '位置',
     submit: '提交审核',
     submitted: '已提交，审核后会通知你',
     alreadySubmitted: '这条信息之前已经提交了，后来的修改已存为草稿',

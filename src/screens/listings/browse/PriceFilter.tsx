@@ -98,7 +98,7 @@ function PriceRangeForm({ category, filters, onChange }: PriceFilterProps) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(priceRangeSchema),
     defaultValues: {
-      priceUnit: filters.priceUnit ?? units[0],
+      priceUnit: filters.priceUnit ?? units[0] ?? 'total',
       minPriceFen: formatPriceInput(filters.minPriceFen),
       maxPriceFen: formatPriceInput(filters.maxPriceFen),
     },

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet, View } from 'react-native';
 
 import { showToast } from '@/components/overlay/toast';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { IconButton } from '@/components/ui/IconButton';
+import { APP_LINK_PREFIX } from '@/constants/links';
 import type { Listing } from '@/lib/api/listings';
 
 /** Share, report and block. */
@@ -25,7 +25,7 @@ export function DetailActions({
   async function shareListing() {
     const message = t('detail.shareMessage', {
       title: listing.title,
-      link: Linking.createURL(`listings/${listing.id}`),
+      link: `${APP_LINK_PREFIX}listings/${listing.id}`,
     });
     try {
       await Share.share({ message });

@@ -29,12 +29,17 @@ export function DescriptionField({
         characterLimit={DESCRIPTION_LIMITS.max}
         multiline
       />
-      <PolishButton
-        text={description}
-        onApply={(text) => form.setValue('description', text, { shouldValidate: true })}
-      />
+      <View style={styles.polish}>
+        <PolishButton
+          text={description}
+          onApply={(text) => form.setValue('description', text, { shouldValidate: true })}
+        />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  polish: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,39 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { SAMPLE_PHOTO_URI, type FakePhotos } from '../../dev/fakes/fakePhotos';
+import { fillField, pressControl } from './interactions';
+
+export async function fillRequiredFields(title: string): Promise<void> {
+  await fillField('Title', title);
+  await fillField('Description', 'Sixteen inches, with training wheels.');
+}
+
+export async function pickLibraryPhotos(photos: FakePhotos, count: number): Promise<void> {
+  photos.librarySelection = Array<string>(count).fill(SAMPLE_PHOTO_URI);
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
+}
+
+/** A tile's label has no status suffix once its photo is uploaded. */
+export async function waitUntilUploaded(count: number): Promise<void> {
+  await waitFor(() =>
+    expect(screen.getAllByLabelText(/^Photo \d of \d( · Cover)?$/)).toHaveLength(count),
+  );
+}
+
+export async function submitListing(): Promise<void> {
+  await pressControl('Submit for review');
+  await screen.findByRole('heading', { name: 'My Posts' });
+}
+
+export async function submitSearch(query: string): Promise<void> {
+  const input = await screen.findByRole('searchbox');
+  fireEvent.changeText(input, query);
+  fireEvent(input, 'submitEditing');
+}
+
+export async function pressDialogButton(name: string): Promise<void> {
+  fireEvent.press(
+    within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }),
+  );
+}
