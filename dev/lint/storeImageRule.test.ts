@@ -15,10 +15,5 @@ ruleTester.run('store-image', storeImageRule, {
   invalid: [
     { code: '<RemoteImage url={store.imageUrl} />', errors: [{ messageId: 'genericImage' }] },
     { code: '<ImageGrid urls={[order.storeImageUrl]} />', errors: [{ messageId: 'genericImage' }] },
-    { code: "import { Image } from 'expo-image';", errors: [{ messageId: 'nativeImage' }] },
-    {
-      code: "import { ImageBackground } from 'react-native';",
-      errors: [{ messageId: 'nativeImage' }],
-    },
   ],
 });

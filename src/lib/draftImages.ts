@@ -1,5 +1,4 @@
 import { differenceInDays } from 'date-fns';
-
 import { z } from 'zod';
 
 import { i18n } from '@/locales/i18n';

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import type { ListingInput } from '@/lib/api/listings';
+
 import { fillField, pressControl } from '../support/interactions';
 import {
   createApprovedListing,
@@ -23,7 +25,7 @@ async function submitWithLostResponse(user: TestUser): Promise<void> {
   const restoreRequests = interceptRequests('post', '/listings', async ({ request }) => {
     restoreRequests();
     await user.api.post('/listings', {
-      body: await request.json<never>(),
+      body: (await request.json()) as ListingInput,
       idempotencyKey: request.headers.get('Idempotency-Key') ?? undefined,
     });
     return HttpResponse.error();

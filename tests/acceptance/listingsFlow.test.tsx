@@ -21,7 +21,7 @@ import { createRandomPhone, createUser, guestApi } from '../support/testApi';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
-const POST_BUTTON = 'Post';
+const POST_BUTTON = 'New post';
 const OFFLINE_BANNER = 'You are offline. Showing saved content.';
 
 test('a resident signs in and posts 3 photos; once approved, a guest finds the listing and calls', async () => {

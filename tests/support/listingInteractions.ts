@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { SAMPLE_PHOTO_URI, type FakePhotos } from '../../dev/fakes/fakePhotos';
 import { fillField, pressControl } from './interactions';
+import { SAMPLE_PHOTO_URI, type FakePhotos } from '../../dev/fakes/fakePhotos';
 
 export async function fillRequiredFields(title: string): Promise<void> {
   await fillField('Title', title);

@@ -10,8 +10,8 @@ import { spacing } from '@/constants/theme';
 import { useConfig } from '@/lib/api/config';
 import type { ListingFilters } from '@/lib/api/listings';
 
-import { formatListingKind } from '../components/listingLabels';
 import { PriceFilter } from './PriceFilter';
+import { formatListingKind } from '../components/listingLabels';
 
 const AGE_OPTIONS_DAYS = [1, 3, 7, 30];
 const PROPERTY_DEALS = ['rent', 'sale'] as const;

@@ -6,9 +6,9 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { useListings, type ListingFilters } from '@/lib/api/listings';
 
+import { FilterBar, hasActiveFilter } from './FilterBar';
 import { ListingCard, ListingGridSkeleton } from '../components/ListingCard';
 import { ListingRow } from '../components/ListingRow';
-import { FilterBar, hasActiveFilter } from './FilterBar';
 
 const ICON_COVER_SIZE = 56;
 

@@ -14,9 +14,9 @@ import { spacing } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/types';
 import { useRecentSearches } from '@/state/recentSearches';
 
-import { CategoryGrid } from '../components/CategoryGrid';
 import { ListingResults } from './ListingResults';
 import { useSearchInput } from './useSearchInput';
+import { CategoryGrid } from '../components/CategoryGrid';
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const { t } = useTranslation(['listings', 'common']);

@@ -2,17 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { POST_COVER_SIZE, PostActions, PostSummary } from '@/components/content/PostSummary';
 import { useDeleteImageFiles } from '@/components/media/useDraftImages';
 import { confirmAction } from '@/components/overlay/confirmAction';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
-import { spacing } from '@/constants/theme';
 import { joinDetails, trimText } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
 import { useListingDraftWriter, type ListingDraft } from '@/state/listingDrafts';
 
-import { PostActions, PostSummary } from './PostSummary';
+import { ListingCover } from './ListingCover';
 
 export function DraftCard({ draft, onOpen }: { draft: ListingDraft; onOpen: () => void }) {
   const { t } = useTranslation(['listings', 'common']);
@@ -21,6 +21,7 @@ export function DraftCard({ draft, onOpen }: { draft: ListingDraft; onOpen: () =
   const deleteImageFiles = useDeleteImageFiles();
   const { category, title, images } = draft.values;
   const cover = images[0];
+  const coverUrl = cover?.fileName ? photos.getPhotoUri(cover.fileName) : cover?.url;
 
   async function discardDraft() {
     const isConfirmed = await confirmAction({
@@ -37,9 +38,11 @@ export function DraftCard({ draft, onOpen }: { draft: ListingDraft; onOpen: () =
   return (
     <Card testID="draft-card" style={styles.card}>
       <PostSummary
-        category={category}
+        cover={
+          <ListingCover size={POST_COVER_SIZE} category={category} title={title} url={coverUrl} />
+        }
         title={trimText(title) || t('drafts.untitled')}
-        coverUrl={cover?.fileName ? photos.getPhotoUri(cover.fileName) : cover?.url}
+
         details={joinDetails(t(`common:category.${category}`), formatRelativeTime(draft.savedAt))}
         tag={
           <Tag

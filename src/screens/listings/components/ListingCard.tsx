@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ViewDetailsLabel } from '@/components/store/ViewDetailsLabel';
 import { Card } from '@/components/ui/Card';
 import { Price } from '@/components/ui/Price';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -16,7 +17,6 @@ import { formatRelativeTime } from '@/lib/time';
 import { ListingCover } from './ListingCover';
 import { formatListingKind } from './listingLabels';
 import { useOpenListing } from './useOpenListing';
-import { ViewDetailsLabel } from './ViewDetailsLabel';
 
 const COVER_HEIGHT = 124;
 

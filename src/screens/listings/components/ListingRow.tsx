@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ViewDetailsLabel } from '@/components/store/ViewDetailsLabel';
 import { Card } from '@/components/ui/Card';
 import { Price } from '@/components/ui/Price';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,6 @@ import { HighlightedText } from './HighlightedText';
 import { ListingCover } from './ListingCover';
 import { formatListingKind } from './listingLabels';
 import { useOpenListing } from './useOpenListing';
-import { ViewDetailsLabel } from './ViewDetailsLabel';
 
 type ListingRowProps = {
   listing: ListingSummary;

@@ -51,7 +51,7 @@ export function DetailActions({
         targetId={listing.id}
         owner={listing.owner}
         variant={variant}
-        onBlocked={navigation.goBack}
+        onHidden={navigation.goBack}
       />
     </View>
   );

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '@/components/content/DetailSkeleton';
 import { Screen } from '@/components/layout/Screen';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
-import { getUsableData } from '@/components/query/queryState';
 import { QueryFallback, RefreshErrorNotice } from '@/components/query/QueryFallback';
+import { getUsableData } from '@/components/query/queryState';
 import { CATEGORIES } from '@/constants/categories';
 import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useSetFavorite } from '@/lib/api/favorites';
 import { useListing } from '@/lib/api/listings';
 import type { ScreenProps } from '@/navigation/types';
 
-import { ListingStatusNotice } from '../components/ListingStatusNotice';
 import { ContactBar } from './ContactBar';
 import { DetailLayout } from './DetailLayout';
-import { DetailSkeleton } from './DetailSkeleton';
 import { ListingBody } from './ListingBody';
 import { OtherListings } from './OtherListings';
 import { StorefrontBody } from './StorefrontBody';
+import { ListingStatusNotice } from '../components/ListingStatusNotice';
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   const { t } = useTranslation('listings');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ImageGrid } from '@/components/media/ImageGrid';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ProductGrid } from '@/components/products/ProductGrid';
+import { ViewDetailsLabel } from '@/components/store/ViewDetailsLabel';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Price } from '@/components/ui/Price';
@@ -17,9 +18,8 @@ import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
-import { formatListingKind } from '../components/listingLabels';
-import { ViewDetailsLabel } from '../components/ViewDetailsLabel';
 import { ListingLocation, TradeReminder } from './ListingBody';
+import { formatListingKind } from '../components/listingLabels';
 
 type StorefrontTab = 'intro' | 'products';
 

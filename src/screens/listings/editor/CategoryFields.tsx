@@ -16,8 +16,8 @@ import type { Schemas } from '@/lib/api/client';
 import type { ListingInput } from '@/lib/api/listings';
 import { getPriceUnits, type ListingFormValues } from '@/lib/listingForm';
 
+import type { ListingFormMethods } from './editorTypes';
 import { formatListingKind } from '../components/listingLabels';
-import type { ListingFormMethods } from './useDraftAutosave';
 
 const PROPERTY_DEALS = ['rent', 'sale'] as const;
 

@@ -8,7 +8,7 @@ import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
 import { DESCRIPTION_LIMITS } from '@/lib/listingForm';
 
-import type { ListingFormMethods } from './useDraftAutosave';
+import type { ListingFormMethods } from './editorTypes';
 
 export function DescriptionField({
   form,

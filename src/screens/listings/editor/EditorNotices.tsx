@@ -9,8 +9,8 @@ import type { Listing } from '@/lib/api/listings';
 import { trimText } from '@/lib/text';
 import { findListingDraft, useListingDrafts } from '@/state/listingDrafts';
 
+import type { EditorDraft } from './editorTypes';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
-import type { EditorDraft } from './useDraftAutosave';
 
 export function DraftSavedLabel({ draftId }: { draftId: string }) {
   const { t } = useTranslation('listings');

@@ -17,9 +17,9 @@ import { listingFormSchema, TITLE_LIMITS } from '@/lib/listingForm';
 import { CategoryFields } from './CategoryFields';
 import { DescriptionField } from './DescriptionField';
 import { DraftSavedLabel, EditNotices, ResumeDraftNotice } from './EditorNotices';
+import type { EditorDraft } from './editorTypes';
 import { ListingLocationField } from './ListingLocationField';
 import { PriceAndPhoneFields } from './PriceAndPhoneFields';
-import type { EditorDraft } from './useDraftAutosave';
 import { useListingSubmission } from './useListingSubmission';
 
 type ListingFormProps = {

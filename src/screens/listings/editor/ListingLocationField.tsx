@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LocationField } from '@/components/map/LocationField';
 
-import type { ListingFormMethods } from './useDraftAutosave';
+import type { ListingFormMethods } from './editorTypes';
 
 export function ListingLocationField({ form }: { form: ListingFormMethods }) {
   const { t } = useTranslation('listings');

@@ -15,8 +15,8 @@ import { findListingDraft } from '@/state/listingDrafts';
 import { useSession } from '@/state/session';
 
 import { CategoryStep } from './CategoryStep';
+import type { EditorDraft } from './editorTypes';
 import { ListingForm } from './ListingForm';
-import type { EditorDraft } from './useDraftAutosave';
 
 export function PostEditorScreen({ route }: ScreenProps<'PostEditor'>) {
   const { listingId, draftId, category } = route.params ?? {};

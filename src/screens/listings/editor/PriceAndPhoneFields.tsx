@@ -12,8 +12,8 @@ import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { getPriceUnits } from '@/lib/listingForm';
 
+import type { ListingFormMethods } from './editorTypes';
 import { formatPriceLabel } from '../components/listingLabels';
-import type { ListingFormMethods } from './useDraftAutosave';
 
 type PriceFieldsProps = { form: ListingFormMethods; category: ListingCategory };
 

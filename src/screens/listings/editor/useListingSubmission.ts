@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteImageFiles } from '@/components/media/useDraftImages';
 import { showToast } from '@/components/overlay/toast';
+import { useFormAutosave } from '@/hooks/useFormAutosave';
 import { ApiError, getErrorMessage } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
 import { useSubmitListing, type Listing, type ListingInput } from '@/lib/api/listings';
-import { FORM_FIELD_NAMES } from '@/lib/listingForm';
+import { FORM_FIELD_NAMES, hasUnsavedWork } from '@/lib/listingForm';
 import { useListingDraftWriter } from '@/state/listingDrafts';
 
-import { useDraftAutosave, type EditorDraft, type ListingFormMethods } from './useDraftAutosave';
+import type { EditorDraft, ListingFormMethods } from './editorTypes';
 
 const FIRST_CONTENT_VERSION = 1;
 
@@ -22,11 +23,20 @@ export function useListingSubmission(
 ) {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
-  const { saveNow, finishDraft } = useDraftAutosave(form, draft, editedListing);
-  const { saveDraft } = useListingDraftWriter();
+  const { saveDraft, deleteDraft } = useListingDraftWriter();
+  const { saveNow, stopSaving } = useFormAutosave(form, (values) => {
+    if (hasUnsavedWork(values, editedListing))
+      saveDraft({ id: draft.id, editedVersion: draft.editedVersion, values });
+    else deleteDraft(draft.id);
+  });
   const deleteImageFiles = useDeleteImageFiles();
   const mutation = useSubmitListing();
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  function finishDraft() {
+    stopSaving();
+    deleteDraft(draft.id);
+  }
 
   /** An earlier attempt did reach the server, and the form has changed since. */
   function openSubmittedListing(listingId: string) {

@@ -14,8 +14,8 @@ import { useConfig } from '@/lib/api/config';
 import { useListings, type ListingSummary } from '@/lib/api/listings';
 import { useUnreadNotificationCount } from '@/lib/api/notifications';
 
-import { ListingCard, ListingGridSkeleton } from '../components/ListingCard';
 import { HomeShortcuts } from './HomeShortcuts';
+import { ListingCard, ListingGridSkeleton } from '../components/ListingCard';
 
 export function HomeScreen() {
   const { t } = useTranslation(['listings', 'common']);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { POST_COVER_SIZE, PostActions, PostSummary } from '@/components/content/PostSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ContentStatusTag } from '@/components/ui/ContentStatusTag';
@@ -10,11 +11,11 @@ import type { Listing } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
 import { formatDate, formatRelativeTime } from '@/lib/time';
 
+import { useOwnerActions } from './useOwnerActions';
+import { ListingCover } from '../components/ListingCover';
 import { formatListingKind } from '../components/listingLabels';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
-import { PostActions, PostSummary } from '../components/PostSummary';
 import { useOpenListing } from '../components/useOpenListing';
-import { useOwnerActions } from './useOwnerActions';
 
 export function MyListingCard({ listing }: { listing: Listing }) {
   const { t } = useTranslation(['listings', 'common']);
@@ -30,9 +31,16 @@ export function MyListingCard({ listing }: { listing: Listing }) {
   return (
     <Card testID={`my-listing-${listing.id}`} style={styles.card}>
       <PostSummary
-        category={listing.category}
+        cover={
+          <ListingCover
+            size={POST_COVER_SIZE}
+            category={listing.category}
+            title={listing.title}
+            url={listing.imageUrls[0]}
+          />
+        }
         title={listing.title}
-        coverUrl={listing.imageUrls[0]}
+
         details={joinDetails(
           formatListingKind(listing),
           formatRelativeTime(listing.submittedAt),

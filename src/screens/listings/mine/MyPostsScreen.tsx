@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { StatusFilter } from '@/components/content/StatusFilter';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/query/PagedList';
 import { Button } from '@/components/ui/Button';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/lib/api/client';
@@ -13,17 +13,13 @@ import { useMyListingCounts, useMyListings } from '@/lib/api/listings';
 import type { ScreenProps } from '@/navigation/types';
 import { useListingDrafts, type ListingDraft } from '@/state/listingDrafts';
 
-import { DraftCard } from '../components/DraftCard';
 import { MyListingCard } from './MyListingCard';
-
-type Status = Schemas['ContentStatus'];
-
-const STATUSES: Status[] = ['pending', 'approved', 'rejected', 'closed'];
+import { DraftCard } from '../components/DraftCard';
 
 export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
-  const { t } = useTranslation(['listings', 'common']);
+  const { t } = useTranslation('listings');
   const isOnline = useIsOnline();
-  const [status, setStatus] = useState<Status>();
+  const [status, setStatus] = useState<Schemas['ContentStatus']>();
   const listingsQuery = useMyListings(status);
   const countsQuery = useMyListingCounts();
   const drafts = useListingDrafts();
@@ -48,20 +44,7 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
         />
       }
     >
-      <View style={styles.filters}>
-        <ChipRow<Status | undefined>
-          options={[
-            { value: undefined, label: t('common:all') },
-            ...STATUSES.map((value) => ({
-              value,
-              label: t(`common:contentStatus.${value}`),
-              count: countsQuery.data?.[value],
-            })),
-          ]}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
+      <StatusFilter value={status} onChange={setStatus} counts={countsQuery.data} />
       <PagedList
         key={status}
         query={listingsQuery}
@@ -91,6 +74,5 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingBottom: spacing.xs },
   newsLink: { flexShrink: 1, paddingHorizontal: spacing.md },
 });

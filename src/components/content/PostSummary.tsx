@@ -3,32 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ListingCategory } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
 
-import { ListingCover } from './ListingCover';
+export const POST_COVER_SIZE = 60;
 
 type PostSummaryProps = {
-  category: ListingCategory;
+  cover: ReactNode;
   title: string;
-  coverUrl: string | undefined;
+
   details: string;
   tag: ReactNode;
   onPress: () => void;
+  /** Shown below the title, such as a price. */
+  children?: ReactNode;
 };
 
-/** The top of a card for one of the user's own listings or drafts. */
-export function PostSummary({
-  category,
-  title,
-  coverUrl,
-  details,
-  tag,
-  onPress,
-}: PostSummaryProps) {
+/** The top of a card for one of the user's own listings, products or drafts. */
+export function PostSummary({ cover, title, details, tag, onPress, children }: PostSummaryProps) {
   return (
     <Touchable onPress={onPress} style={styles.summary}>
-      <ListingCover size={60} category={category} title={title} url={coverUrl} />
+      {cover}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
@@ -36,6 +30,7 @@ export function PostSummary({
           </Text>
           {tag}
         </View>
+        {children}
         <Text variant="caption" color="textMuted">
           {details}
         </Text>

@@ -1,0 +1,39 @@
+import { createAccountStore } from './accountStore';
+
+export type Draft<Values> = {
+  /** For new content, the idempotency key of its submission. For an edit, the content's ID. */
+  id: string;
+  /** Present for an edit: the contentVersion that it started from. */
+  editedVersion?: number;
+  values: Values;
+  savedAt: string;
+};
+
+/** Creates a persisted, per-account list of form drafts, most recently saved first. */
+export function createDraftStore<Values>(name: string) {
+  const store = createAccountStore<Draft<Values>[]>(name, []);
+
+  function useDrafts(): Draft<Values>[] {
+    return store.useValue()[0];
+  }
+
+  function findDraft(draftId: string | undefined): Draft<Values> | undefined {
+    return store.getValue().find((draft) => draft.id === draftId);
+  }
+
+  /** Writes drafts without subscribing to them. */
+  function useDraftWriter() {
+    const setDrafts = store.useSetValue();
+    return {
+      saveDraft: (draft: Omit<Draft<Values>, 'savedAt'>) =>
+        setDrafts((drafts) => [
+          { ...draft, savedAt: new Date().toISOString() },
+          ...drafts.filter(({ id }) => id !== draft.id),
+        ]),
+      deleteDraft: (draftId: string) =>
+        setDrafts((drafts) => drafts.filter(({ id }) => id !== draftId)),
+    };
+  }
+
+  return { useDrafts, findDraft, useDraftWriter };
+}
