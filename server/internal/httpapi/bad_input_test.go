@@ -135,13 +135,13 @@ func (f badInputFixture) sendBadInput(t *testing.T, method, path string, paramet
 func TestBadInputNeverCausesServerError(t *testing.T) {
 	document, err := openapi.GetSpec()
 	require.NoError(t, err)
-	server := apptest.NewServer(t, apptest.WithVariable("LISTINGS_PER_DAY", "1000"), apptest.WithVariable("NEWS_POSTS_PER_DAY", "1000"))
 
 	for path, item := range document.Paths.Map() {
 		for method, operation := range item.Operations() {
 			parameters := slices.Concat(operation.Parameters, item.Parameters)
 			if len(parameters) > 0 || operation.RequestBody != nil {
 				t.Run(operation.OperationID, func(t *testing.T) {
+					server := apptest.NewServer(t, apptest.WithVariable("LISTINGS_PER_DAY", "1000"), apptest.WithVariable("NEWS_POSTS_PER_DAY", "1000"))
 					newBadInputFixture(server).sendBadInput(t, method, path, parameters, operation.RequestBody)
 				})
 			}
