@@ -9,6 +9,7 @@ import (
 	"os"
 	"path/filepath"
 	"strconv"
+	"syscall"
 	"testing"
 	"time"
 
@@ -46,7 +47,7 @@ func startPostgres(t *testing.T) service {
 		process: newProcess(t, "postgres", "-D", dataDirectory, "-h", "127.0.0.1", "-p", port, "-k", ""),
 		url:     "postgres://postgres@127.0.0.1:" + port + "/zhenhao",
 	}
-	postgres.unprivileged = true
+	postgres.unprivileged, postgres.cleanupSignal = true, syscall.SIGQUIT
 	postgres.start()
 	waitUntil(t, "PostgreSQL accepts connections", func() error { return local.CreateDatabase(t.Context(), postgres.url) })
 	return postgres
