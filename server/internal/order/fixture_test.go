@@ -30,6 +30,11 @@ const (
 var (
 	pickup = apptest.JSON{"mode": "pickup"}
 	online = apptest.JSON{"payMethod": "online"}
+
+	storeSettings = apptest.JSON{
+		"deliveryFeeFen": deliveryFeeFen, "packagingFeeFen": packagingFeeFen, "minOrderFen": 2000,
+		"lat": 30.858, "lng": 120.246, "deliveryRadiusMeters": 3000,
+	}
 )
 
 // fixture is an open store with one menu item, and one user in each role.
@@ -56,8 +61,8 @@ func newFixtureOn(t *testing.T, server *apptest.Server) *fixture {
 		rider:     server.NewUserWith(local.UserOptions{Nickname: "张师傅", Roles: []model.Role{model.RoleRider}}),
 		moderator: server.NewUser(model.RoleModerator),
 	}
-	f.storeID = decodeID(f.merchant.Post("/stores", buildStore()))
-	f.noodleID = decodeID(f.merchant.Post("/stores/"+f.storeID.String()+"/items", apptest.JSON{"name": "雪菜肉丝面", "priceFen": noodlePriceFen}))
+	f.storeID = f.merchant.CreateStore(storeSettings).ID
+	f.noodleID = f.merchant.CreateMenuItem(f.storeID, apptest.JSON{"name": "雪菜肉丝面", "priceFen": noodlePriceFen}).ID
 	f.addressID = f.createAddress(apptest.JSON{"lat": 30.868, "lng": 120.246})
 	return f
 }
@@ -66,16 +71,8 @@ func decodeID(response *apptest.Response) uuid.UUID {
 	return apptest.Decode[struct{ ID uuid.UUID }](response).ID
 }
 
-func buildStore(overrides ...apptest.JSON) apptest.JSON {
-	return lo.Assign(apptest.JSON{
-		"name": "老街面馆", "hoursText": "10:00-21:00", "open": true, "supportsDelivery": true, "supportsPickup": true,
-		"deliveryFeeFen": deliveryFeeFen, "packagingFeeFen": packagingFeeFen, "minOrderFen": 2000,
-		"lat": 30.858, "lng": 120.246, "deliveryRadiusMeters": 3000,
-	}, lo.Assign(overrides...))
-}
-
 func (f *fixture) updateStore(overrides apptest.JSON) {
-	f.merchant.Put("/stores/"+f.storeID.String(), buildStore(overrides)).RequireSuccess()
+	f.merchant.Put("/stores/"+f.storeID.String(), apptest.BuildStoreBody(lo.Assign(storeSettings, overrides))).RequireSuccess()
 }
 
 func (f *fixture) createAddress(coordinates apptest.JSON) uuid.UUID {

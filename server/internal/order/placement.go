@@ -20,10 +20,10 @@ func (s *Service) Place(ctx context.Context, viewer model.Viewer, cart Cart) (Vi
 	if err != nil {
 		return View{}, err
 	}
-	now := s.Clock.Now()
-	orderID, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, id uuid.UUID) error {
-		order, err := s.buildOrder(tx, viewer, cart, now)
-		if err != nil {
+	now := s.getStoredNow()
+	var order *model.Order
+	orderID, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, id uuid.UUID) (err error) {
+		if order, err = s.buildOrder(tx, viewer, cart, now); err != nil {
 			return err
 		}
 		order.ID = id
@@ -32,7 +32,10 @@ func (s *Service) Place(ctx context.Context, viewer model.Viewer, cart Cart) (Vi
 	if err != nil {
 		return View{}, err
 	}
-	return s.Get(ctx, viewer, orderID)
+	if isRepeatedRequest := order == nil; isRepeatedRequest {
+		return s.Get(ctx, viewer, orderID)
+	}
+	return s.buildView(ctx, viewer, order)
 }
 
 func (s *Service) buildOrder(tx *gorm.DB, viewer model.Viewer, cart Cart, now time.Time) (*model.Order, error) {

@@ -112,7 +112,7 @@ func TestSoldOutItemIsNamedInTheRefusal(t *testing.T) {
 
 func TestQuoteLeavesASoldOutItemOutOfTheTotal(t *testing.T) {
 	f := newFixture(t)
-	soldOutID := decodeID(f.merchant.Post("/stores/"+f.storeID.String()+"/items", apptest.JSON{"name": "煎饺", "priceFen": 1000, "available": false}))
+	soldOutID := f.merchant.CreateMenuItem(f.storeID, apptest.JSON{"name": "煎饺", "available": false}).ID
 
 	quote := f.quoteCart(apptest.JSON{"items": []apptest.JSON{{"itemId": f.noodleID, "qty": 2}, {"itemId": soldOutID, "qty": 1}}})
 	assert.Equal(t, []openapi.UnavailableOrderItem{{ItemID: soldOutID, Name: new("煎饺")}}, quote.UnavailableItems)
