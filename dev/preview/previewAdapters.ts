@@ -3,8 +3,6 @@ import { nativeDocumentPicker } from '@/adapters/documentPicker';
 import { nativePushToken } from '@/adapters/pushToken';
 import { nativeSocket } from '@/adapters/socket';
 
-import { browserPhotos } from '../fakes/browserPhotos';
-import { createFakeCrashReporter } from '../fakes/crashReporter';
 import {
   browserFileSharing,
   browserNetwork,
@@ -13,6 +11,9 @@ import {
 } from './browserAdapters';
 import { previewLocation, previewMap } from './previewGeography';
 import { previewRecorder } from './previewRecorder';
+import { browserPhotos } from '../fakes/browserPhotos';
+import { createFakeCrashReporter } from '../fakes/crashReporter';
+import { createFakeOrderAlert } from '../fakes/orderAlert';
 
 export const previewAdapters: Adapters = {
   crashReporter: createFakeCrashReporter(),
@@ -21,6 +22,7 @@ export const previewAdapters: Adapters = {
   location: previewLocation,
   map: previewMap,
   network: browserNetwork,
+  orderAlert: createFakeOrderAlert(),
   photos: browserPhotos,
   pushToken: nativePushToken,
   recorder: previewRecorder,

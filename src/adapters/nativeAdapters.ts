@@ -1,6 +1,10 @@
 import type { Adapters } from './adapters';
 import { nativeCrashReporter } from './crashReporter';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeFileSharing } from './fileSharing';
+import { nativeLocation } from './location';
+import { nativeMap } from './map';
+import { nativeOrderAlert } from './nativeOrderAlert';
 import { nativePhotos } from './nativePhotos';
 import { nativeRecorder } from './nativeRecorder';
 import { nativeNetwork } from './network';
@@ -8,9 +12,6 @@ import { nativePushToken } from './pushToken';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSocket } from './socket';
 import { nativeUpload } from './upload';
-import { nativeDocumentPicker } from './documentPicker';
-import { nativeLocation } from './location';
-import { nativeMap } from './map';
 
 export const nativeAdapters: Adapters = {
   crashReporter: nativeCrashReporter,
@@ -19,6 +20,7 @@ export const nativeAdapters: Adapters = {
   location: nativeLocation,
   map: nativeMap,
   network: nativeNetwork,
+  orderAlert: nativeOrderAlert,
   photos: nativePhotos,
   pushToken: nativePushToken,
   recorder: nativeRecorder,

@@ -1,9 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 import { nativePushToken } from '@/adapters/pushToken';
 
-import { createFakeCrashReporter } from '../../dev/fakes/crashReporter';
-import { createFakePhotos } from '../../dev/fakes/fakePhotos';
-import { createFakeRecorder } from '../../dev/fakes/fakeRecorder';
 import {
   createFakeFileSharing,
   createFakeNetwork,
@@ -11,9 +8,13 @@ import {
   createNodeSocket,
   nodeUpload,
 } from './nodeAdapters';
+import { createFakeCrashReporter } from '../../dev/fakes/crashReporter';
 import { createFakeDocumentPicker } from '../../dev/fakes/documentPicker';
+import { createFakePhotos } from '../../dev/fakes/fakePhotos';
+import { createFakeRecorder } from '../../dev/fakes/fakeRecorder';
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeMap } from '../../dev/fakes/map';
+import { createFakeOrderAlert } from '../../dev/fakes/orderAlert';
 
 export function createTestAdapters() {
   return {
@@ -23,6 +24,7 @@ export function createTestAdapters() {
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    orderAlert: createFakeOrderAlert(),
     photos: createFakePhotos(),
     pushToken: nativePushToken,
     recorder: createFakeRecorder(),

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/database"
-	"zhenhao/server/internal/foodstore"
 	"zhenhao/server/internal/geo"
 	"zhenhao/server/internal/model"
 )
@@ -49,7 +48,7 @@ func (s *Service) QuoteCart(ctx context.Context, viewer model.Viewer, cart Cart)
 
 func (s *Service) buildQuote(db *gorm.DB, viewer model.Viewer, cart Cart) (Quote, error) {
 	var quote Quote
-	if err := db.Scopes(foodstore.ScopePublic(viewer)).Take(&quote.Store, "stores.id = ?", cart.StoreID).Error; err != nil {
+	if err := db.Scopes(model.ScopePublicStores(viewer)).Take(&quote.Store, "stores.id = ?", cart.StoreID).Error; err != nil {
 		return Quote{}, database.ReplaceNotFound(err, errStoreNotFound)
 	}
 	if cart.Mode == model.ModeDelivery && cart.AddressID != nil {

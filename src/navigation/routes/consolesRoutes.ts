@@ -1,3 +1,7 @@
+import { OrderCasesScreen } from '@/screens/consoles/cases/OrderCasesScreen';
+import { MerchantConsoleScreen } from '@/screens/consoles/merchant/MerchantConsoleScreen';
+import { RiderConsoleScreen } from '@/screens/consoles/rider/RiderConsoleScreen';
+
 import type { RouteTable } from '../routeDefinition';
 
 export type ConsolesParamList = {
@@ -6,4 +10,20 @@ export type ConsolesParamList = {
   OrderCases: undefined;
 };
 
-export const consolesRoutes: RouteTable<ConsolesParamList> = {};
+export const consolesRoutes: RouteTable<ConsolesParamList> = {
+  MerchantConsole: {
+    component: MerchantConsoleScreen,
+    path: 'merchant',
+    requires: { signIn: true, role: 'merchant' },
+  },
+  RiderConsole: {
+    component: RiderConsoleScreen,
+    path: 'rider',
+    requires: { signIn: true, role: 'rider' },
+  },
+  OrderCases: {
+    component: OrderCasesScreen,
+    path: 'moderation/order-cases',
+    requires: { signIn: true, role: 'moderator' },
+  },
+};

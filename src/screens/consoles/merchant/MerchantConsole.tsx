@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { spacing } from '@/constants/theme';
+import type { Schemas } from '@/lib/api/client';
+import { useMerchantQueue } from '@/lib/api/consoles';
+import { isOrderOpen } from '@/lib/api/orders';
+
+import { ActiveOrders } from './ActiveOrders';
+import { AfterSaleCard } from './AfterSaleCard';
+import { MerchantOrderCard } from './MerchantOrderCard';
+import { MerchantToday } from './MerchantToday';
+import { StoreBar } from './StoreBar';
+import { useOrderAlert } from './useOrderAlert';
+import { actionStyles } from '../shared/ActionRow';
+import { OrderQueue } from '../shared/OrderQueue';
+
+type Tab = 'new' | 'active' | 'afterSales' | 'today';
+
+export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
+  const { t } = useTranslation('consoles');
+  const navigation = useNavigation();
+  const [tab, setTab] = useState<Tab>('new');
+  const queue = useMerchantQueue('open');
+  const afterSales = useMerchantQueue('openAfterSale');
+  const newOrders = queue.data?.filter((order) => order.status === 'pending');
+  const activeOrders = queue.data?.filter(
+    (order) => order.status !== 'pending' && isOrderOpen(order),
+  );
+  const newCount = newOrders?.length ?? 0;
+  const activeCount = activeOrders?.length ?? 0;
+  useOrderAlert(newCount > 0);
+
+  return (
+    <Screen
+      title={t('merchant.title')}
+      offlineMessage={t('merchant.offline')}
+      headerRight={
+        <IconButton
+          icon="settings-outline"
+          label={t('merchant.settings')}
+          onPress={() => navigation.navigate('StoreSettings')}
+        />
+      }
+      // A bar at the bottom announces new orders without moving the buttons under the cook's finger.
+      footer={
+        tab !== 'new' &&
+        newCount > 0 && (
+          <Button
+            icon="notifications"
+            label={t('merchant.showNewOrders', { count: newCount })}
+            onPress={() => setTab('new')}
+            style={actionStyles.main}
+          />
+        )
+      }
+    >
+      <View style={styles.controls}>
+        <StoreBar store={store} />
+        <SegmentedControl<Tab>
+          value={tab}
+          onChange={setTab}
+          options={[
+            { value: 'new', label: t('merchant.tabs.new'), count: newCount },
+            { value: 'active', label: t('merchant.tabs.active'), count: activeCount },
+            {
+              value: 'afterSales',
+              label: t('merchant.tabs.afterSales'),
+              count: afterSales.data?.length,
+            },
+            { value: 'today', label: t('today.tab') },
+          ]}
+        />
+      </View>
+      {tab === 'new' && (
+        <OrderQueue
+          query={{ ...queue, data: newOrders }}
+          card={MerchantOrderCard}
+          empty={{
+            icon: store.open ? 'notifications' : 'moon',
+            title: t(store.open ? 'merchant.empty.new' : 'merchant.empty.closed'),
+            message: t(store.open ? 'merchant.empty.newHint' : 'merchant.empty.closedHint'),
+            action:
+              activeCount > 0
+                ? {
+                    label: t('merchant.showActiveOrders', { count: activeCount }),
+                    onPress: () => setTab('active'),
+                  }
+                : undefined,
+          }}
+        />
+      )}
+      {tab === 'active' && <ActiveOrders query={{ ...queue, data: activeOrders }} />}
+      {tab === 'afterSales' && (
+        <OrderQueue
+          query={afterSales}
+          card={AfterSaleCard}
+          empty={{
+            icon: 'happy',
+            hue: 'green',
+            title: t('merchant.empty.afterSales'),
+            message: t('merchant.empty.afterSalesHint'),
+          }}
+        />
+      )}
+      {tab === 'today' && <MerchantToday />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Screen } from '@/components/layout/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { spacing } from '@/constants/theme';
+import { useRiderQueue } from '@/lib/api/consoles';
+
+import { RiderOrderCard } from './RiderOrderCard';
+import { RiderToday } from './RiderToday';
+import { OrderQueue } from '../shared/OrderQueue';
+
+type Tab = 'available' | 'assigned' | 'today';
+
+export function RiderConsoleScreen() {
+  const { t } = useTranslation('consoles');
+  const [tab, setTab] = useState<Tab>('available');
+  const available = useRiderQueue('available');
+  const assigned = useRiderQueue('assigned');
+  const assignedCount = assigned.data?.length ?? 0;
+
+  return (
+    <Screen title={t('rider.title')}>
+      <SegmentedControl<Tab>
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: 'available', label: t('rider.tabs.available'), count: available.data?.length },
+          { value: 'assigned', label: t('rider.tabs.assigned'), count: assignedCount },
+          { value: 'today', label: t('today.tab') },
+        ]}
+        style={styles.tabs}
+      />
+      {tab === 'available' && (
+        <OrderQueue
+          query={available}
+          card={RiderOrderCard}
+          empty={{
+            icon: 'bicycle',
+            hue: 'green',
+            title: t('rider.empty.available'),
+            message: t('rider.empty.availableHint'),
+            action:
+              assignedCount > 0
+                ? {
+                    label: t('rider.showAssigned', { count: assignedCount }),
+                    onPress: () => setTab('assigned'),
+                  }
+                : undefined,
+          }}
+        />
+      )}
+      {tab === 'assigned' && (
+        <OrderQueue
+          query={assigned}
+          card={RiderOrderCard}
+          empty={{
+            icon: 'bag-handle',
+            title: t('rider.empty.assigned'),
+            action: { label: t('rider.showAvailable'), onPress: () => setTab('available') },
+          }}
+        />
+      )}
+      {tab === 'today' && <RiderToday />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

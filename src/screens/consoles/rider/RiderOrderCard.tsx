@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { Notice } from '@/components/ui/Notice';
+import { Price } from '@/components/ui/Price';
+import { Text } from '@/components/ui/Text';
+import type { Order } from '@/lib/api/orders';
+
+import { ActionButton } from '../shared/ActionButton';
+import { ActionRow, actionStyles } from '../shared/ActionRow';
+import { CustomerRow } from '../shared/CustomerRow';
+import { ItemSummary } from '../shared/ItemSummary';
+import { OrderCard } from '../shared/OrderCard';
+import { PaymentRow } from '../shared/PaymentRow';
+import { StageTag } from '../shared/StageTag';
+import { StoreRow } from '../shared/StoreRow';
+
+export function RiderOrderCard({ order }: { order: Order }) {
+  const { t } = useTranslation('consoles');
+  const isAssigned = order.riderId !== undefined;
+  return (
+    <OrderCard
+      order={order}
+      tags={<StageTag order={order} />}
+      trailing={
+        <View accessible>
+          <Price fen={order.deliveryFen} />
+          <Text variant="caption" color="textMuted" align="right">
+            {t('rider.deliveryFee')}
+          </Text>
+        </View>
+      }
+    >
+      <StoreRow store={order.store} canNavigate={order.status !== 'delivering'} />
+      <CustomerRow order={order} canNavigate />
+      {order.note ? <Notice icon="chatbox-ellipses" message={order.note} /> : null}
+      <Divider />
+      <ItemSummary items={order.items} />
+      <PaymentRow order={order} />
+      <ActionRow>
+        <ActionButton order={order} action="release" variant="secondary" />
+        <ActionButton order={order} action="claim" />
+        <ActionButton order={order} action="pickUp" />
+        <ActionButton order={order} action="deliver" />
+        {isAssigned && order.status === 'accepted' && (
+          <Button
+            label={t('rider.waitingForStore')}
+            variant="tinted"
+            disabled
+            onPress={() => undefined}
+            style={actionStyles.main}
+          />
+        )}
+      </ActionRow>
+    </OrderCard>
+  );
+}
