@@ -7,9 +7,6 @@ export const products = {
   detail: {
     title: 'Product',
     removed: 'This product is no longer available',
-    description: 'About this product',
-    viewDetails: 'View details',
-    storefront: 'Storefront',
     otherProducts: 'More from this storefront',
     reminder: 'Check a sample first, and be careful with deposits and transfers.',
   },

@@ -7,9 +7,6 @@ export const products = {
   detail: {
     title: '产品详情',
     removed: '这个产品已下架',
-    description: '产品介绍',
-    viewDetails: '查看详情',
-    storefront: '店铺',
     otherProducts: '店里的其他产品',
     reminder: '请先看样验货，付定金和转账前务必核实。',
   },

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/layout/Screen';
+import { QueryFallback } from '@/components/query/QueryFallback';
+import { getUsableData } from '@/components/query/queryState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { createIdempotencyKey } from '@/lib/api/idempotency';
+import { useMyIndustryEntries, useProduct } from '@/lib/api/products';
+import { convertProductToValues, createEmptyValues } from '@/lib/productForm';
+import type { ScreenProps } from '@/navigation/types';
+import { findProductDraft } from '@/state/productDrafts';
+import { useSession } from '@/state/session';
+
+import { ProductForm } from './ProductForm';
+
+export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
+  const { productId, draftId } = route.params ?? {};
+  if (productId) return <ExistingProductEditor key={productId} productId={productId} />;
+  return <NewProductEditor key={draftId} initialDraftId={draftId} />;
+}
+
+function NewProductEditor({ initialDraftId }: { initialDraftId?: string }) {
+  const { t } = useTranslation('products');
+  const navigation = useNavigation();
+  const entriesQuery = useMyIndustryEntries();
+  const entries = getUsableData(entriesQuery);
+  const [savedDraft] = useState(() => findProductDraft(initialDraftId));
+  const [newDraftId] = useState(createIdempotencyKey);
+
+  if (savedDraft) return <ProductForm draft={savedDraft} entries={entries ?? []} />;
+  if (!entries) {
+    return (
+      <Screen scroll title={t('editor.createTitle')}>
+        <QueryFallback query={entriesQuery} skeleton={<SkeletonRows imageSize={0} />} />
+      </Screen>
+    );
+  }
+  const [firstEntry] = entries;
+  if (!firstEntry) {
+    return (
+      <Screen scroll title={t('editor.createTitle')}>
+        <EmptyState
+          icon="storefront"
+          title={t('editor.noStorefrontTitle')}
+          message={t('editor.noStorefrontMessage')}
+          action={{
+            label: t('editor.createStorefront'),
+            onPress: () => navigation.navigate('PostEditor', { category: 'kidswear' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  // A product cannot move later, so with several storefronts the user must choose one.
+  const values = createEmptyValues(entries.length === 1 ? firstEntry.id : '');
+  return <ProductForm draft={{ id: newDraftId, values }} entries={entries} />;
+}
+
+function ExistingProductEditor({ productId }: { productId: string }) {
+  const { t } = useTranslation('products');
+  const productQuery = useProduct(productId);
+  const product = getUsableData(productQuery);
+  const accountId = useSession((session) => session.user?.id);
+
+  if (!product) {
+    return (
+      <Screen scroll title={t('editor.editTitle')}>
+        <QueryFallback
+          query={productQuery}
+          skeleton={<SkeletonRows imageSize={0} />}
+          removedTitle={t('detail.removed')}
+        />
+      </Screen>
+    );
+  }
+  if (product.ownerId !== accountId || product.takenDownAt) {
+    return (
+      <Screen scroll title={t('editor.editTitle')}>
+        <EmptyState
+          icon="lock-closed"
+          hue="indigo"
+          title={t('editor.notEditable')}
+          message={t(product.takenDownAt ? 'status.takenDown' : 'editor.notOwner')}
+        />
+      </Screen>
+    );
+  }
+  const draft = findProductDraft(productId) ?? {
+    id: productId,
+    editedVersion: product.contentVersion,
+    values: convertProductToValues(product),
+  };
+  // An untouched form restarts from a newer version of the product; a saved draft keeps its own.
+  return (
+    <ProductForm
+      key={draft.editedVersion}
+      draft={draft}
+      entries={[product.entry]}
+      editedProduct={product}
+    />
+  );
+}

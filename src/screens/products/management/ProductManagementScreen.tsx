@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatusFilter } from '@/components/content/StatusFilter';
+import { Screen } from '@/components/layout/Screen';
+import { PagedList } from '@/components/query/PagedList';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Schemas } from '@/lib/api/client';
+import { useMyProductCounts, useMyProducts } from '@/lib/api/products';
+import type { ScreenProps } from '@/navigation/types';
+import { useProductDrafts } from '@/state/productDrafts';
+
+import { MyProductCard } from './MyProductCard';
+import { ProductDraftCard } from './ProductDraftCard';
+
+export function ProductManagementScreen({ navigation }: ScreenProps<'ProductManagement'>) {
+  const { t } = useTranslation('products');
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState<Schemas['ContentStatus']>();
+  const productsQuery = useMyProducts(status);
+  const countsQuery = useMyProductCounts();
+  const drafts = useProductDrafts();
+  const showsDrafts = status === undefined && drafts.length > 0;
+  const addAction = {
+    label: t('management.add'),
+    disabled: !isOnline,
+    onPress: () => navigation.navigate('ProductEditor'),
+  };
+  const emptyState = status
+    ? { title: t('management.emptyForStatus') }
+    : { title: t('management.emptyTitle'), message: t('management.emptyMessage') };
+
+  return (
+    <Screen title={t('management.title')}>
+      <StatusFilter value={status} onChange={setStatus} counts={countsQuery.data} />
+      <PagedList
+        key={status}
+        query={productsQuery}
+        onRefresh={() => Promise.all([productsQuery.refetch(), countsQuery.refetch()])}
+        keyExtractor={(product) => product.id}
+        // The key keeps a recycled cell from inheriting another product's request state.
+        renderItem={(product) => <MyProductCard key={product.id} product={product} />}
+        header={
+          showsDrafts && drafts.map((draft) => <ProductDraftCard key={draft.id} draft={draft} />)
+        }
+        empty={{ ...emptyState, icon: 'shirt', action: addAction }}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      />
+      {productsQuery.data?.length !== 0 && <FloatingButton {...addAction} />}
+    </Screen>
+  );
+}
