@@ -1,13 +1,182 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
-import { completeSignIn } from '../support/interactions';
+import { createWrongCode } from '../support/accountFixtures';
+import { completeSignIn, confirmDialog, fillField, pressControl, requestCode } from '../support/interactions';
+import { failRequests, interceptRequests, sentRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
-import { createRandomPhone } from '../support/testApi';
+import { SESSION_TOKEN_KEY } from '../support/storedState';
+import { createRandomPhone, createUser, getSmsCode, guestApi } from '../support/testApi';
 
-test('a new phone number signs in with the code it received', async () => {
-  await renderApp({ path: 'sign-in' });
+describe('requesting a code', () => {
+  test('sends no phone number until the privacy policy is ticked', async () => {
+    await renderApp({ path: 'sign-in' });
+    await fillField('Phone number', createRandomPhone());
 
-  await completeSignIn(createRandomPhone());
+    await pressControl('Send code');
 
-  expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+    expect(await screen.findByText(/Tick the box/)).toBeOnTheScreen();
+    expect(sentRequests).not.toContain('POST /auth/code');
+  });
+
+  test('names the problem with an incomplete number', async () => {
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode('1380000');
+
+    expect(await screen.findByText('Enter an 11-digit mobile number')).toBeOnTheScreen();
+  });
+
+  test('accepts a number with +86 and spaces', async () => {
+    const phone = createRandomPhone();
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode(`+86 ${phone.slice(0, 3)} ${phone.slice(3)}`);
+
+    await screen.findByLabelText('Verification code');
+    expect(await getSmsCode(phone)).toMatch(/^\d{6}$/);
+  });
+
+  test('disables resending during the countdown', async () => {
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode(createRandomPhone());
+
+    expect(await screen.findByRole('button', { name: /Resend in \d+ s/ })).toBeDisabled();
+  });
+
+  test('enables resending after the countdown', async () => {
+    const delivery = { resendAfterSeconds: 1, expiresInSeconds: 300 };
+    interceptRequests('post', '/auth/code', () => HttpResponse.json(delivery));
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode(createRandomPhone());
+
+    expect(await screen.findByRole('button', { name: 'Resend code' })).toBeEnabled();
+  });
+
+  test('too soon after another request, still takes the earlier code', async () => {
+    const phone = createRandomPhone();
+    await guestApi.post('/auth/code', { body: { phone } });
+    await renderApp({ path: 'sign-in' });
+
+    await completeSignIn(phone);
+
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [429, 'code_phone_limit', "This number has reached today's limit."],
+    [503, 'sms_unavailable', 'The text message could not be sent.'],
+  ])("shows the server's message for %i %s", async (status, code, message) => {
+    failRequests('post', '/auth/code', status, { code, message });
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode(createRandomPhone());
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('is disabled offline, with a notice', async () => {
+    await renderApp({ path: 'sign-in', offline: true });
+
+    expect(await screen.findByText(/Signing in needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeDisabled();
+  });
+});
+
+describe('entering the code', () => {
+  test('a wrong code is refused under the field', async () => {
+    const phone = createRandomPhone();
+    await renderApp({ path: 'sign-in' });
+    await requestCode(phone);
+    await screen.findByLabelText('Verification code');
+
+    await fillField('Verification code', createWrongCode(await getSmsCode(phone)));
+    await pressControl('Sign in');
+
+    expect(await screen.findByText('That code is wrong. Attempts left: 4.')).toBeOnTheScreen();
+  });
+
+  test('changing the number asks for a new code', async () => {
+    await renderApp({ path: 'sign-in' });
+    await requestCode(createRandomPhone());
+    await screen.findByLabelText('Verification code');
+
+    await fillField('Phone number', createRandomPhone());
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeEnabled();
+  });
+
+  test('continues to the screen that required sign-in', async () => {
+    await renderApp({ path: 'me/security' });
+
+    await completeSignIn(createRandomPhone());
+
+    expect(await screen.findByText('Export my data')).toBeOnTheScreen();
+  });
+
+  test('says that a deleted account is restored', async () => {
+    const { api, user } = await createUser();
+    await api.post('/me/deletion-request');
+    await renderApp({ path: 'sign-in' });
+
+    await completeSignIn(user.phone);
+
+    expect(await screen.findByText(/Your account and posts are restored/)).toBeOnTheScreen();
+  });
+});
+
+describe('the session', () => {
+  test('survives a restart', async () => {
+    const { user } = await createUser({ nickname: 'Lin' });
+    const app = await renderApp({ path: 'sign-in' });
+    await completeSignIn(user.phone);
+
+    await app.restart('me');
+
+    expect(await screen.findByText('Lin')).toBeOnTheScreen();
+  });
+
+  test('keeps its token out of AsyncStorage', async () => {
+    const app = await renderApp({ path: 'sign-in' });
+
+    await completeSignIn(createRandomPhone());
+
+    const token = await app.adapters.secureStorage.getItem(SESSION_TOKEN_KEY);
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(token).toEqual(expect.any(String));
+    expect(JSON.stringify(entries)).not.toContain(token);
+  });
+
+  test('does not survive a reinstall that keeps the keychain', async () => {
+    const app = await renderApp({ user: await createUser(), path: 'me' });
+    await AsyncStorage.removeItem('session');
+
+    await app.restart('me');
+
+    expect(await screen.findByText('Sign in or register')).toBeOnTheScreen();
+    expect(await app.adapters.secureStorage.getItem(SESSION_TOKEN_KEY)).toBeNull();
+  });
+
+  test('ends with a notice when the server has revoked it', async () => {
+    const user = await createUser();
+    await user.api.post('/auth/logout');
+
+    await renderApp({ user, path: 'me' });
+
+    expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+    expect(screen.getByText('Sign in or register')).toBeOnTheScreen();
+  });
+
+  test('is revoked on the server by signing out', async () => {
+    const user = await createUser();
+    await renderApp({ user, path: 'me' });
+
+    await pressControl('Sign out');
+    await confirmDialog('Sign out');
+
+    await waitFor(() => expect(user.api.get('/me')).rejects.toMatchObject({ status: 401 }));
+  });
 });

@@ -5,7 +5,7 @@ import { useGuestTerms } from '@/state/guestTerms';
 import { expireSession, useSession } from '@/state/session';
 
 import { createApi, type ApiRequest } from './createApi';
-import { convertAxiosError } from './errors';
+import { ApiError, convertAxiosError, createNetworkError } from './errors';
 import type { components } from './schema.gen';
 
 export type Schemas = components['schemas'];
@@ -39,7 +39,8 @@ function buildHeaders(token: string | null, idempotencyKey?: string) {
 
 async function sendRequest(request: ApiRequest): Promise<unknown> {
   const { onProgress } = request;
-  const token = request.token ?? useSession.getState().token;
+  const session = useSession.getState();
+  const token = request.token ?? session.token;
   try {
     const response = await httpClient.request<unknown>({
       method: request.method,
@@ -51,6 +52,14 @@ async function sendRequest(request: ApiRequest): Promise<unknown> {
       signal: request.signal,
       onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
     });
+    // A Wi-Fi login page answers every request with HTML and status 200.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw createNetworkError();
+    }
+    const currentUser = useSession.getState().user;
+    if (session.user && currentUser && session.user.id !== currentUser.id) {
+      throw new ApiError({ code: 'account_changed', message: i18n.t('app:sessionExpired') });
+    }
     return response.status === 204 ? undefined : response.data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;

@@ -35,11 +35,15 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
+export function createNetworkError(): ApiError {
+  return new ApiError({ code: 'network_error', message: i18n.t('app:errors.network') });
+}
+
 export function convertAxiosError({ response, code }: AxiosError): ApiError {
   if (!response) {
     return code === 'ECONNABORTED' || code === 'ETIMEDOUT'
       ? new ApiError({ code: 'timeout', message: i18n.t('app:errors.timeout') })
-      : new ApiError({ code: 'network_error', message: i18n.t('app:errors.network') });
+      : createNetworkError();
   }
   const { status, data, headers } = response;
   // A proxy in front of the server answers with its own body.

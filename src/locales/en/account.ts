@@ -56,6 +56,8 @@ export const account = {
     riderConsole: 'Rider Console',
     moderation: 'Moderation',
     orderCases: 'Order Cases',
+    productCount_one: '{{count}} item',
+    productCount_other: '{{count}} items',
     newOrders_one: '{{count}} new order',
     newOrders_other: '{{count}} new orders',
     pendingItems: '{{count}} to review',

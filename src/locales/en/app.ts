@@ -2,6 +2,7 @@ export const app = {
   tabs: { Home: 'Home', NewsFeed: 'News', FoodHome: 'Food', Me: 'Me', post: 'New post' },
   postOfflineHint: 'Posting needs a connection',
   sessionExpired: 'You were signed out. Sign in again to continue.',
+  discard: { title: 'Discard your changes?', keepEditing: 'Keep editing' },
   forbidden: {
     title: "This page isn't open to your account",
     message: "Ask the town's operator if you need access.",

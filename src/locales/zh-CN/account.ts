@@ -55,6 +55,7 @@ export const account = {
     riderConsole: '骑手工作台',
     moderation: '审核',
     orderCases: '订单申诉',
+    productCount_other: '{{count}} 件',
     newOrders_other: '{{count}} 个新订单',
     pendingItems: '{{count}} 条待处理',
     settings: '设置',

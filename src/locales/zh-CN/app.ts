@@ -2,6 +2,7 @@ export const app = {
   tabs: { Home: '首页', NewsFeed: '镇上事', FoodHome: '外卖', Me: '我的', post: '发布信息' },
   postOfflineHint: '联网后才能发布',
   sessionExpired: '登录已失效，请重新登录',
+  discard: { title: '放弃修改？', keepEditing: '继续编辑' },
   forbidden: {
     title: '你的账号不能使用此页面',
     message: '如需开通，请联系平台运营方。',

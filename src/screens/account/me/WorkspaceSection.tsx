@@ -5,6 +5,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useHasRole } from '@/state/session';
 
+import { NewOrderTag, PendingReviewTag, ProductCount } from './workspaceStatus';
+
 /** One entry per role of the account; nothing for a plain resident. */
 export function WorkspaceSection() {
   const { t } = useTranslation('account');
@@ -20,6 +22,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="shirt-outline"
           title={t('me.productManagement')}
+ trailing={<ProductCount />}
           onPress={() => navigation.navigate('ProductManagement')}
         />
       )}
@@ -27,6 +30,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="storefront-outline"
           title={t('me.merchantConsole')}
+ trailing={<NewOrderTag />}
           onPress={() => navigation.navigate('MerchantConsole')}
         />
       )}
@@ -41,6 +45,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="shield-checkmark-outline"
           title={t('me.moderation')}
+ trailing={<PendingReviewTag />}
           onPress={() => navigation.navigate('Moderation')}
         />
       )}

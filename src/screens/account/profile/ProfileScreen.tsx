@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUpdateProfile } from '@/lib/api/account';
@@ -38,6 +39,7 @@ export function ProfileScreen() {
     values: { nickname, avatarUrl: toDraftImages([avatarUrl]) },
   });
   const { isDirty } = form.formState;
+  useDiscardConfirmation(isDirty);
 
   function submitProfile(profile: Schemas['ProfileRequest']): void {
     updateProfile.mutate(profile, {
