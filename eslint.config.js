@@ -5,6 +5,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 
+const storeImageRule = require('./dev/lint/storeImageRule');
+
 const screenAreas = readdirSync(path.join(__dirname, 'src/screens'));
 
 /** Forbids the directories in `sources` to the code in `target`. */
@@ -101,6 +103,11 @@ module.exports = defineConfig([
   {
     files: ['src/components/media/RemoteImage.tsx', 'src/components/ui/AppIcon.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: [alertImport, clientImport] }] },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    plugins: { zhenhao: { rules: { 'store-image': storeImageRule } } },
+    rules: { 'zhenhao/store-image': 'error' },
   },
   {
     files: ['src/constants/theme.ts'],
