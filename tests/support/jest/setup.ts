@@ -10,6 +10,8 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeAll(() => mockServer.listen({ onUnhandledRequest: 'bypass' }));
 
 beforeEach(async () => {
+  // A real server and socket update the app at any time, which act() cannot enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   mockServer.resetHandlers();
   sentRequests.length = 0;
   await AsyncStorage.clear();
