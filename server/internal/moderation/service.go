@@ -27,7 +27,7 @@ const (
 type Config struct {
 	// BacklogAge is how long the oldest pending item waits before the operator gets an email.
 	BacklogAge       time.Duration `env:"MODERATION_BACKLOG_AGE" envDefault:"2h"`
-	DailyReportLimit int           `env:"DAILY_REPORT_LIMIT" envDefault:"50"`
+	DailyReportLimit int           `env:"REPORTS_PER_DAY" envDefault:"50"`
 }
 
 // Service implements the moderator's tools and the residents' reports.
