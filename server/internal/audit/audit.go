@@ -1,5 +1,5 @@
-// Package audit holds what every domain with moderator actions shares: the audit log and the
-// conflict-of-interest rule. It imports no domain, so that any domain can import it.
+// Package audit holds what every domain with moderator actions shares: the audit log, the conflict-of-interest
+// rule and the protection of the last moderator. It imports no domain, so that any domain can import it.
 package audit
 
 import (

@@ -12,8 +12,8 @@ import (
 	"zhenhao/server/internal/locale"
 )
 
-// ActiveModeratorCondition matches the rows of users that can act as a moderator.
-const ActiveModeratorCondition = `'moderator' = ANY (roles) AND suspended_at IS NULL AND deletion_requested_at IS NULL`
+// activeModeratorCondition matches the rows of users that can act as a moderator.
+const activeModeratorCondition = `'moderator' = ANY (roles) AND suspended_at IS NULL AND deletion_requested_at IS NULL`
 
 var errOwnCase = apperror.Forbidden("own_case", locale.Text{
 	Chinese: "这与你本人有关，请交给其他审核员处理",
@@ -22,7 +22,7 @@ var errOwnCase = apperror.Forbidden("own_case", locale.Text{
 
 // BuildSoleModeratorCondition is true while no moderator other than moderatorID is active.
 func BuildSoleModeratorCondition(moderatorID uuid.UUID) clause.Expr {
-	return gorm.Expr(`NOT EXISTS (SELECT 1 FROM users WHERE `+ActiveModeratorCondition+` AND id <> ?)`, moderatorID)
+	return gorm.Expr(`NOT EXISTS (SELECT 1 FROM users WHERE `+activeModeratorCondition+` AND id <> ?)`, moderatorID)
 }
 
 // RequireImpartial returns a 403 error when moderatorID is one of partyIDs and another moderator is active.

@@ -34,10 +34,6 @@ var (
 		Chinese: "这条内容没有被下架",
 		English: "This is not taken down.",
 	})
-	errLastModerator = apperror.Conflict("last_moderator", locale.Text{
-		Chinese: "这是最后一位审核员，请先授权另一位",
-		English: "This is the last moderator. Grant the role to someone else first.",
-	})
 	errModeratorSuspension = apperror.Conflict("moderator_not_suspendable", locale.Text{
 		Chinese: "请先取消对方的审核员身份，再封禁",
 		English: "Revoke the moderator role before suspending this user.",

@@ -62,7 +62,7 @@ func (s *Service) RevokeRole(ctx context.Context, moderatorID, userID uuid.UUID,
 	}
 	return s.runUserAction(ctx, moderatorID, userID, func(a action) error {
 		if role == model.RoleModerator {
-			if err := a.requireRemainingModerator(userID); err != nil {
+			if err := audit.RequireRemainingModerator(a.tx, userID); err != nil {
 				return err
 			}
 		}
@@ -78,18 +78,4 @@ func (s *Service) RevokeRole(ctx context.Context, moderatorID, userID uuid.UUID,
 		}
 		return a.notifyAccountChange(userID, insertNoun(titleRoleRevoked, roleNames[role]), bodyRoleRevoked)
 	})
-}
-
-// requireRemainingModerator locks every moderator, so that two who revoke each other cannot both succeed.
-func (a action) requireRemainingModerator(leavingUserID uuid.UUID) error {
-	var moderatorIDs []uuid.UUID
-	err := a.tx.Model(&model.User{}).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-		Where(audit.ActiveModeratorCondition).Order("id").Pluck("id", &moderatorIDs).Error
-	if err != nil {
-		return fmt.Errorf("lock moderators: %w", err)
-	}
-	if len(lo.Without(moderatorIDs, leavingUserID)) == 0 {
-		return errLastModerator
-	}
-	return nil
 }
