@@ -24,6 +24,8 @@ test.each([
   ['(010) 8888 6666', '01088886666'],
   ['+86 572 3188888', '05723188888'],
   ['400-811-1111', '4008111111'],
+  ['95338', '95338'],
+  ['3188888', '3188888'],
 ])('parseContactPhone accepts the landline %p', (input, expected) => {
   expect(parseContactPhone(input)).toBe(expected);
 });

@@ -41,7 +41,7 @@ test('sign in, post with 3 photos, approve, search and call', async ({ app, page
   await test.step('a guest finds the listing and calls', async () => {
     await app.open();
     await app.pressControl('Search jobs, homes, goods');
-    await app.getByRole('searchbox', 'Search jobs, homes, goods').fill(title);
+    await app.getByRole('searchbox', 'Search listings').fill(title);
     await app.pressControl('Search');
     await app.pressControl(new RegExp(`^${title}.*training wheels`));
     await expect(app.getByText('1 / 3')).toBeVisible();

@@ -64,7 +64,7 @@ test('an empty and a failed list', async ({ app }) => {
 
 test('search', async ({ app }) => {
   await app.open('search');
-  const searchBox = app.getByRole('searchbox', '搜工作、房子、二手、库存');
+  const searchBox = app.getByRole('searchbox', '搜工作、房子、二手');
   for (const query of ['电动车', '厂房', '平车']) {
     await searchBox.fill(query);
     await app.pressControl('搜索');

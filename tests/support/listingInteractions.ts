@@ -17,7 +17,7 @@ export async function pickLibraryPhotos(photos: FakePhotos, count: number): Prom
 /** A tile's label has no status suffix once its photo is uploaded. */
 export async function waitUntilUploaded(count: number): Promise<void> {
   await waitFor(() =>
-    expect(screen.getAllByLabelText(/^Photo \d of \d( · Cover)?$/)).toHaveLength(count),
+    expect(screen.getAllByLabelText(/^Photo \d of \d( · Cover)?$/).length).toBe(count),
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -43,14 +43,19 @@ export function ScreenHeader({ title, right, onBack }: ScreenHeaderProps) {
   );
 }
 
-type TabHeaderProps = { title: string; subtitle?: string; right?: ReactNode };
+type TabHeaderProps = {
+  title: string;
+  subtitle?: string;
+  titleStyle?: StyleProp<TextStyle>;
+  right?: ReactNode;
+};
 
 /** The header of a tab's root screen: a large title and optional actions. */
-export function TabHeader({ title, subtitle, right }: TabHeaderProps) {
+export function TabHeader({ title, subtitle, titleStyle, right }: TabHeaderProps) {
   return (
     <View style={[styles.header, styles.tabHeader]}>
       <View style={styles.tabTitles}>
-        <Text role="heading" variant="pageTitle">
+        <Text role="heading" variant="pageTitle" style={titleStyle}>
           {title}
         </Text>
         {subtitle ? (

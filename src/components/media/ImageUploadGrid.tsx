@@ -163,7 +163,7 @@ function AddTile({
       style={styles.addTile}
     >
       {isBusy ? (
-        <ActivityIndicator color={colors.textMuted} />
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
       ) : (
         <Icon name="camera-outline" size={26} color="textMuted" />
       )}

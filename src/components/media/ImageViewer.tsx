@@ -33,7 +33,7 @@ export function ImageViewer({ urls, initialIndex, onClose }: ImageViewerProps) {
       size="full"
       contentFit="contain"
       label={t('photo', { position: index + 1, total: urls.length })}
-      loadingView={<ActivityIndicator color={colors.onFill} style={styles.centered} />}
+      loadingView={<ActivityIndicator aria-hidden color={colors.onFill} style={styles.centered} />}
       fallback={
         <View style={styles.centered}>
           <Icon name="image-outline" size={40} color="onFill" />

@@ -66,7 +66,7 @@ export function RemoteImage({
       {status !== 'unavailable' && (
         <Image
           testID="image-view"
-          alt=""
+          accessibilityLabel=""
           source={source}
           recyclingKey={source?.uri}
           contentFit={contentFit}

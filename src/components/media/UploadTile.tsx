@@ -122,7 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 5,
     overflow: 'hidden',
     borderRadius: radius.full,
-    backgroundColor: colors.onFill,
+    backgroundColor: colors.backdrop,
   },
-  progressBar: { flex: 1, backgroundColor: colors.accentFill },
+  progressBar: { flex: 1, minWidth: 5, backgroundColor: colors.onFill },
 }));

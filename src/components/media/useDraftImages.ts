@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { getDraftImageKey, type DraftImage } from '@/lib/draftImages';
@@ -25,7 +25,7 @@ export function useDraftImages({ images, onChange, maxCount, keepsFiles }: Draft
   const deleteImageFiles = useDeleteImageFiles();
   // Imports and uploads finish after the render that started them, so they edit the latest value.
   const latestImages = useRef(images);
-  useEffect(() => {
+  useLayoutEffect(() => {
     latestImages.current = images;
   }, [images]);
 

@@ -88,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     backgroundColor: colors.background,
   },
   header: {

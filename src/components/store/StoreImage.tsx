@@ -4,12 +4,17 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { RemoteImage } from '@/components/media/RemoteImage';
 import { radius } from '@/constants/theme';
 
-import { StorefrontArtwork } from './StorefrontArtwork';
+import { StorefrontArtwork, type Framing } from './StorefrontArtwork';
 
 /** Above this size a thumbnail is visibly soft. */
 const MAX_THUMBNAIL_SIZE = 200;
 /** Below this size the artwork's scenery would be noise. */
 const MIN_DETAILED_SIZE = 64;
+
+function getFraming(size: number): Framing {
+  if (size < MIN_DETAILED_SIZE) return 'closeUp';
+  return size > MAX_THUMBNAIL_SIZE ? 'panorama' : 'standard';
+}
 
 type StoreImageProps = {
   url: string | null | undefined;
@@ -37,7 +42,7 @@ export function StoreImage({ url, name, size, wide = false, style }: StoreImageP
       url={url}
       size={size > MAX_THUMBNAIL_SIZE ? 'full' : 'thumbnail'}
       label={t('store.photo', { name })}
-      fallback={<StorefrontArtwork isCloseUp={size < MIN_DETAILED_SIZE} />}
+      fallback={<StorefrontArtwork framing={getFraming(size)} />}
       fallbackLabel={t('store.placeholder', { name })}
       style={[frame, style]}
       testID="store-image"

@@ -9,18 +9,25 @@ import { useTheme } from '@/hooks/useTheme';
 type Palette = Theme['storefront'];
 
 // The shop occupies the square from (0, 0) to (120, 120). The scene extends 240 units to each side
-// and is cropped, so the shop stays whole and centred at any aspect ratio from 1:1 to 5:1.
-const SCENE_VIEW_BOX = '-240 0 600 120';
-const CLOSE_UP_VIEW_BOX = '-240 14 600 98';
+// and is cropped, so the shop stays whole and centred at any aspect ratio from 1:1 to 4:1.
+const VIEW_BOXES = {
+  /** Without scenery, which would be noise in a small frame. */
+  closeUp: '-240 14 600 98',
+  standard: '-240 0 600 120',
+  /** With more sky, for a header that has the status bar and buttons over it. */
+  panorama: '-240 -34 600 150',
+};
+
+export type Framing = keyof typeof VIEW_BOXES;
 
 const AWNING_STRIPE_COUNT = 7;
 const DISTANT_HOUSE_POSITIONS = [-228, -176, -118, -66, -18, 104, 150, 206, 258, 312];
 
 /** A Jiangnan shop with a tiled roof, an awning and lanterns. It fills its parent. */
 export const StorefrontArtwork = memo(function StorefrontArtwork({
-  isCloseUp,
+  framing,
 }: {
-  isCloseUp: boolean;
+  framing: Framing;
 }) {
   const { storefront: palette, isDark } = useTheme();
   return (
@@ -32,11 +39,11 @@ export const StorefrontArtwork = memo(function StorefrontArtwork({
       <Svg
         width="100%"
         height="100%"
-        viewBox={isCloseUp ? CLOSE_UP_VIEW_BOX : SCENE_VIEW_BOX}
+        viewBox={VIEW_BOXES[framing]}
         preserveAspectRatio="xMidYMid slice"
       >
-        {!isCloseUp && <Scenery palette={palette} isNight={isDark} />}
-        <Rect x={-240} y={100} width={600} height={20} fill={palette.ground} />
+        {framing !== 'closeUp' && <Scenery palette={palette} isNight={isDark} />}
+        <Rect x={-240} y={100} width={600} height={24} fill={palette.ground} />
         <Building palette={palette} />
         <Awning palette={palette} />
         <Lantern x={21} palette={palette} />

@@ -62,7 +62,7 @@ export function Button({
         style,
       ]}
     >
-      {loading && <ActivityIndicator size="small" color={colors[foreground]} />}
+      {loading && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
       {!loading && icon && <Icon name={icon} size={isSmall ? 16 : 18} color={foreground} />}
       <Text
         variant={isSmall ? 'secondary' : 'body'}

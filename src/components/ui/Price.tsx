@@ -9,6 +9,7 @@ import { Text } from './Text';
 const SIZES = {
   small: { amount: 15, affix: 11, lineHeight: 20 },
   regular: { amount: 18, affix: 12, lineHeight: 24 },
+  medium: { amount: 22, affix: 14, lineHeight: 30 },
   large: { amount: 28, affix: 15, lineHeight: 36 },
 } as const;
 
@@ -22,6 +23,8 @@ type PriceProps = {
   unit?: PriceUnit;
   size?: keyof typeof SIZES;
   color?: ColorName;
+  /** Shows a range as its lower end only, for a narrow card. */
+  shortensRange?: boolean;
   style?: StyleProp<TextStyle>;
 };
 
@@ -31,6 +34,7 @@ export function Price({
   unit = 'total',
   size = 'regular',
   color = 'price',
+  shortensRange = false,
   style,
 }: PriceProps) {
   const { t } = useTranslation('common');
@@ -43,13 +47,15 @@ export function Price({
     );
   }
   const isRange = maxFen !== undefined && maxFen > fen;
+  const isShortened = isRange && shortensRange;
+  const suffix =
+    (unit === 'total' ? '' : t(`price.unitSuffix.${unit}`)) +
+    (isShortened ? t('price.fromSuffix') : '');
   return (
     <Text color={color} style={[styles.amount, { fontSize: amount, lineHeight }, style]}>
       <NativeText style={{ fontSize: affix }}>¥</NativeText>
-      {isRange ? `${formatAmount(fen)}–${formatAmount(maxFen)}` : formatAmount(fen)}
-      {unit !== 'total' && (
-        <NativeText style={{ fontSize: affix }}>{t(`price.unitSuffix.${unit}`)}</NativeText>
-      )}
+      {isRange && !isShortened ? `${formatAmount(fen)}–${formatAmount(maxFen)}` : formatAmount(fen)}
+      {suffix !== '' && <NativeText style={{ fontSize: affix }}>{suffix}</NativeText>}
     </Text>
   );
 }

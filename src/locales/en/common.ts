@@ -49,7 +49,7 @@ export const common = {
     tooShort: 'Enter at least {{min}} characters',
     tooLong: 'Enter at most {{max}} characters',
     mobilePhone: 'Enter an 11-digit mobile number',
-    contactPhone: 'Enter a mobile number, or a landline with its area code',
+    contactPhone: 'Enter a mobile or landline number',
     price: {
       invalid: 'Enter an amount such as 20 or 19.90',
       tooPrecise: 'Use at most two decimal places',
@@ -60,6 +60,7 @@ export const common = {
   phone: { dialFailed: 'This device cannot make calls. Please dial {{phone}}.' },
   price: {
     negotiable: 'Negotiable',
+    fromSuffix: '+',
     unit: {
       total: 'Total',
       hour: 'Per hour',

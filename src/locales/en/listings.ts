@@ -40,6 +40,7 @@ export const listings = {
     clearFilters: 'Clear filters',
   },
   search: {
+    placeholder: 'Search listings',
     recent: 'Recent searches',
     clearRecent: 'Clear recent searches',
     browse: 'Browse by category',

@@ -49,7 +49,7 @@ export const common = {
     tooShort: '至少写 {{min}} 个字',
     tooLong: '最多 {{max}} 个字',
     mobilePhone: '请输入 11 位手机号',
-    contactPhone: '请输入手机号，或带区号的座机号',
+    contactPhone: '请输入手机号或座机号',
     price: {
       invalid: '请输入金额，如 20 或 19.90',
       tooPrecise: '最多两位小数',
@@ -60,6 +60,7 @@ export const common = {
   phone: { dialFailed: '这台设备不能打电话，请手动拨打 {{phone}}' },
   price: {
     negotiable: '面议',
+    fromSuffix: '起',
     unit: {
       total: '总价',
       hour: '每小时',

@@ -40,6 +40,7 @@ export const listings = {
     clearFilters: '清除筛选',
   },
   search: {
+    placeholder: '搜工作、房子、二手',
     recent: '最近搜索',
     clearRecent: '清空最近搜索',
     browse: '按分类找',

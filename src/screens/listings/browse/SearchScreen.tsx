@@ -30,7 +30,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         value={text}
         onChangeText={changeText}
         onSubmit={submitSearch}
-        placeholder={t('home.searchPlaceholder')}
+        placeholder={t('search.placeholder')}
         style={styles.searchBar}
       />
       <Button

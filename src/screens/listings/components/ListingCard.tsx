@@ -10,6 +10,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ListingSummary } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
@@ -29,6 +30,7 @@ export const ListingCard = memo(function ListingCard({
 }: ListingCardProps) {
   // Subscribes the memoized card to language changes.
   useTranslation();
+  const isNarrow = useIsNarrow();
   const openListing = useOpenListing(listing.id);
   const { category, title, priceFen, priceMaxFen } = listing;
   return (
@@ -51,7 +53,8 @@ export const ListingCard = memo(function ListingCard({
             fen={priceFen}
             maxFen={priceMaxFen}
             unit={listing.priceUnit}
-            size={priceMaxFen === undefined ? 'regular' : 'small'}
+            size={isNarrow ? 'small' : 'regular'}
+            shortensRange
           />
         )}
         <Text variant="caption" color="textMuted" numberOfLines={1}>

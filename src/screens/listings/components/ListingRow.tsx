@@ -8,6 +8,7 @@ import { Price } from '@/components/ui/Price';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { ListingSummary } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
@@ -34,6 +35,7 @@ export const ListingRow = memo(function ListingRow({
 }: ListingRowProps) {
   // Subscribes the memoized row to language changes.
   useTranslation();
+  const isNarrow = useIsNarrow();
   const openListing = useOpenListing(listing.id);
   const { category, title, priceFen } = listing;
   const { isIndustry } = CATEGORIES[category];
@@ -41,7 +43,7 @@ export const ListingRow = memo(function ListingRow({
     <Card onPress={openListing} style={styles.row}>
       <ListingCover size={coverSize} category={category} title={title} url={listing.coverUrl} />
       <View style={styles.body}>
-        <View style={styles.titleRow}>
+        <View style={!isNarrow && styles.titleRow}>
           <HighlightedText
             text={title}
             query={query}
@@ -52,7 +54,12 @@ export const ListingRow = memo(function ListingRow({
           {isIndustry && <ViewDetailsLabel />}
         </View>
         {!(isIndustry && priceFen === undefined) && (
-          <Price fen={priceFen} maxFen={listing.priceMaxFen} unit={listing.priceUnit} />
+          <Price
+            fen={priceFen}
+            maxFen={listing.priceMaxFen}
+            unit={listing.priceUnit}
+            size={isNarrow ? 'small' : 'regular'}
+          />
         )}
         <HighlightedText
           text={listing.excerpt}
@@ -77,5 +84,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   body: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

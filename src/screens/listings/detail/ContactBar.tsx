@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Listing } from '@/lib/api/listings';
 import { formatPhone } from '@/lib/phone';
@@ -26,6 +27,7 @@ export function ContactBar({
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const isOwner = useSession((session) => session.user?.id === listing.ownerId);
   const { owner, contactPhone, isFavorite } = listing;
 
@@ -68,7 +70,7 @@ export function ContactBar({
         onPress={() => navigation.dispatch(StackActions.push('ListingList', { ownerId: owner.id }))}
         style={styles.poster}
       >
-        <Avatar name={owner.nickname} url={owner.avatarUrl} />
+        {!isNarrow && <Avatar name={owner.nickname} url={owner.avatarUrl} />}
         <View style={styles.posterTexts}>
           <Text variant="secondary" weight="semibold" numberOfLines={1}>
             {owner.nickname}

@@ -15,12 +15,13 @@ import { formatRelativeTime } from '@/lib/time';
 import { formatListingKind } from '../components/listingLabels';
 
 export function ListingBody({ listing }: { listing: Listing }) {
+  const isRange = listing.priceMaxFen !== undefined;
   return (
     <>
       <View style={styles.heading}>
         <View style={styles.priceRow}>
           <Price
-            size="large"
+            size={isRange ? 'medium' : 'large'}
             fen={listing.priceFen}
             maxFen={listing.priceMaxFen}
             unit={listing.priceUnit}
@@ -39,8 +40,8 @@ export function ListingBody({ listing }: { listing: Listing }) {
         </Text>
       </View>
       <Text selectable>{listing.description}</Text>
-      <ListingLocation listing={listing} />
       <TradeReminder listing={listing} />
+      <ListingLocation listing={listing} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, LISTING_CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useListingDrafts, type ListingDraft } from '@/state/listingDrafts';
 
 import { DraftCard } from '../components/DraftCard';
@@ -20,6 +21,7 @@ type CategoryStepProps = {
 /** The first step of a new listing: continue the latest draft, or choose a category. */
 export function CategoryStep({ onSelectCategory, onResumeDraft }: CategoryStepProps) {
   const { t } = useTranslation(['listings', 'common']);
+  const isNarrow = useIsNarrow();
   const latestDraft = useListingDrafts().find((draft) => draft.editedVersion === undefined);
 
   return (
@@ -28,7 +30,7 @@ export function CategoryStep({ onSelectCategory, onResumeDraft }: CategoryStepPr
       <SectionHeader title={t('editor.chooseCategory')} />
       <View style={styles.grid}>
         {LISTING_CATEGORIES.map((category) => (
-          <View key={category} style={styles.cell}>
+          <View key={category} style={[styles.cell, { width: isNarrow ? '100%' : '50%' }]}>
             <Card
               padded={false}
               accessibilityLabel={t(`common:category.${category}`)}
@@ -54,13 +56,13 @@ export function CategoryStep({ onSelectCategory, onResumeDraft }: CategoryStepPr
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
   card: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 76,
+    minHeight: 68,
     padding: spacing.md,
   },
   texts: { flex: 1 },

@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/ScreenHeader';
@@ -10,6 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SearchButton } from '@/components/ui/SearchBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { fonts } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useConfig } from '@/lib/api/config';
 import { useListings, type ListingSummary } from '@/lib/api/listings';
 import { useUnreadNotificationCount } from '@/lib/api/notifications';
@@ -21,6 +24,7 @@ export function HomeScreen() {
   const { t } = useTranslation(['listings', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const language = useLanguage();
   const townName = useConfig().data?.town.name;
   const listingsQuery = useListings({});
   const listRef = useRef<FlashListRef<ListingSummary>>(null);
@@ -29,7 +33,14 @@ export function HomeScreen() {
   return (
     <Screen
       isTabRoot
-      header={<TabHeader title={t('common:appName')} subtitle={townName} right={<InboxButton />} />}
+      header={
+        <TabHeader
+          title={t('common:appName')}
+          titleStyle={language === 'en' && styles.latinWordmark}
+          subtitle={townName}
+          right={<InboxButton />}
+        />
+      }
     >
       <PagedList
         ref={listRef}
@@ -75,3 +86,7 @@ function InboxButton() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  latinWordmark: { fontFamily: fonts.numericBold, fontWeight: 'normal' },
+});
