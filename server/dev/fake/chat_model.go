@@ -9,6 +9,9 @@ import (
 	"zhenhao/server/internal/assistant"
 )
 
+// maxRecordedRequestCount keeps the fake from inflating the memory that a benchmark measures.
+const maxRecordedRequestCount = 100
+
 // cannedReplies maps a keyword of the question to a reply. The first match wins.
 var cannedReplies = []struct{ keyword, reply string }{
 	{"招工", "可以这样写：\n\n急招平车工 5 名，做童装卫衣，货源稳定。计件工资，月结不拖欠，包吃住。有一年以上经验优先，欢迎到厂看货试工。\n\n发布前记得补上工资范围和厂址。"},
@@ -29,7 +32,9 @@ func NewChatModel() *ChatModel { return &ChatModel{} }
 func (m *ChatModel) CompleteChat(_ context.Context, messages []aiprovider.Message) (string, error) {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	m.requests = append(m.requests, messages)
+	if len(m.requests) < maxRecordedRequestCount {
+		m.requests = append(m.requests, messages)
+	}
 
 	text := messages[len(messages)-1].Text
 	if messages[0].Text == assistant.PolishPrompt {
@@ -43,7 +48,7 @@ func (m *ChatModel) CompleteChat(_ context.Context, messages []aiprovider.Messag
 	return "这是开发环境的示例回答。你的问题是：" + text, nil
 }
 
-// GetRequests returns the conversations received so far, oldest first.
+// GetRequests returns the first conversations received, oldest first.
 func (m *ChatModel) GetRequests() [][]aiprovider.Message {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()

@@ -1,5 +1,17 @@
 package seed
 
-import "context"
+import (
+	"context"
 
-func (s *seeder) seedProfiles(context.Context) error { return nil }
+	"github.com/google/uuid"
+)
+
+func (s *seeder) seedProfiles(ctx context.Context) error {
+	picturesByUserID := map[uuid.UUID]string{s.resident.ID: "man", s.productManager.ID: "woman", s.merchant.ID: "man-cook"}
+	for userID, picture := range picturesByUserID {
+		if err := s.setAvatar(ctx, userID, picture); err != nil {
+			return err
+		}
+	}
+	return nil
+}

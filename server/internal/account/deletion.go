@@ -1,17 +1,95 @@
 package account
 
 import (
+	"context"
+	"fmt"
+	"time"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"zhenhao/server/internal/audit"
 	"zhenhao/server/internal/jobs"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/order"
 )
+
+// GracePeriodDays is how long after a deletion request a sign-in still restores the account.
+const GracePeriodDays = 15
+
+const gracePeriod = GracePeriodDays * 24 * time.Hour
+
+// OpenOrder is an unfinished order that a deletion request would affect.
+type OpenOrder struct {
+	ID        uuid.UUID
+	StoreName string
+	TotalFen  int64
+	// Party is customer, merchant or rider.
+	Party string
+	// Effect is what order.CancelForDeletedUser would do: cancel, returnToStore or proceed.
+	Effect    string
+	CreatedAt time.Time
+}
+
+// ListOpenOrders returns the unfinished orders in which userID has a part, oldest first.
+func (s *Service) ListOpenOrders(ctx context.Context, userID uuid.UUID) ([]OpenOrder, error) {
+	var openOrders []OpenOrder
+	err := s.DB.WithContext(ctx).Raw(`
+		SELECT id, store_name, total_fen, created_at,
+			CASE WHEN merchant_id = @user THEN 'merchant' WHEN user_id = @user THEN 'customer' ELSE 'rider' END AS party,
+			CASE WHEN merchant_id = @user OR (user_id = @user AND status = 'pending') THEN 'cancel'
+				WHEN rider_id = @user THEN 'returnToStore' ELSE 'proceed' END AS effect
+		FROM orders
+		WHERE finished_at IS NULL AND (user_id = @user OR merchant_id = @user OR rider_id = @user)
+		ORDER BY created_at, id`, map[string]any{"user": userID}).Find(&openOrders).Error
+	return openOrders, err
+}
+
+// RequestDeletion hides the account at once, ends its sessions, settles its open orders and returns the time of the purge.
+// The visibility scope hides the account's content, so no content row changes until the purge.
+func (s *Service) RequestDeletion(ctx context.Context, viewer model.Viewer) (time.Time, error) {
+	now := s.Clock.Now()
+	purgeAt := now.Add(gracePeriod)
+	return purgeAt, s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := requireOtherModerator(tx, viewer); err != nil {
+			return err
+		}
+		if err := tx.Model(&model.User{ID: viewer.ID}).Update("deletion_requested_at", now).Error; err != nil {
+			return fmt.Errorf("mark user %s for deletion: %w", viewer.ID, err)
+		}
+		if err := tx.Delete(&model.Session{}, "user_id = ?", viewer.ID).Error; err != nil {
+			return fmt.Errorf("delete sessions of user %s: %w", viewer.ID, err)
+		}
+		if err := order.CancelForDeletedUser(tx, viewer.ID, now); err != nil {
+			return err
+		}
+		if err := jobs.Schedule(tx, jobPurge, viewer.ID, purgeAt); err != nil {
+			return err
+		}
+		return publishAccountChange(tx, viewer.ID)
+	})
+}
+
+// requireOtherModerator refuses the last active moderator. The locks keep two moderators from leaving at once.
+func requireOtherModerator(tx *gorm.DB, viewer model.Viewer) error {
+	if !viewer.HasRole(model.RoleModerator) {
+		return nil
+	}
+	var moderatorIDs []uuid.UUID
+	err := tx.Model(&model.User{}).Clauses(lockForUpdate).Where(audit.ActiveModeratorCondition).Order("id").Pluck("id", &moderatorIDs).Error
+	if err != nil {
+		return fmt.Errorf("lock moderators: %w", err)
+	}
+	if len(moderatorIDs) < 2 {
+		return errLastModerator
+	}
+	return nil
+}
 
 // cancelDeletion makes the account and its content visible again.
 func cancelDeletion(tx *gorm.DB, userID uuid.UUID) error {
 	if err := tx.Model(&model.User{ID: userID}).Update("deletion_requested_at", nil).Error; err != nil {
-		return err
+		return fmt.Errorf("restore user %s: %w", userID, err)
 	}
 	return jobs.Cancel(tx, jobPurge, userID)
 }

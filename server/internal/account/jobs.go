@@ -13,5 +13,6 @@ const (
 
 // RegisterJobs adds the purge and the clean-up of expired codes to registry.
 func (s *Service) RegisterJobs(registry *jobs.Registry) {
+	registry.Handle(jobPurge, s.purgeUser)
 	registry.Repeat(jobDeleteCodes, time.Hour, s.deleteExpiredCodes)
 }

@@ -90,6 +90,30 @@ func (s *Server) ExportAccountData(
 	return openapi.ExportAccountData200JSONResponse{ExportedAt: export.ExportedAt, Sections: export.Sections}, err
 }
 
+func (s *Server) GetDeletionPreview(
+	ctx context.Context, _ openapi.GetDeletionPreviewRequestObject,
+) (openapi.GetDeletionPreviewResponseObject, error) {
+	openOrders, err := s.Accounts.ListOpenOrders(ctx, getViewer(ctx).ID)
+	items := lo.Map(openOrders, func(open account.OpenOrder, _ int) openapi.DeletionOpenOrder {
+		return openapi.DeletionOpenOrder{
+			ID:        open.ID,
+			StoreName: open.StoreName,
+			TotalFen:  open.TotalFen,
+			Party:     openapi.DeletionOrderParty(open.Party),
+			Effect:    openapi.DeletionOrderEffect(open.Effect),
+			CreatedAt: open.CreatedAt,
+		}
+	})
+	return openapi.GetDeletionPreview200JSONResponse{GracePeriodDays: account.GracePeriodDays, OpenOrders: items}, err
+}
+
+func (s *Server) RequestAccountDeletion(
+	ctx context.Context, _ openapi.RequestAccountDeletionRequestObject,
+) (openapi.RequestAccountDeletionResponseObject, error) {
+	purgeAt, err := s.Accounts.RequestDeletion(ctx, getViewer(ctx))
+	return openapi.RequestAccountDeletion200JSONResponse{PurgeAt: purgeAt}, err
+}
+
 func convertAccount(source account.Account) openapi.Account {
 	converted := openapi.Account{
 		ID:               source.ID,

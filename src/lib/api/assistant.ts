@@ -94,7 +94,11 @@ export function useSendChatMessage(onFailure: (text: string) => void) {
         (history) => history && prependMessages(history, messages),
       );
     },
-    onError: (_error, text) => onFailure(text),
+    onError: (_error, text) => {
+      onFailure(text);
+      // The server may have answered although its response was lost.
+      void queryClient.invalidateQueries({ queryKey: messagesKey });
+    },
     onSettled: () => void refreshStatus(queryClient),
   });
 }

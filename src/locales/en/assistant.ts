@@ -30,12 +30,12 @@ export const assistant = {
   },
   declined: {
     title: 'The assistant is off',
-    text: 'Nothing has been sent. Accept the data notice whenever you want to use it.',
+    text: 'Nothing is sent while it is off. Accept the data notice whenever you want to use it.',
     review: 'Read the notice',
   },
   welcome: {
     title: 'What can I help with?',
-    text: 'Ask about daily life or business, or get help writing.',
+    text: 'Ask about daily life, business or writing.',
     prompts: {
       jobAd: 'Write a job ad for sewing machinists',
       renting: 'What should I check before renting a room?',

@@ -11,7 +11,7 @@ export const assistant = {
     introduction: '对话、语音输入和润色由第三方「{{providerName}}」提供。',
     sent: {
       title: '会发送什么',
-      text: '你输入的文字、最近 5 轮对话，以及你的录音。',
+      text: '你输入的文字、最近 5 轮对话和录音。',
     },
     withheld: {
       title: '不会发送什么',
@@ -19,7 +19,7 @@ export const assistant = {
     },
     stored: {
       title: '我们保存什么',
-      text: '对话记录保存到你清空为止，录音不会保存。',
+      text: '对话保存到你清空为止，录音不保存。',
     },
     choice: {
       title: '由你决定',
@@ -30,7 +30,7 @@ export const assistant = {
   },
   declined: {
     title: 'AI 助手未开启',
-    text: '没有发送任何数据。想用的时候，同意数据说明即可。',
+    text: '未开启时不会发送任何数据',
     review: '查看数据说明',
   },
   welcome: {
@@ -70,7 +70,7 @@ export const assistant = {
   quota: { remaining: '今日剩余 {{remainingCount}}/{{limit}} 次 · {{time}} 重置' },
   voice: {
     permissionTitle: '使用麦克风？',
-    permissionReason: '只在你按住按钮时录音，用来把你说的话转成文字。',
+    permissionReason: '只在按住按钮时录音，用于转成文字',
     holdToTalk: '按住 说话',
     releaseToSend: '松开 发送',
     releaseToCancel: '松开 取消',

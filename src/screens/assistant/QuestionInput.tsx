@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, typography } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
@@ -15,6 +15,8 @@ export function QuestionInput({ value, onChangeText, disabledReason }: QuestionI
   const { t } = useTranslation('assistant');
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  // A multiline input does not reliably shrink when its text is cleared in code.
+  const emptyStyle = { height: MIN_TOUCH_SIZE * useWindowDimensions().fontScale };
   return (
     <TextInput
       multiline
@@ -26,7 +28,7 @@ export function QuestionInput({ value, onChangeText, disabledReason }: QuestionI
       keyboardAppearance={isDark ? 'dark' : 'light'}
       value={value}
       onChangeText={onChangeText}
-      style={[styles.input, value === '' && styles.empty]}
+      style={[styles.input, value === '' && emptyStyle]}
     />
   );
 }
@@ -47,5 +49,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  empty: { height: MIN_TOUCH_SIZE },
 }));
