@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 
 	"github.com/samber/lo"
@@ -25,14 +26,13 @@ func (s *Server) UploadMedia(ctx context.Context, request openapi.UploadMediaReq
 
 func (s *Server) GetMedia(ctx context.Context, request openapi.GetMediaRequestObject) (openapi.GetMediaResponseObject, error) {
 	size := lo.Ternary(request.Params.Size == nil, media.SizeFull, media.SizeThumbnail)
-	download, err := s.Media.OpenImage(ctx, getViewer(ctx), request.ID, size)
+	download, err := s.Media.DownloadImage(ctx, getViewer(ctx), request.ID, size)
 	if err != nil {
 		return nil, err
 	}
-	// The generated response writer closes Body.
 	return openapi.GetMedia200ImageJpegResponse{
-		Body:          download.Body,
-		ContentLength: download.SizeBytes,
+		Body:          bytes.NewReader(download.JPEG),
+		ContentLength: int64(len(download.JPEG)),
 		Headers:       openapi.GetMedia200ResponseHeaders{CacheControl: lo.Ternary(download.IsPublic, publicImageCacheControl, privateImageCacheControl)},
 	}, nil
 }

@@ -13,15 +13,15 @@ import (
 	"zhenhao/server/internal/storage"
 )
 
-// Download is an open JPEG. The caller closes Body.
+// Download is one rendition of an image.
 type Download struct {
-	storage.Object
+	JPEG []byte
 	// IsPublic reports whether a guest may download the image too.
 	IsPublic bool
 }
 
-// OpenImage returns an image that viewer may see, and a 404 error for any other.
-func (s *Service) OpenImage(ctx context.Context, viewer model.Viewer, id uuid.UUID, size Size) (Download, error) {
+// DownloadImage returns an image that viewer may see, and a 404 error for any other.
+func (s *Service) DownloadImage(ctx context.Context, viewer model.Viewer, id uuid.UUID, size Size) (Download, error) {
 	db := s.DB.WithContext(ctx)
 	isPublic, err := isImagePublic(db, id)
 	if err != nil {
@@ -32,14 +32,14 @@ func (s *Service) OpenImage(ctx context.Context, viewer model.Viewer, id uuid.UU
 			return Download{}, err
 		}
 	}
-	object, err := s.bucket.GetObject(ctx, buildObjectKey(id, size))
+	data, err := s.bucket.GetObject(ctx, buildObjectKey(id, size))
 	if errors.Is(err, storage.ErrNotFound) {
 		return Download{}, errMediaNotFound
 	}
 	if err != nil {
 		return Download{}, errStorageUnavailable.WithCause(err)
 	}
-	return Download{Object: object, IsPublic: isPublic}, nil
+	return Download{JPEG: data, IsPublic: isPublic}, nil
 }
 
 // isImagePublic reports whether any content that shows the image is public.

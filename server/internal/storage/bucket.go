@@ -3,10 +3,12 @@ package storage
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"io"
+	"time"
 
 	"github.com/aws/aws-sdk-go-v2/aws"
 	"github.com/aws/aws-sdk-go-v2/credentials"
@@ -17,6 +19,9 @@ import (
 // ErrNotFound reports that the bucket has no object under a key.
 var ErrNotFound = errors.New("object not found")
 
+// defaultTimeout lets a request fail with 503 within the app's own timeout of 15 seconds.
+const defaultTimeout = 10 * time.Second
+
 // Config locates the bucket.
 type Config struct {
 	Endpoint        string `env:"S3_ENDPOINT,notEmpty"`
@@ -25,18 +30,15 @@ type Config struct {
 	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
 	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
 	UsePathStyle    bool   `env:"S3_USE_PATH_STYLE" envDefault:"true"`
+	// Timeout bounds one operation, retries included. Zero selects defaultTimeout.
+	Timeout time.Duration `env:"S3_TIMEOUT"`
 }
 
 // Bucket is a client for one bucket.
 type Bucket struct {
-	client *s3.Client
-	name   string
-}
-
-// Object is a stored object. The caller closes Body.
-type Object struct {
-	Body      io.ReadCloser
-	SizeBytes int64
+	client  *s3.Client
+	name    string
+	timeout time.Duration
 }
 
 // NewBucket builds the client from config alone. The SDK's default configuration
@@ -50,11 +52,13 @@ func NewBucket(config Config) *Bucket {
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
 		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
 	})
-	return &Bucket{client: client, name: config.Bucket}
+	return &Bucket{client: client, name: config.Bucket, timeout: cmp.Or(config.Timeout, defaultTimeout)}
 }
 
 // PutObject stores data under key.
 func (b *Bucket) PutObject(ctx context.Context, key, contentType string, data []byte) error {
+	ctx, cancel := context.WithTimeout(ctx, b.timeout)
+	defer cancel()
 	_, err := b.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket:      &b.name,
 		Key:         &key,
@@ -67,20 +71,26 @@ func (b *Bucket) PutObject(ctx context.Context, key, contentType string, data []
 	return nil
 }
 
-// GetObject opens the object under key, or returns ErrNotFound.
-func (b *Bucket) GetObject(ctx context.Context, key string) (Object, error) {
+// GetObject reads the whole object under key, so that a slow client holds no connection to the store.
+// It returns ErrNotFound if there is none.
+func (b *Bucket) GetObject(ctx context.Context, key string) ([]byte, error) {
+	ctx, cancel := context.WithTimeout(ctx, b.timeout)
+	defer cancel()
 	output, err := b.client.GetObject(ctx, &s3.GetObjectInput{Bucket: &b.name, Key: &key})
 	if _, isMissing := errors.AsType[*types.NoSuchKey](err); isMissing {
-		return Object{}, ErrNotFound
+		return nil, ErrNotFound
 	}
 	if err != nil {
-		return Object{}, fmt.Errorf("get object %q: %w", key, err)
+		return nil, fmt.Errorf("get object %q: %w", key, err)
 	}
-	return Object{Body: output.Body, SizeBytes: aws.ToInt64(output.ContentLength)}, nil
+	defer output.Body.Close()
+	return io.ReadAll(output.Body)
 }
 
 // DeleteObject removes the object under key. A missing object is not an error.
 func (b *Bucket) DeleteObject(ctx context.Context, key string) error {
+	ctx, cancel := context.WithTimeout(ctx, b.timeout)
+	defer cancel()
 	if _, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &b.name, Key: &key}); err != nil {
 		return fmt.Errorf("delete object %q: %w", key, err)
 	}
@@ -89,6 +99,8 @@ func (b *Bucket) DeleteObject(ctx context.Context, key string) error {
 
 // CheckAccess reports whether the bucket exists and accepts the credentials.
 func (b *Bucket) CheckAccess(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, b.timeout)
+	defer cancel()
 	if _, err := b.client.HeadBucket(ctx, &s3.HeadBucketInput{Bucket: &b.name}); err != nil {
 		return fmt.Errorf("head bucket %q: %w", b.name, err)
 	}
