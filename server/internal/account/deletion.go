@@ -51,8 +51,10 @@ func (s *Service) RequestDeletion(ctx context.Context, viewer model.Viewer) (tim
 	now := s.Clock.Now()
 	purgeAt := now.Add(gracePeriod)
 	return purgeAt, s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := requireOtherModerator(tx, viewer); err != nil {
-			return err
+		if viewer.HasRole(model.RoleModerator) {
+			if err := audit.RequireRemainingModerator(tx, viewer.ID); err != nil {
+				return err
+			}
 		}
 		if err := tx.Model(&model.User{ID: viewer.ID}).Update("deletion_requested_at", now).Error; err != nil {
 			return fmt.Errorf("mark user %s for deletion: %w", viewer.ID, err)
@@ -68,22 +70,6 @@ func (s *Service) RequestDeletion(ctx context.Context, viewer model.Viewer) (tim
 		}
 		return publishAccountChange(tx, viewer.ID)
 	})
-}
-
-// requireOtherModerator refuses the last active moderator. The locks keep two moderators from leaving at once.
-func requireOtherModerator(tx *gorm.DB, viewer model.Viewer) error {
-	if !viewer.HasRole(model.RoleModerator) {
-		return nil
-	}
-	var moderatorIDs []uuid.UUID
-	err := tx.Model(&model.User{}).Clauses(lockForUpdate).Where(audit.ActiveModeratorCondition).Order("id").Pluck("id", &moderatorIDs).Error
-	if err != nil {
-		return fmt.Errorf("lock moderators: %w", err)
-	}
-	if len(moderatorIDs) < 2 {
-		return errLastModerator
-	}
-	return nil
 }
 
 // cancelDeletion makes the account and its content visible again.

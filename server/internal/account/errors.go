@@ -30,10 +30,6 @@ var (
 		Chinese: "最多屏蔽 %d 人，请先解除一些屏蔽",
 		English: "You can block at most %d people. Unblock someone first.",
 	}.Format(maxBlockCount))
-	errLastModerator = apperror.Conflict("last_moderator", locale.Text{
-		Chinese: "你是唯一的审核员，请先把审核员权限授予他人",
-		English: "You are the only moderator. Grant the role to someone else first.",
-	})
 )
 
 var (
