@@ -1774,7 +1774,7 @@ paths:
       tags: [payments]
       summary: Receive a payment or refund result from the gateway
       description: Authenticated by its Standard Webhooks signature, which covers the raw body. docs/payments.md defines the body.
-      security: [{}, {bearerAuth: []}]
+      security: []
       parameters:
         - {name: webhook-id, in: header, schema: {type: string}}
         - {name: webhook-timestamp, in: header, schema: {type: string}}

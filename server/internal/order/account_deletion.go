@@ -54,6 +54,12 @@ func HasOutstandingRefunds(tx *gorm.DB, userID uuid.UUID) (bool, error) {
 	return refundCount > 0, nil
 }
 
+var redactionStatements = []string{
+	`UPDATE orders SET recipient = NULL, distance_meters = NULL, note = NULL, cancel_reason = NULL WHERE user_id = ?`,
+	`UPDATE orders SET cancel_reason = NULL WHERE merchant_id = ? AND cancel_cause = 'store'`,
+	`UPDATE after_sales SET store_reason = NULL WHERE order_id IN (SELECT id FROM orders WHERE merchant_id = ?)`,
+}
+
 // RedactUser removes the personal data and free text that the user left in orders. Call it before
 // deleting the user's row, which clears the user's ID in them.
 func RedactUser(tx *gorm.DB, userID uuid.UUID) error {
@@ -70,11 +76,10 @@ func RedactUser(tx *gorm.DB, userID uuid.UUID) error {
 			return err
 		}
 	}
-	err = tx.Exec(`
-		UPDATE orders SET recipient = NULL, distance_meters = NULL, note = NULL, cancel_reason = NULL
-		WHERE user_id = ?`, userID).Error
-	if err != nil {
-		return fmt.Errorf("redact orders of user %s: %w", userID, err)
+	for _, statement := range redactionStatements {
+		if err := tx.Exec(statement, userID).Error; err != nil {
+			return fmt.Errorf("redact orders of user %s: %w", userID, err)
+		}
 	}
 	return nil
 }
