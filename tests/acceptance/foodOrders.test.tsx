@@ -1,0 +1,174 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import type { Schemas } from '@/lib/api/client';
+
+import {
+  advanceOrder,
+  createAddress,
+  createStoreWithMenu,
+  placeOrder,
+  submitPayment,
+} from '../support/foodFixtures';
+import { confirmDialog, fillField, pressControl } from '../support/interactions';
+import { failRequests } from '../support/mockServer';
+import { renderApp } from '../support/renderApp';
+import { createUser } from '../support/testApi';
+
+const PICKUP_STATUSES: Schemas['OrderStatus'][] = ['accepted', 'ready', 'completed'];
+
+async function openOrder(
+  statuses: Schemas['OrderStatus'][] = [],
+  overrides: Partial<Schemas['OrderInput']> = {},
+) {
+  const fixture = await createStoreWithMenu();
+  const customer = await createUser();
+  const address = await createAddress(customer);
+  const { id } = await placeOrder(customer, fixture, { addressId: address.id, ...overrides });
+  await advanceOrder(fixture.merchant, id, statuses);
+  const app = await renderApp({ user: customer, path: `orders/${id}` });
+  await screen.findByTestId('order-total');
+  return { ...fixture, app, customer, path: { id } };
+}
+
+describe('My Orders', () => {
+  test('a customer without orders sees the empty state', async () => {
+    await renderApp({ user: await createUser(), path: 'orders' });
+
+    expect(await screen.findByText('No orders')).toBeOnTheScreen();
+  });
+
+  test('ordering again refills the cart of the store', async () => {
+    const fixture = await createStoreWithMenu();
+    const customer = await createUser();
+    const order = await placeOrder(customer, fixture, {
+      items: [{ itemId: fixture.dumplings.id, qty: 3 }],
+    });
+    await advanceOrder(fixture.merchant, order.id, PICKUP_STATUSES);
+    await renderApp({ user: customer, path: 'orders' });
+
+    await pressControl('Order again');
+
+    expect(await screen.findByLabelText('3 of Dumplings')).toBeOnTheScreen();
+  });
+});
+
+describe('Order Detail', () => {
+  test('the status follows the merchant without a refresh', async () => {
+    const { merchant, path } = await openOrder();
+
+    await advanceOrder(merchant, path.id, ['accepted', 'ready']);
+
+    expect(await screen.findByText('Ready for you to pick up')).toBeOnTheScreen();
+  });
+
+  test('the rider appears under a masked name', async () => {
+    const { path } = await openOrder(['accepted'], { mode: 'delivery' });
+    const rider = await createUser({ roles: ['rider'], nickname: '张师傅' });
+
+    await rider.api.post('/orders/{id}/claim', { path });
+
+    expect(await screen.findByText('Rider 张**')).toBeOnTheScreen();
+  });
+
+  test('the customer cancels a pending order after a confirmation', async () => {
+    await openOrder();
+
+    await pressControl('Cancel order');
+    await confirmDialog('Cancel order');
+
+    expect(await screen.findByText('You cancelled this order.')).toBeOnTheScreen();
+  });
+
+  test('a rejection shows the reason of the store', async () => {
+    const { merchant, path } = await openOrder();
+
+    await merchant.api.patch('/orders/{id}/status', {
+      path,
+      body: { status: 'cancelled', reason: 'Out of gas' },
+    });
+
+    expect(await screen.findByText('Out of gas')).toBeOnTheScreen();
+  });
+
+  test('a failed payment can be tried again', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const { customer, path } = await openOrder([], { payMethod: 'online' });
+    await submitPayment(
+      (await customer.api.post('/orders/{id}/payments', { path })).paymentUrl,
+      'fail',
+    );
+
+    await pressControl('Pay again');
+
+    await waitFor(() =>
+      expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('/dev/payments/')),
+    );
+  });
+
+  test('the order of another customer is not found', async () => {
+    const order = await placeOrder(await createUser(), await createStoreWithMenu());
+
+    await renderApp({ user: await createUser(), path: `orders/${order.id}` });
+
+    expect(await screen.findByText('This order was not found')).toBeOnTheScreen();
+  });
+});
+
+describe('after-sales', () => {
+  async function openOrderWithCase(decision: Schemas['AfterSaleDecisionInput']) {
+    const { customer, merchant, path } = await openOrder(PICKUP_STATUSES);
+    await customer.api.post('/orders/{id}/after-sale', {
+      path,
+      body: { reason: 'The soup spilled' },
+    });
+    await merchant.api.post('/orders/{id}/after-sale/decision', { path, body: decision });
+  }
+
+  test('a request carries the reason and the photos', async () => {
+    const { customer, path } = await openOrder(PICKUP_STATUSES);
+    await pressControl(/Request after-sales/);
+
+    await pressControl('Spilled');
+    await pressControl('Add photos');
+    await pressControl('Choose from library');
+    await screen.findByLabelText(/^Photo 1 of 1/);
+    await waitFor(() => expect(screen.queryByLabelText(/Uploading/)).toBeNull());
+    await pressControl('Send request');
+
+    await screen.findByText('Awaiting the store');
+    const { afterSale } = await customer.api.get('/orders/{id}', { path });
+    expect(afterSale).toMatchObject({
+      reason: 'Spilled',
+      imageUrls: [expect.stringMatching(/^\/media\//)],
+    });
+  });
+
+  test('a failed request keeps the typed reason', async () => {
+    await openOrder(PICKUP_STATUSES);
+    await pressControl(/Request after-sales/);
+    await fillField('What went wrong', 'The soup spilled');
+    failRequests('post', '/orders/:id/after-sale');
+
+    await pressControl('Send request');
+
+    await screen.findByText('The service is unavailable.');
+    expect(screen.getByDisplayValue('The soup spilled')).toBeOnTheScreen();
+  });
+
+  test('a partial refund shows its amount', async () => {
+    await openOrderWithCase({ decision: 'approve', refundFen: 500 });
+
+    expect(await screen.findByText('Refund of ¥5.00, settled in person')).toBeOnTheScreen();
+  });
+
+  test('a declined request can go to a moderator', async () => {
+    await openOrderWithCase({ decision: 'deny', reason: 'It left the store sealed' });
+    await screen.findByText('It left the store sealed');
+
+    await pressControl('Ask a moderator for help');
+    await confirmDialog('Submit');
+
+    expect(await screen.findByText('With a moderator')).toBeOnTheScreen();
+  });
+});
