@@ -1,9 +1,15 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { HttpResponse } from 'msw';
 
 import { createStoreWithMenu } from '../support/foodFixtures';
-import { completeSignIn, confirmDialog, fillField, pressControl } from '../support/interactions';
+import {
+  confirmDialog,
+  fillField,
+  pressControl,
+  signInFromMe,
+  signOutFromMe,
+} from '../support/interactions';
 import { interceptRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { createRandomPhone, createUser } from '../support/testApi';
@@ -135,12 +141,9 @@ describe('cart', () => {
 
   test('the next account on the device does not see it', async () => {
     const { app, path } = await openStoreWithCart();
-    await app.restart('me');
-    await pressControl('Sign out');
-    await confirmDialog('Sign out');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull());
-    await app.openLink('sign-in');
-    await completeSignIn(createRandomPhone());
+    await app.pressAndroidBack();
+    await signOutFromMe();
+    await signInFromMe(createRandomPhone());
 
     await app.openLink(path);
 

@@ -20,19 +20,9 @@ type Detail struct {
 	Items          []model.MenuItem `gorm:"-"`
 }
 
-// ScopePublic selects the rows of stores that viewer can find and order from. A store whose
-// owner lost the merchant role is hidden, because nobody could accept its orders.
-func ScopePublic(viewer model.Viewer) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		return db.Where("stores.taken_down_at IS NULL").
-			Where("EXISTS (SELECT 1 FROM users merchants WHERE merchants.id = stores.owner_id AND 'merchant' = ANY (merchants.roles))").
-			Where(model.BuildVisibleUserCondition("stores.owner_id", viewer))
-	}
-}
-
 // GetStore returns a public store. Its owner and moderators also get one that is not public.
 func (s *Service) GetStore(ctx context.Context, viewer model.Viewer, id uuid.UUID) (Detail, error) {
-	detail, err := s.loadDetail(ctx, ScopePublic(viewer), scopeID(id))
+	detail, err := s.loadDetail(ctx, model.ScopePublicStores(viewer), scopeID(id))
 	switch {
 	case !errors.Is(err, errStoreNotFound) || viewer.IsGuest():
 		return detail, err

@@ -61,7 +61,7 @@ const (
 // ListStores returns the public stores, open ones first. Each term of the query's text must
 // occur in the store's name or in the name of one of its dishes.
 func (s *Service) ListStores(ctx context.Context, viewer model.Viewer, query ListQuery) (database.Page[Summary], error) {
-	db := s.DB.WithContext(ctx).Table("stores").Scopes(ScopePublic(viewer))
+	db := s.DB.WithContext(ctx).Table("stores").Scopes(model.ScopePublicStores(viewer))
 	if condition, isFiltered := filterConditions[query.Filter]; isFiltered {
 		db = db.Where(condition)
 	}

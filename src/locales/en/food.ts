@@ -225,10 +225,6 @@ export const food = {
     storeReply: 'Store’s reply',
     moderatorReply: 'Moderator’s decision',
   },
-  editor: {
-    discardTitle: 'Discard your changes?',
-    keepEditing: 'Keep editing',
-  },
   addresses: {
     title: 'Addresses',
     chooseTitle: 'Choose an address',

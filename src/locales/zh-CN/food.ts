@@ -225,10 +225,6 @@ export const food = {
     storeReply: '商家回复',
     moderatorReply: '管理员意见',
   },
-  editor: {
-    discardTitle: '放弃已填写的内容？',
-    keepEditing: '继续编辑',
-  },
   addresses: {
     title: '收货地址',
     chooseTitle: '选择收货地址',

@@ -10,9 +10,9 @@ import { getCoordinates } from '@/lib/geo/coordinates';
 import { useSession } from '@/state/session';
 
 import { DeleteButton } from '../DeleteButton';
-import { EditorFooter } from '../EditorFooter';
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { PinField } from '../PinField';
-import { useEditor } from '../useEditor';
+import { useEditor } from '@/hooks/useEditor';
 import { createAddressSchema, MAX_DETAIL_LENGTH } from './addressSchema';
 
 export function AddressForm({ address }: { address: Address | undefined }) {

@@ -13,8 +13,8 @@ import { createTextSchema, priceSchema } from '@/lib/fieldSchemas';
 import { formatPriceInput } from '@/lib/money';
 
 import { DeleteButton } from '../DeleteButton';
-import { EditorFooter } from '../EditorFooter';
-import { useEditor } from '../useEditor';
+import { EditorFooter } from '@/components/form/EditorFooter';
+import { useEditor } from '@/hooks/useEditor';
 
 const MAX_NAME_LENGTH = 30;
 const MAX_DESCRIPTION_LENGTH = 100;

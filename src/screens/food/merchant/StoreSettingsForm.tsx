@@ -11,10 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useSaveStore, type StoreDetail } from '@/lib/api/stores';
 
-import { EditorFooter } from '../EditorFooter';
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { PinField } from '../PinField';
 import { StoreSummary } from '../StoreSummary';
-import { useEditor } from '../useEditor';
+import { useEditor } from '@/hooks/useEditor';
 import { OrderingFields } from './OrderingFields';
 import {
   getStoreFormValues,

@@ -22,9 +22,9 @@ import { imageListSchema } from '@/lib/draftImages';
 import { createTextSchema } from '@/lib/fieldSchemas';
 import type { ScreenProps } from '@/navigation/types';
 
-import { EditorFooter } from '../EditorFooter';
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { StoreTitleRow } from '../StoreTitleRow';
-import { useEditor } from '../useEditor';
+import { useEditor } from '@/hooks/useEditor';
 
 const MAX_REASON_LENGTH = 500;
 const MAX_PHOTO_COUNT = 6;
