@@ -96,7 +96,7 @@ func TestRetriedCreateAddsOneAddress(t *testing.T) {
 }
 
 func TestSimultaneousCreatesRespectTheLimit(t *testing.T) {
-	_, user := startServer(t, apptest.WithVariable("ADDRESS_MAX_PER_USER", "2"))
+	_, user := startServer(t, apptest.WithVariable("ADDRESSES_PER_USER", "2"))
 
 	responses := apptest.SendConcurrently(6, func(int) *apptest.Response { return user.Post("/addresses", apptest.BuildAddressBody(nil)) })
 

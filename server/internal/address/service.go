@@ -16,7 +16,7 @@ import (
 
 // Config holds the operator's settings for addresses.
 type Config struct {
-	MaxCountPerUser int `env:"ADDRESS_MAX_PER_USER" envDefault:"20"`
+	MaxCountPerUser int `env:"ADDRESSES_PER_USER" envDefault:"20"`
 }
 
 // Service reads and edits addresses.

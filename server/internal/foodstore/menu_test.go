@@ -82,7 +82,7 @@ func TestInvalidItemNamesTheField(t *testing.T) {
 }
 
 func TestSimultaneousCreatesRespectTheMenuLimit(t *testing.T) {
-	f := newFixture(t, apptest.WithVariable("STORE_MAX_MENU_ITEMS", "2"))
+	f := newFixture(t, apptest.WithVariable("MENU_ITEMS_PER_STORE", "2"))
 
 	responses := apptest.SendConcurrently(6, func(int) *apptest.Response {
 		return f.merchant.Post(f.storePath+"/items", apptest.BuildMenuItemBody(nil))

@@ -5,7 +5,7 @@ import "zhenhao/server/internal/core"
 
 // Config holds the operator's settings for stores.
 type Config struct {
-	MaxMenuItemCount int `env:"STORE_MAX_MENU_ITEMS" envDefault:"200"`
+	MaxMenuItemCount int `env:"MENU_ITEMS_PER_STORE" envDefault:"200"`
 }
 
 // Service reads and edits stores and menus.
