@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -31,7 +32,10 @@ type operationKey struct {
 
 var ginPathReplacer = strings.NewReplacer("{", ":", "}", "")
 
-func loadOperations() (map[operationKey]operation, error) {
+// loadOperations parses the embedded document once per process.
+var loadOperations = sync.OnceValues(parseOperations)
+
+func parseOperations() (map[operationKey]operation, error) {
 	document, err := openapi.GetSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)

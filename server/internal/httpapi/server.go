@@ -22,8 +22,6 @@ import (
 
 // Server implements openapi.StrictServerInterface.
 type Server struct {
-	openapi.StrictServerInterface
-
 	Accounts      *account.Service
 	Addresses     *address.Service
 	Assistant     *assistant.Service
