@@ -16,8 +16,8 @@ const (
 
 // Config holds the per-user daily limits.
 type Config struct {
-	DailyPostLimit    int `env:"NEWS_DAILY_POST_LIMIT" envDefault:"20"`
-	DailyCommentLimit int `env:"NEWS_DAILY_COMMENT_LIMIT" envDefault:"200"`
+	PostsPerDay    int `env:"NEWS_POSTS_PER_DAY" envDefault:"20"`
+	CommentsPerDay int `env:"COMMENTS_PER_DAY" envDefault:"200"`
 }
 
 // Service reads and writes posts, comments and likes.
@@ -32,12 +32,12 @@ func NewService(c core.Core, config Config) *Service {
 	return &Service{
 		Core: c,
 		postQuota: quota.Counter{
-			Name: "news_post", Limit: config.DailyPostLimit, Town: c.Town,
-			Message: messagePostQuota.Format(config.DailyPostLimit),
+			Name: "news_post", Limit: config.PostsPerDay, Town: c.Town,
+			Message: messagePostQuota.Format(config.PostsPerDay),
 		},
 		commentQuota: quota.Counter{
-			Name: "comment", Limit: config.DailyCommentLimit, Town: c.Town,
-			Message: messageCommentQuota.Format(config.DailyCommentLimit),
+			Name: "comment", Limit: config.CommentsPerDay, Town: c.Town,
+			Message: messageCommentQuota.Format(config.CommentsPerDay),
 		},
 	}
 }

@@ -1,1 +1,82 @@
-export const couriers = {};
+export const couriers = {
+  types: { express: 'Express', freight: 'Freight', pickup: 'Pickup' },
+  fields: {
+    type: 'Type',
+    name: 'Name',
+    addressText: 'Address',
+    location: 'Location',
+    hoursText: 'Hours',
+    phone: 'Phone',
+  },
+  directory: {
+    title: 'Couriers',
+    search: 'Search by name or address',
+    empty: 'No courier points yet',
+    emptyMessage: 'The directory is still being put together.',
+    noMatch: 'No points match',
+    showAll: 'Show all points',
+  },
+  location: {
+    permissionReason: 'See the nearest points first. Your position stays on this phone.',
+    allow: 'Use location',
+    locating: 'Finding your position…',
+    sortedByDistance: 'Nearest first, by straight-line distance.',
+    denied: 'Location access is off, so points are sorted by name.',
+    unavailable: 'No position is available, so points are sorted by name.',
+  },
+  detail: {
+    title: 'Courier point',
+    removed: 'This point is no longer listed',
+    unknown: 'Not provided',
+    reminder: 'Hours can change on holidays. Check before you go.',
+  },
+  editor: {
+    addTitle: 'Add a point',
+    editTitle: 'Edit point',
+    namePlaceholder: 'Company and branch',
+    addressPlaceholder: 'Street and number',
+    hoursPlaceholder: '08:00-20:00',
+    phonePlaceholder: 'Mobile, landline or service number',
+    locationRequired: 'Choose the location',
+    delete: 'Delete point',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'It disappears from the directory for everyone.',
+  },
+  import: {
+    title: 'Import points',
+    guideTitle: 'Prepare the file',
+    rules: {
+      columns:
+        'One point a row: name, type (express, freight or pickup), address, hours, phone, latitude and longitude.',
+      format: 'Save it from Excel or WPS as CSV, with at most 5,000 rows.',
+      duplicates:
+        'A row with the name and address of a listed point updates it. You see a preview first.',
+    },
+    downloadTemplate: 'Download the template',
+    templateFileName: 'courier-points-template.csv',
+    chooseFile: 'Choose a CSV file',
+    changeFile: 'Change',
+    tooLarge: 'The file can be at most {{limit}} MB.',
+    datum: 'Coordinate system',
+    datums: {
+      wgs84: 'From GPS or OpenStreetMap',
+      gcj02: 'From AMap or Tencent Maps',
+      bd09: 'From Baidu Maps',
+    },
+    encoding: 'Encoding',
+    encodings: {
+      utf8: 'The template, or a file saved as “CSV UTF-8”',
+      gb18030: 'A plain CSV from Chinese Excel or WPS (also GBK)',
+    },
+    actions: { create: 'New', update: 'Updated', unchanged: 'Same' },
+    invalid: 'Errors',
+    rowNumber: 'Row {{rowNumber}}',
+    omittedRows: 'Further rows not shown: {{total}}',
+    fixErrors:
+      'Nothing is imported until every row is valid. Fix these rows and choose the file again.',
+    submit: 'Import',
+    submitCount_one: 'Import {{count}} point',
+    submitCount_other: 'Import {{count}} points',
+    done: 'Imported: {{createCount}} new, {{updateCount}} updated',
+  },
+};

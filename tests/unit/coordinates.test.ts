@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { convertDatum, getCoordinates } from './coordinates';
-import { getDistanceKm } from './distance';
+import { convertDatum, getCoordinates } from '@/lib/geo/coordinates';
+import { getDistanceKm } from '@/lib/geo/distance';
 
 describe('convertDatum', () => {
   test('moves a point in China by about 500 m', () => {

@@ -1,4 +1,4 @@
-import { buildNavigationUrl, listMapApps } from './navigationLinks';
+import { buildNavigationUrl, listMapApps } from '@/lib/geo/navigationLinks';
 
 /** In GCJ-02 this point is 30.860458, 120.255124. */
 const destination = { name: 'SF Express', coordinates: { lat: 30.8627, lng: 120.2506 } };

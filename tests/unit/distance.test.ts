@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatDistance, getDistanceKm, sortByDistance } from './distance';
+import { formatDistance, getDistanceKm, sortByDistance } from '@/lib/geo/distance';
 
 const coordinatesArbitrary = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),

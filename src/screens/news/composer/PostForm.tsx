@@ -1,0 +1,114 @@
+import { useNavigation, StackActions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
+import { confirmAction } from '@/components/overlay/confirmAction';
+import { showErrorToast, showToast } from '@/components/overlay/toast';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { hasErrorCode } from '@/lib/api/errors';
+import { applyFieldErrors } from '@/lib/api/formErrors';
+import { useSaveNewsPost, type NewsPost } from '@/lib/api/news';
+
+import { MAX_POST_LENGTH } from '../newsRules';
+import { usePostForm } from './usePostForm';
+
+export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
+  const { t } = useTranslation(['news', 'common']);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const saving = useSaveNewsPost();
+  const { form, idempotencyKey, ...draft } = usePostForm(editedPost);
+
+  function reportFailure(error: unknown) {
+    if (hasErrorCode(error, 'idempotency_key_reused') && error.resourceId) {
+      draft.moveDraftToPost(error.resourceId);
+      showToast(error.message, 'info');
+      navigation.dispatch(StackActions.replace('NewsDetail', { postId: error.resourceId }));
+    } else if (!applyFieldErrors(error, form, { imageUrls: 'images' })) {
+      showErrorToast(error);
+    }
+  }
+
+  // `mutateAsync` also deletes the draft when the user leaves before the answer.
+  const submitPost = form.handleSubmit(async ({ text, images }) => {
+    draft.saveDraft();
+    try {
+      await saving.mutateAsync({ input: { text, imageUrls: images }, idempotencyKey, editedPost });
+    } catch (error) {
+      return reportFailure(error);
+    }
+    draft.finishDraft();
+    showToast(t('review.submitted'));
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  async function discardDraft() {
+    const isConfirmed = await confirmAction({
+      title: t('composer.discardTitle'),
+      confirmLabel: t('common:actions.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) draft.discardDraft();
+  }
+
+  return (
+    <FormScreen
+      title={t(editedPost ? 'composer.editTitle' : 'composer.title')}
+      offlineMessage={t('composer.offline')}
+      headerRight={
+        draft.hasDraft && (
+          <Text variant="caption" color="textMuted" style={styles.draftStatus}>
+            {t('composer.draftSaved')}
+          </Text>
+        )
+      }
+      footer={
+        <Button
+          label={t('review.submit')}
+          disabled={!isOnline}
+          loading={saving.isPending}
+          onPress={submitPost}
+        />
+      }
+    >
+      {draft.isDraftRestored && (
+        <Notice
+          tone="accent"
+          icon="document-text"
+          message={t('composer.draftRestored')}
+          action={{ label: t('common:actions.discard'), onPress: discardDraft }}
+        />
+      )}
+      {editedPost?.rejectReason ? <Notice tone="danger" message={editedPost.rejectReason} /> : null}
+      <TextField
+        multiline
+        control={form.control}
+        name="text"
+        label={t('composer.textLabel')}
+        placeholder={t('composer.placeholder')}
+        characterLimit={MAX_POST_LENGTH}
+      />
+      <ImageUploadGrid
+        optional
+        keepsFiles
+        control={form.control}
+        name="images"
+        label={t('composer.imagesLabel')}
+      />
+      <Notice
+        tone="neutral"
+        icon="shield-checkmark"
+        message={t(editedPost ? 'review.editHint' : 'composer.guideline')}
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ draftStatus: { marginRight: spacing.md } });

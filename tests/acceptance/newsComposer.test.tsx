@@ -1,0 +1,141 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { fillField, pressControl } from '../support/interactions';
+import { interceptRequests } from '../support/mockServer';
+import { createApprovedPost, createUniqueText, listOwnPosts } from '../support/newsFixtures';
+import { renderApp } from '../support/renderApp';
+import { createUser, type TestUser } from '../support/testApi';
+
+const SUBMITTED_MESSAGE = 'Submitted. Others see it after review.';
+
+async function openComposer() {
+  const author = await createUser();
+  const app = await renderApp({ user: author, path: 'me/news' });
+  await screen.findByText('No posts yet — publish the first one');
+  await app.openLink('news/compose');
+  return { author, app };
+}
+
+/** Submits the form so that the server saves the post but its response never arrives. */
+async function submitWithLostResponse(author: TestUser, text: string) {
+  const restoreRequests = interceptRequests('post', '/news', async ({ request }) => {
+    if (request.headers.get('Accept')?.includes('passthrough')) return undefined;
+    const idempotencyKey = request.headers.get('Idempotency-Key') ?? undefined;
+    await author.api.post('/news', { body: { text, imageUrls: [] }, idempotencyKey });
+    return HttpResponse.json({ code: 'gateway_timeout', message: 'No answer.' }, { status: 504 });
+  });
+  await fillField('Text', text);
+  await pressControl('Submit for review');
+  await screen.findByText('No answer.');
+  restoreRequests();
+}
+
+test('a post with a photo is submitted as pending', async () => {
+  const { author } = await openComposer();
+
+  await fillField('Text', ' The night market opens today. ');
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
+  await screen.findByLabelText(/^Photo 1 of \d+$/);
+  await pressControl('Submit for review');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(await listOwnPosts(author)).toMatchObject([
+    {
+      text: 'The night market opens today.',
+      imageUrls: expect.arrayContaining([expect.any(String)]),
+    },
+  ]);
+});
+
+test('a blank post is refused beside the field', async () => {
+  await openComposer();
+
+  await fillField('Text', '  ');
+  await pressControl('Submit for review');
+
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
+});
+
+test('a draft survives a restart', async () => {
+  const { app } = await openComposer();
+  await fillField('Text', 'Half a thought');
+  await screen.findByText('Draft saved');
+
+  await app.restart('news/compose');
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('a submitted post leaves no draft', async () => {
+  const { app } = await openComposer();
+  await fillField('Text', 'A whole thought');
+  await pressControl('Submit for review');
+  await screen.findByText(SUBMITTED_MESSAGE);
+
+  await app.restart('news/compose');
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('');
+});
+
+test('a discarded draft is gone', async () => {
+  const { app } = await openComposer();
+  await fillField('Text', 'Half a thought');
+  await screen.findByText('Draft saved');
+  await app.restart('news/compose');
+
+  await pressControl('Discard');
+  await screen.findByText('Discard this draft?');
+  await pressControl('Discard');
+
+  await waitFor(() => expect(screen.getByLabelText('Text')).toHaveDisplayValue(''));
+  expect(screen.queryByText('Draft saved')).toBeNull();
+});
+
+test('a retry after a lost response and a restart creates one post', async () => {
+  const { app, author } = await openComposer();
+  await submitWithLostResponse(author, createUniqueText('Night market'));
+
+  await app.restart('news/compose');
+  await pressControl('Submit for review');
+
+  await screen.findByText(SUBMITTED_MESSAGE);
+  expect(await listOwnPosts(author)).toHaveLength(1);
+});
+
+test('changed text after a lost response opens the saved post and becomes its draft', async () => {
+  const { author } = await openComposer();
+  await submitWithLostResponse(author, 'First wording');
+
+  await fillField('Text', 'Second wording');
+  await pressControl('Submit for review');
+  await screen.findByRole('heading', { name: 'Post' });
+  await pressControl('Manage post');
+  await pressControl('Edit');
+
+  expect(await screen.findByDisplayValue('Second wording')).toBeOnTheScreen();
+});
+
+test('offline, the post cannot be submitted', async () => {
+  const { app } = await openComposer();
+  await fillField('Text', 'Half a thought');
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+});
+
+test('editing a published post returns it to review', async () => {
+  const author = await createUser();
+  await createApprovedPost(author);
+  await renderApp({ user: author, path: 'me/news' });
+
+  await pressControl('Manage post');
+  await pressControl('Edit');
+  await fillField('Text', 'It opens at six.');
+  await pressControl('Submit for review');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(screen.getByText('It opens at six.')).toBeOnTheScreen();
+});
