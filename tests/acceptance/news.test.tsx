@@ -31,7 +31,7 @@ describe('feed', () => {
     await pressControl('Report or block');
     await pressControl(/^Block Spammer/);
     await pressControl('Block');
-    await screen.findByText(/Spammer.*blocked|Blocked Spammer/i);
+    await screen.findByText('Spammer is blocked');
     await app.openLink('news');
 
     expect((await findCard(otherPost.id)).getByLabelText('Comments (1)')).toBeOnTheScreen();

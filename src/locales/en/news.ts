@@ -35,7 +35,7 @@ export const news = {
     deleteTitle: 'Delete this comment?',
   },
   composer: {
-    title: 'New post',
+    title: 'Write a post',
     editTitle: 'Edit post',
     textLabel: 'Text',
     placeholder: 'Share news, ask the neighbours or report something found',

@@ -98,7 +98,7 @@ function PointLocationField({
   control,
   name,
   label,
-}: FormFieldProps<CourierFormValues, CourierPointInput>) {
+}: FormFieldProps<CourierFormValues, 'location', CourierPointInput>) {
   const { value, onChange, error, containerRef } = useFormField(control, name);
   return (
     <LocationField
