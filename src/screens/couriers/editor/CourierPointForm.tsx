@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useEditor } from '@/hooks/useEditor';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSaveCourierPoint, type CourierPoint, type CourierPointInput } from '@/lib/api/couriers';
+import type { Coordinates } from '@/lib/geo/coordinates';
 
 import { COURIER_TYPES } from '../courierTypes';
 import {
@@ -98,7 +99,7 @@ function PointLocationField({
   control,
   name,
   label,
-}: FormFieldProps<CourierFormValues, 'location', CourierPointInput>) {
+}: FormFieldProps<CourierFormValues, CourierPointInput, Coordinates | null>) {
   const { value, onChange, error, containerRef } = useFormField(control, name);
   return (
     <LocationField
