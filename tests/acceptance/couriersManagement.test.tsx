@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createFakeLocation, SAMPLE_POSITION } from '../../dev/fakes/location';
 import { createFakeMap } from '../../dev/fakes/map';
@@ -43,9 +43,8 @@ describe('editor', () => {
     await pressControl('Save');
     await fillField('Search by name or address', tag);
 
-    expect(
-      await screen.findByRole('button', { name: new RegExp(`${tag}\\s*0\\.0 km`) }),
-    ).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: `SF ${tag}` });
+    expect(within(row).getByText('0.0 km')).toBeOnTheScreen();
   });
 
   test('no map: "use my location" still gives the point its position', async () => {

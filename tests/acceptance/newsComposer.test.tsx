@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { fillField, pressControl } from '../support/interactions';
@@ -86,8 +86,7 @@ test('a discarded draft is gone', async () => {
   await app.restart('news/compose');
 
   await pressControl('Discard');
-  await screen.findByText('Discard this draft?');
-  await pressControl('Discard');
+  fireEvent.press(within(await screen.findByTestId('confirm-dialog')).getByText('Discard'));
 
   await waitFor(() => expect(screen.getByLabelText('Text')).toHaveDisplayValue(''));
   expect(screen.queryByText('Draft saved')).toBeNull();

@@ -16,7 +16,14 @@ export async function createCourierPoint(
 ): Promise<CourierPoint> {
   const moderator = await createUser({ roles: ['moderator'] });
   return moderator.api.post('/courier-points', {
-    body: { type: 'express', addressText: '1 Liji Road', lat: 30.86, lng: 120.25, ...overrides },
+    body: {
+      type: 'express',
+      addressText: '1 Liji Road',
+      hoursText: '08:00-20:00',
+      lat: 30.86,
+      lng: 120.25,
+      ...overrides,
+    },
   });
 }
 

@@ -35,7 +35,7 @@ export function LocationField({
   const { t } = useTranslation(['map', 'common']);
   const hasMap = useMapAvailability();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const prompt = hasMap ? t('field.chooseOnMap') : t('picker.useMyLocation');
+  const prompt = hasMap ? t('field.chooseOnMap') : t('field.locate');
 
   function openPicker() {
     Keyboard.dismiss();

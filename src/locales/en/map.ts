@@ -1,6 +1,7 @@
 export const map = {
   field: {
     chooseOnMap: 'Choose on map',
+    locate: 'Locate me',
     chosen: 'Chosen',
     change: 'Change the location',
     clear: 'Clear the location',

@@ -1,6 +1,7 @@
 export const map = {
   field: {
     chooseOnMap: '在地图上选',
+    locate: '去定位',
     chosen: '已选好',
     change: '更改位置',
     clear: '清除位置',
