@@ -5,7 +5,11 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeRecorder, type FakeRecorderState } from '../../dev/fakes/fakeRecorder';
-import { createAssistantUser, FAKE_TRANSCRIPT, exhaustRequestQuota } from '../support/assistantFixtures';
+import {
+  createAssistantUser,
+  FAKE_TRANSCRIPT,
+  exhaustRequestQuota,
+} from '../support/assistantFixtures';
 import { fillField, pressControl } from '../support/interactions';
 import { failRequests, sentRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
@@ -167,7 +171,9 @@ describe('voice', () => {
     await recordQuestion();
 
     await screen.findByText(/AI-generated/);
-    expect((await user.api.get('/ai/messages')).items[1]?.text).toBe(`Price this\n${FAKE_TRANSCRIPT}`);
+    expect((await user.api.get('/ai/messages')).items[1]?.text).toBe(
+      `Price this\n${FAKE_TRANSCRIPT}`,
+    );
   });
 
   test('sliding up discards the recording', async () => {

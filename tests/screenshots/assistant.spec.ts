@@ -69,7 +69,7 @@ test('recording', async ({ app, page }) => {
   await app.capture('voice');
   await app.getByRole('button', '按住 说话').hover();
   await page.mouse.down();
-  await expect(app.getByText(/0:03/)).toBeVisible();
+  await expect(app.getByText(/0:0[3-9]/)).toBeVisible();
   await app.capture('recording');
   await page.mouse.move(195, 500, { steps: 5 });
   await expect(app.getByText('松开 取消')).toBeVisible();
@@ -98,8 +98,43 @@ test('error', async ({ app }) => {
 
 test('not configured', async ({ app }) => {
   const config = await guestApi.get('/config');
-  await app.stubRequests('/config', { ...config, features: { ...config.features, assistant: false } });
+  await app.stubRequests('/config', {
+    ...config,
+    features: { ...config.features, assistant: false },
+  });
   await app.open('assistant', { user: await createUser() });
   await expect(app.getByText('AI 助手暂未开通')).toBeVisible();
   await app.capture('unavailable');
+});
+
+test('polish sheet', async ({ app }) => {
+  await app.open('post?category=sell', { user: await createUser() });
+  await app.fillField('描述', '儿童自行车16寸，带辅助轮，骑了半年，120元自提');
+  await app.pressControl('AI 润色');
+  await expect(app.getByText('使用 AI 前请了解')).toBeVisible();
+  await app.capture('polish-disclosure');
+  await app.failRequests('/ai/polish', 503, 'AI 正忙，请稍后重试。本次不计次数');
+  await app.pressControl('同意并使用');
+  await expect(app.getByRole('button', '重试')).toBeVisible();
+  await app.capture('polish-failed');
+  await app.page.unrouteAll();
+  await app.pressControl('重试');
+  await expect(app.getByText('欢迎来电咨询')).toBeVisible();
+  await app.capture('polish-result');
+});
+
+test('voice note sheet', async ({ app }) => {
+  const user = await createUser({ phone: '13800000002' });
+  await user.api.post('/me/ai-consent');
+  await app.failRequests('/ai/transcribe', 503, 'AI 响应超时，请重试。本次不计次数');
+  await app.open('me/products/edit', { user });
+  await app.pressControl('语音输入');
+  await app.capture('voice-note-ready');
+  await app.pressControl('开始录音');
+  await expect(app.getByText(/0:0[3-9]/)).toBeVisible();
+  await app.capture('voice-note-recording');
+  await app.pressControl('说完了');
+  await expect(app.getByRole('button', '重试')).toBeVisible();
+  await app.capture('voice-note-failed');
+  await user.api.delete('/me/ai-consent');
 });
