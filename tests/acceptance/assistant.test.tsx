@@ -16,6 +16,7 @@ import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
 const JOB_AD_REPLY = /Hiring 5 sewing machinists/;
+const TRANSCRIPT_REPLY = new RegExp(`你的问题是：${FAKE_TRANSCRIPT}`);
 
 async function openChat(recorderState?: Partial<FakeRecorderState>) {
   const user = await createAssistantUser();
@@ -199,7 +200,7 @@ describe('voice', () => {
 
     await holdToTalk();
 
-    expect(await screen.findByText(FAKE_TRANSCRIPT)).toBeOnTheScreen();
+    expect(await screen.findByText(TRANSCRIPT_REPLY)).toBeOnTheScreen();
   });
 
   test('a failed transcription keeps the recording for retry', async () => {
@@ -211,7 +212,7 @@ describe('voice', () => {
     restoreRequests();
     await pressControl('Retry');
 
-    expect(await screen.findByText(FAKE_TRANSCRIPT)).toBeOnTheScreen();
+    expect(await screen.findByText(TRANSCRIPT_REPLY)).toBeOnTheScreen();
   });
 
   test('leaving the screen releases the microphone', async () => {

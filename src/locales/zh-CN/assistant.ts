@@ -89,7 +89,7 @@ export const assistant = {
   },
   voiceNote: {
     action: '语音输入',
-    explanation: '用麦克风录音，最长 60 秒，转成文字后加到描述末尾',
+    explanation: '用麦克风录音，最长 60 秒，文字会加到描述后',
     suggestion: '说说是什么、尺码、价格和数量',
     start: '开始录音',
     finish: '说完了',
