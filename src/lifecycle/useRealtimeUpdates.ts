@@ -1,7 +1,8 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { resolveApiPath } from '@/lib/api/client';
 import { connectRealtime } from '@/lib/api/realtime';
@@ -14,7 +15,7 @@ export function useRealtimeUpdates(): void {
   const queryClient = useQueryClient();
   const token = useSession((session) => session.token);
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!token || !isOnline || !isForeground) return;

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import type { NewsPost } from '@/lib/api/news';
+
 import currentTerms from '../../server/internal/terms/terms.json';
 import { completeSignIn, pressControl, signInFromMe, signOutFromMe } from '../support/interactions';
 import { failRequests, interceptRequests, sentRequests } from '../support/mockServer';
-import { createPublishedPost } from '../support/newsFixtures';
+import { createApprovedPost } from '../support/newsFixtures';
 import { renderApp, waitForPersistedText } from '../support/renderApp';
 import { createRandomPhone, createUser, guestApi } from '../support/testApi';
 
@@ -30,10 +32,10 @@ function serveTermsVersion(version: string) {
   );
 }
 
-let post: Awaited<ReturnType<typeof createPublishedPost>>;
+let post: NewsPost;
 
 beforeEach(async () => {
-  post = await createPublishedPost();
+  post = await createApprovedPost(await createUser());
 });
 
 describe('a guest', () => {
