@@ -55,10 +55,10 @@ const config: ExpoConfig = {
     // A backup would copy drafts and cached account data off the device.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6A35E0' },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
     ],

@@ -25,9 +25,16 @@ interface AppProps {
 
 export function App({ apiUrl, adapters }: AppProps) {
   const [queryClient] = useState(createQueryClient);
+  const [hasRecovered, setHasRecovered] = useState(false);
   useLanguageSync();
   const isReady = useStartup(apiUrl, adapters, queryClient);
   if (!isReady) return null;
+
+  // Cached data or the launch link may be what failed to render.
+  function recoverFromError(): void {
+    queryClient.removeQueries({ type: 'inactive' });
+    setHasRecovered(true);
+  }
 
   return (
     <AdaptersContext value={adapters}>
@@ -39,10 +46,9 @@ export function App({ apiUrl, adapters }: AppProps) {
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
                 onError={(error) => adapters.crashReporter.reportError(error)}
-                // Cached data may be what the screen failed to render.
-                onReset={() => queryClient.removeQueries({ type: 'inactive' })}
+onReset={recoverFromError}
               >
-                <RootNavigator />
+                <RootNavigator ignoresLaunchLink={hasRecovered} />
                 <OverlayHost />
               </ErrorBoundary>
             </KeyboardProvider>

@@ -20,7 +20,7 @@ function createNavigationTheme({ isDark, colors }: Theme) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-export function RootNavigator() {
+export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolean }) {
   const theme = useTheme();
 
   useEffect(() => {
@@ -28,7 +28,7 @@ export function RootNavigator() {
   }, [theme]);
 
   return (
-    <NavigationContainer linking={linking} theme={createNavigationTheme(theme)}>
+    <NavigationContainer linking={linking} initialState={ignoresLaunchLink ? { routes: [{ name: 'Tabs' }] } : undefined} theme={createNavigationTheme(theme)}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -18,6 +18,7 @@ export const account = {
     invalid: 'Enter the 6-digit code from the text message',
     send: 'Send code',
     sent: 'Sent by text message. It is valid for 5 minutes.',
+    notReceived: 'No message?',
     resend: 'Resend code',
     resendIn: 'Resend in {{seconds}} s',
   },
@@ -148,7 +149,7 @@ export const account = {
     emptyMessage: 'To stop seeing someone, choose Block in the menu of their post.',
   },
   appearance: {
-    title: 'Language and theme',
+    title: 'Preferences',
     language: 'Language',
     theme: 'Theme',
     system: 'Automatic',

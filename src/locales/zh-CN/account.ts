@@ -18,7 +18,8 @@ export const account = {
     invalid: '请输入短信里的 6 位验证码',
     send: '获取验证码',
     sent: '短信已发送，5 分钟内有效',
-    resend: '重新获取验证码',
+    notReceived: '没收到短信？',
+    resend: '重新获取',
     resendIn: '{{seconds}} 秒后可重新获取',
   },
   gate: {
@@ -96,7 +97,7 @@ export const account = {
     aiConsentConfirm: '撤回',
     aiConsentDone: '已撤回 AI 授权',
     export: '导出我的数据',
-    exportHint: '把镇好保存的你的全部数据存成文件',
+    exportHint: '把你在镇好的全部数据存成文件',
   },
   phoneChange: {
     title: '更换手机号',
@@ -135,7 +136,7 @@ export const account = {
   },
   blockedUsers: {
     title: '已屏蔽的人',
-    hint: '你不会看到他们的信息、动态和评论，对方不会收到通知。',
+    hint: '你看不到他们发的内容，对方不会收到通知。',
     blockedOn: '{{date}} 屏蔽',
     unblock: '取消屏蔽',
     unblockUser: '取消屏蔽 {{nickname}}',

@@ -24,7 +24,13 @@ const BROWSER_ONLY_AXE_RULES = [
   'scrollable-region-focusable',
 ];
 
-async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]): Promise<void> {
+type Variant = (typeof VARIANTS)[number];
+
+function isVariantSelected({ name }: Variant): boolean {
+  return process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true;
+}
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
   await page.setViewportSize({ width: variant.width, height: variant.height });
   await page.evaluate((language) => window.previewControls.setLanguage(language), variant.language);
@@ -52,7 +58,7 @@ async function expectNoAccessibilityViolations(page: Page, name: string): Promis
 export async function captureVariants(page: Page, name: string): Promise<void> {
   await waitForImages(page);
   await expectNoAccessibilityViolations(page, name);
-  for (const variant of VARIANTS) {
+  for (const variant of VARIANTS.filter(isVariantSelected)) {
     await applyVariant(page, variant);
     const fileName = `${name}.${variant.name}.png`;
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { confirmAction } from '@/components/overlay/confirmAction';
-import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
 import { signOut } from '@/lib/api/auth';
 import { useSession } from '@/state/session';
@@ -39,7 +40,7 @@ export function MeScreen() {
       <Shortcuts />
       <WorkspaceSection />
       <SettingsSection isSignedIn={user !== null} />
-      {user && <Button variant="danger" label={t('me.signOut')} onPress={confirmSignOut} />}
+      {user && (<ListSection><ListRow icon="log-out-outline" title={t('me.signOut')} destructive showChevron={false} onPress={confirmSignOut} /></ListSection>)}
     </Screen>
   );
 }

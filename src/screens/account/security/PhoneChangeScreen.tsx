@@ -49,6 +49,8 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
 
   async function sendCodes(): Promise<void> {
     if (!(await form.trigger('newPhone', { shouldFocus: true }))) return;
+    form.resetField('currentPhoneCode');
+    form.resetField('newPhoneCode');
     form.clearErrors('root');
     delivery.sendCode(mobilePhoneSchema.parse(newPhone));
   }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { useRequestSignInCode, useSignIn } from '@/lib/api/auth';
@@ -31,6 +32,8 @@ export function useSignInForm() {
   const signIn = useSignIn();
 
   async function sendCode(): Promise<void> {
+    // On a small phone the keyboard covers the checkbox and its message.
+    if (!form.getValues('hasConsented')) Keyboard.dismiss();
     if (!(await form.trigger(['phone', 'hasConsented'], { shouldFocus: true }))) return;
     form.resetField('code');
     form.clearErrors('root');
