@@ -70,7 +70,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
         'error',
@@ -85,6 +88,11 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    // These run in Node, where Metro does not inline environment variables.
+    files: ['app.config.ts', 'dev/scripts/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['src/**'],

@@ -46,7 +46,7 @@ export function App({ apiUrl, adapters }: AppProps) {
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
                 onError={(error) => adapters.crashReporter.reportError(error)}
-onReset={recoverFromError}
+                onReset={recoverFromError}
               >
                 <RootNavigator ignoresLaunchLink={hasRecovered} />
                 <OverlayHost />

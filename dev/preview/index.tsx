@@ -1,10 +1,9 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-
 import { App } from '@/App';
 import { stackRoutes, tabRoutes } from '@/navigation/routes';
 import { updatePreferences } from '@/state/preferences';
+import { registerRootComponent } from 'expo';
 
 import { previewAdapters } from './previewAdapters';
 import { showSentCodes } from './sentCodeBanner';

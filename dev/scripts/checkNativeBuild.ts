@@ -52,7 +52,9 @@ function runExpo(...commandArguments: string[]): string {
 }
 
 function checkPermissions(): void {
-  const config: IntrospectedConfig = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
+  const config: IntrospectedConfig = JSON.parse(
+    runExpo('config', '--type', 'introspect', '--json'),
+  );
   const { ios, android } = config._internal.modResults;
   const iosPermissions = Object.keys(ios.infoPlist).filter((key) => /UsageDescription$/.test(key));
   const androidPermissions = android.manifest.manifest['uses-permission']
@@ -79,7 +81,9 @@ function checkBundle(platform: string): void {
   );
   const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2);
   const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
-  console.log(`${platform}: ${megabytes} MB of ${format}, ${sources.length} modules, none from dev/`);
+  console.log(
+    `${platform}: ${megabytes} MB of ${format}, ${sources.length} modules, none from dev/`,
+  );
 }
 
 checkPermissions();

@@ -28,7 +28,11 @@ export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolea
   }, [theme]);
 
   return (
-    <NavigationContainer linking={linking} initialState={ignoresLaunchLink ? { routes: [{ name: 'Tabs' }] } : undefined} theme={createNavigationTheme(theme)}>
+    <NavigationContainer
+      linking={linking}
+      initialState={ignoresLaunchLink ? { routes: [{ name: 'Tabs' }] } : undefined}
+      theme={createNavigationTheme(theme)}
+    >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

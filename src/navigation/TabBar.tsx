@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useViewer } from '@/hooks/useViewer';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { useViewer } from '@/hooks/useViewer';
 import { findUnmetRequirement } from '@/lib/access';
 
 import { PostButton } from './PostButton';

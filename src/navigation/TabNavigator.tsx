@@ -9,7 +9,10 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {listRoutes(tabRoutes).map(([name, { component, requires }]) => (
         <Tabs.Screen
           key={name}

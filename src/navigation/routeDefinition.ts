@@ -15,5 +15,5 @@ export interface RouteDefinition<Props = object> {
 }
 
 export type RouteTable<ParamList> = {
-  [Name in keyof ParamList]?: RouteDefinition<ScreenProps<Name & keyof RootStackParamList>>;
+  [Name in keyof ParamList]: RouteDefinition<ScreenProps<Name & keyof RootStackParamList>>;
 };

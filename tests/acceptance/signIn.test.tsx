@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { createWrongCode } from '../support/accountFixtures';
-import { completeSignIn, confirmDialog, fillField, pressControl, requestCode } from '../support/interactions';
+import {
+  completeSignIn,
+  confirmDialog,
+  fillField,
+  pressControl,
+  requestCode,
+} from '../support/interactions';
 import { failRequests, interceptRequests, sentRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { SESSION_TOKEN_KEY } from '../support/storedState';

@@ -76,7 +76,9 @@ describe('a guest', () => {
     const app = await renderApp({ path: 'me' });
     await app.openLink(`news/${post.id}`);
 
-    fireEvent(await screen.findByText(GATE_TITLE), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+    fireEvent(await screen.findByText(GATE_TITLE), 'dismissed', {
+      nativeEvent: { dismissCount: 1 },
+    });
 
     await expectHomeTab();
   });

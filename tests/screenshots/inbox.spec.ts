@@ -1,6 +1,10 @@
 import { decideProfileChange } from '../support/accountFixtures';
 import { expect, test } from '../support/browser/fixtures';
-import { createApprovedListing, createPendingListing, decideListing } from '../support/listingFixtures';
+import {
+  createApprovedListing,
+  createPendingListing,
+  decideListing,
+} from '../support/listingFixtures';
 import { createUser } from '../support/testApi';
 
 test('messages', async ({ app }) => {

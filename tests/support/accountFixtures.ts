@@ -1,7 +1,11 @@
 import { createUser, type TestUser } from './testApi';
 
 /** Submits a nickname and has a moderator approve it, or reject it with `rejectReason`. */
-export async function decideProfileChange(owner: TestUser, nickname: string, rejectReason?: string) {
+export async function decideProfileChange(
+  owner: TestUser,
+  nickname: string,
+  rejectReason?: string,
+) {
   const { profileChange } = await owner.api.put('/me/profile', { body: { nickname } });
   if (!profileChange) throw new Error(`PUT /me/profile with "${nickname}" created no change`);
   const moderator = await createUser({ roles: ['moderator'] });

@@ -1,5 +1,5 @@
-import terms from '../../server/internal/terms/terms.json';
 import type { TestUser } from './testApi';
+import terms from '../../server/internal/terms/terms.json';
 
 export interface DeviceOptions {
   /** Starts signed in as this user. */

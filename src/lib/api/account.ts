@@ -101,7 +101,10 @@ export function useDeletionPreview() {
 }
 
 /** Requests deletion, signs out, and removes the account's drafts and carts from the device. */
-export function useRequestAccountDeletion(accountId: string, onRequested: (schedule: Schemas['DeletionSchedule']) => void) {
+export function useRequestAccountDeletion(
+  accountId: string,
+  onRequested: (schedule: Schemas['DeletionSchedule']) => void,
+) {
   return useMutation({
     mutationFn: () => api.post('/me/deletion-request'),
     onSuccess: (schedule) => {

@@ -7,7 +7,9 @@ import { endSession, startSession, useSession } from '@/state/session';
 import { api, type Schemas } from './client';
 
 export function useRequestSignInCode() {
-  return useMutation({ mutationFn: (phone: string) => api.post('/auth/code', { body: { phone } }) });
+  return useMutation({
+    mutationFn: (phone: string) => api.post('/auth/code', { body: { phone } }),
+  });
 }
 
 /** Returns the account with the guest's terms acceptance applied, if one is left to transfer. */

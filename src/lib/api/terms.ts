@@ -3,10 +3,10 @@ import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/r
 import { saveGuestAcceptance } from '@/state/guestTerms';
 import { updateSessionUser, useSession } from '@/state/session';
 
-import bundledTerms from '../../../server/internal/terms/terms.json';
 import { accountQueryKey } from './account';
 import { api, type Schemas } from './client';
 import { hasErrorCode } from './errors';
+import bundledTerms from '../../../server/internal/terms/terms.json';
 
 /** Loaded at launch, and again when the server reports that it has another version. */
 export const termsQuery = queryOptions({

@@ -106,7 +106,8 @@ export const account = {
   phoneChange: {
     title: 'Change phone number',
     heading: 'Move to a new number',
-    message: 'We send one code to {{phone}} and one to the new number. Other devices are signed out.',
+    message:
+      'We send one code to {{phone}} and one to the new number. Other devices are signed out.',
     newPhone: 'New phone number',
     samePhone: 'This is already your number',
     send: 'Send codes',
@@ -120,11 +121,13 @@ export const account = {
     heading: 'Delete your account',
     message: 'Please read what happens before you go ahead.',
     hiddenTitle: 'Hidden right away',
-    hiddenMessage: 'Your profile, posts, comments and store disappear, and every device is signed out.',
+    hiddenMessage:
+      'Your profile, posts, comments and store disappear, and every device is signed out.',
     restoreTitle: '{{days}} days to change your mind',
     restoreMessage: 'Sign in again in that time and your account and content come back.',
     purgeTitle: 'Then erased for good',
-    purgeMessage: 'Your number, addresses, posts and photos are erased. Orders remain, without your details.',
+    purgeMessage:
+      'Your number, addresses, posts and photos are erased. Orders remain, without your details.',
     openOrders: 'Open orders',
     party: { customer: 'Your order', merchant: 'Your store’s order', rider: 'Your delivery' },
     effect: {

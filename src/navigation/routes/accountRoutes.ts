@@ -1,12 +1,12 @@
 import { MeScreen } from '@/screens/account/me/MeScreen';
 import { ProfileScreen } from '@/screens/account/profile/ProfileScreen';
+import { RequirementMetScreen } from '@/screens/account/RequirementMetScreen';
 import { AccountDeletionScreen } from '@/screens/account/security/AccountDeletionScreen';
 import { PhoneChangeScreen } from '@/screens/account/security/PhoneChangeScreen';
 import { SecurityScreen } from '@/screens/account/security/SecurityScreen';
 import { AboutScreen } from '@/screens/account/settings/AboutScreen';
 import { AppearanceScreen } from '@/screens/account/settings/AppearanceScreen';
 import { BlockedUsersScreen } from '@/screens/account/settings/BlockedUsersScreen';
-import { RequirementMetScreen } from '@/screens/account/RequirementMetScreen';
 import type { LegalDocumentName } from '@/screens/account/terms/LegalDocuments';
 import { LegalTextsScreen } from '@/screens/account/terms/LegalTextsScreen';
 
@@ -34,7 +34,11 @@ export const accountRoutes: RouteTable<AccountParamList> = {
   Profile: { component: ProfileScreen, path: 'me/profile', requires: { signIn: true } },
   Security: { component: SecurityScreen, path: 'me/security', requires: { signIn: true } },
   PhoneChange: { component: PhoneChangeScreen, path: 'me/phone', requires: { signIn: true } },
-  AccountDeletion: { component: AccountDeletionScreen, path: 'me/deletion', requires: { signIn: true } },
+  AccountDeletion: {
+    component: AccountDeletionScreen,
+    path: 'me/deletion',
+    requires: { signIn: true },
+  },
   BlockedUsers: { component: BlockedUsersScreen, path: 'me/blocked', requires: { signIn: true } },
   Appearance: { component: AppearanceScreen, path: 'me/appearance' },
   About: { component: AboutScreen, path: 'about' },

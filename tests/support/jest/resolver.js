@@ -5,5 +5,8 @@ const NODE_PACKAGE_PATTERN = /^(axios|msw|@mswjs\/interceptors|ws)($|\/)/;
 
 module.exports = (request, options) => {
   if (!NODE_PACKAGE_PATTERN.test(request)) return resolveWithWorklets(request, options);
-  return options.defaultResolver(request, { ...options, conditions: ['node', 'require', 'default'] });
+  return options.defaultResolver(request, {
+    ...options,
+    conditions: ['node', 'require', 'default'],
+  });
 };

@@ -40,7 +40,17 @@ export function MeScreen() {
       <Shortcuts />
       <WorkspaceSection />
       <SettingsSection isSignedIn={user !== null} />
-      {user && (<ListSection><ListRow icon="log-out-outline" title={t('me.signOut')} destructive showChevron={false} onPress={confirmSignOut} /></ListSection>)}
+      {user && (
+        <ListSection>
+          <ListRow
+            icon="log-out-outline"
+            title={t('me.signOut')}
+            destructive
+            showChevron={false}
+            onPress={confirmSignOut}
+          />
+        </ListSection>
+      )}
     </Screen>
   );
 }

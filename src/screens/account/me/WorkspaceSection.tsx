@@ -22,7 +22,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="shirt-outline"
           title={t('me.productManagement')}
- trailing={<ProductCount />}
+          trailing={<ProductCount />}
           onPress={() => navigation.navigate('ProductManagement')}
         />
       )}
@@ -30,7 +30,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="storefront-outline"
           title={t('me.merchantConsole')}
- trailing={<NewOrderTag />}
+          trailing={<NewOrderTag />}
           onPress={() => navigation.navigate('MerchantConsole')}
         />
       )}
@@ -45,7 +45,7 @@ export function WorkspaceSection() {
         <ListRow
           icon="shield-checkmark-outline"
           title={t('me.moderation')}
- trailing={<PendingReviewTag />}
+          trailing={<PendingReviewTag />}
           onPress={() => navigation.navigate('Moderation')}
         />
       )}

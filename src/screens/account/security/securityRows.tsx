@@ -41,7 +41,9 @@ export function OtherDevicesRow() {
     if (!isConfirmed) return;
     mutate(undefined, {
       onSuccess: ({ endedSessionCount: count }) =>
-        showToast(count ? t('security.otherDevicesDone', { count }) : t('security.otherDevicesNone')),
+        showToast(
+          count ? t('security.otherDevicesDone', { count }) : t('security.otherDevicesNone'),
+        ),
       onError: showErrorToast,
     });
   }

@@ -33,7 +33,11 @@ export function SignInScreen() {
 
   return (
     <FormScreen title={t('signIn.title')} offlineMessage={t('signIn.offline')} footer={footer}>
-      <PageIntro icon={<AppIcon size={INTRO_ICON_SIZE} />} title={t('signIn.heading')} message={t('signIn.message')} />
+      <PageIntro
+        icon={<AppIcon size={INTRO_ICON_SIZE} />}
+        title={t('signIn.heading')}
+        message={t('signIn.message')}
+      />
       <PhoneField
         control={form.control}
         name="phone"

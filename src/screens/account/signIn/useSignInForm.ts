@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
+import { showToast } from '@/components/overlay/toast';
 import { useRequestSignInCode, useSignIn } from '@/lib/api/auth';
 import { getErrorMessage } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
-import { showToast } from '@/components/overlay/toast';
 import { mobilePhoneSchema } from '@/lib/fieldSchemas';
 import { i18n } from '@/locales/i18n';
 
@@ -45,7 +45,8 @@ export function useSignInForm() {
       const { restored } = await signIn.mutateAsync({ phone: values.phone, code: values.code });
       showToast(t(restored ? 'signIn.restored' : 'signIn.success'));
     } catch (error) {
-      if (!applyFieldErrors(error, form)) form.setError('root', { message: getErrorMessage(error) });
+      if (!applyFieldErrors(error, form))
+        form.setError('root', { message: getErrorMessage(error) });
     }
   });
 
