@@ -46,18 +46,31 @@ CREATE FUNCTION get_week_number(instant timestamptz) RETURNS integer
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN floor(date_part('epoch', instant AT TIME ZONE 'UTC') / 604800)::integer;
 
--- The unigrams and bigrams of search_text, a category token and a week token. The last two are longer than
--- two characters, so no text collides with them. The high cost keeps the planner from evaluating it per row.
+-- The prefix gives each week its own short posting lists, so that a search reads only the weeks that it needs.
+-- +goose StatementBegin
+CREATE FUNCTION prefix_with_week(tokens text[], week_number integer) RETURNS text[]
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+AS $$
+DECLARE
+    prefix text := week_number || ':';
+BEGIN
+    RETURN ARRAY(SELECT prefix || unnest(tokens));
+END
+$$;
+-- +goose StatementEnd
+
+-- The unigrams and bigrams of search_text, and a category token that is too long to collide with them.
+-- The high cost keeps the planner from evaluating the function per row. The fixed search_path lets it find
+-- prefix_with_week during pg_restore and autovacuum, which clear the path.
 -- +goose StatementBegin
 CREATE FUNCTION get_search_tokens(search_text text, category text, week_number integer) RETURNS text[]
-    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 100000
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 100000 SET search_path FROM CURRENT
 AS $$
 DECLARE
     unigrams text[] := string_to_array(search_text, NULL);
+    bigrams  text[] := ARRAY(SELECT unnest(unigrams[:cardinality(unigrams) - 1]) || unnest(unigrams[2:]));
 BEGIN
-    RETURN unigrams
-        || ARRAY(SELECT unnest(unigrams[:cardinality(unigrams) - 1]) || unnest(unigrams[2:]))
-        || ARRAY['category:' || category, 'week:' || week_number];
+    RETURN prefix_with_week(unigrams || bigrams || ('category:' || category), week_number);
 END
 $$;
 -- +goose StatementEnd
@@ -81,4 +94,5 @@ CREATE INDEX favorites_user_idx ON favorites (user_id, created_at, listing_id);
 DROP TABLE favorites;
 DROP TABLE listings;
 DROP FUNCTION get_search_tokens;
+DROP FUNCTION prefix_with_week;
 DROP FUNCTION get_week_number;

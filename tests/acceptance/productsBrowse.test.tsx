@@ -10,6 +10,8 @@ import {
 } from '../support/productFixtures';
 import { renderApp, waitForPersistedText } from '../support/renderApp';
 
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+
 const PAGE_SIZE = 20;
 
 test('a buyer finds a storefront by a product name and opens the product', async () => {

@@ -70,7 +70,7 @@ func (s search) findIndexedMatches() ([]Summary, error) {
 	oldestWeek := s.candidates.Select("get_week_number(min(listings.published_at))")
 	weekMatches := s.selectMatches(s.candidates).Where(
 		`get_search_tokens(listings.search_text, listings.category, get_week_number(listings.published_at))
-			@> array_append(?::text[], 'week:' || weeks.number)`, buildQueryTokens(s.terms, s.category))
+			@> prefix_with_week(?::text[], weeks.number)`, buildQueryTokens(s.terms, s.category))
 
 	var matches []Summary
 	err := s.db.Table(`generate_series((?), (?), -1) WITH ORDINALITY AS weeks (number, position)
@@ -86,7 +86,8 @@ func (s search) selectMatches(source *gorm.DB) *gorm.DB {
 		Where(model.BuildPublicCondition(table, s.viewer))
 }
 
-// buildQueryTokens returns the tokens that the SQL function get_search_tokens yields for every matching listing.
+// buildQueryTokens returns the tokens that the SQL function get_search_tokens yields for every matching listing,
+// without their week prefix.
 func buildQueryTokens(terms []string, category *model.Category) model.StringArray {
 	var tokens []string
 	for _, term := range terms {
