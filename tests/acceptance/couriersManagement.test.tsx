@@ -8,7 +8,7 @@ import {
   CSV_HEADER,
   findCourierPoints,
 } from '../support/courierFixtures';
-import { fillField, pressControl } from '../support/interactions';
+import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 import type { TestAdapters } from '../support/testAdapters';
@@ -104,7 +104,7 @@ describe('editor', () => {
     await renderAsModerator(`couriers/${(await createCourierPoint({ name: `SF ${tag}` })).id}`);
 
     await pressControl('Delete point');
-    await pressControl('Delete');
+    await confirmDialog('Delete');
 
     await screen.findByText('Deleted');
     expect(await findCourierPoints(tag)).toEqual([]);

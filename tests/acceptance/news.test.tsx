@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { completeSignIn, fillField, pressControl } from '../support/interactions';
+import { completeSignIn, confirmDialog, fillField, pressControl } from '../support/interactions';
 import { failRequests } from '../support/mockServer';
 import {
   createApprovedComment,
@@ -30,7 +30,7 @@ describe('feed', () => {
 
     await pressControl('Report or block');
     await pressControl(/^Block Spammer/);
-    await pressControl('Block');
+    await confirmDialog('Block');
     await screen.findByText('Spammer is blocked');
     await app.openLink('news');
 
@@ -95,8 +95,7 @@ describe('feed', () => {
 
     await pressControl('Manage post');
     await pressControl('Delete');
-    await screen.findByText('Delete this post?');
-    await pressControl('Delete');
+    await confirmDialog('Delete');
 
     expect(await screen.findByText('No posts yet — publish the first one')).toBeOnTheScreen();
     expect(await listOwnPosts(author)).toEqual([]);
@@ -166,8 +165,7 @@ describe('comments', () => {
 
     await pressControl('Manage comment');
     await pressControl('Delete');
-    await screen.findByText('Delete this comment?');
-    await pressControl('Delete');
+    await confirmDialog('Delete');
 
     expect(await screen.findByLabelText('Comments (0)')).toBeOnTheScreen();
   });

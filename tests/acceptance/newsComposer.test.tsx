@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { fillField, pressControl } from '../support/interactions';
+import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { interceptRequests } from '../support/mockServer';
 import { createApprovedPost, createUniqueText, listOwnPosts } from '../support/newsFixtures';
 import { renderApp } from '../support/renderApp';
@@ -86,7 +86,7 @@ test('a discarded draft is gone', async () => {
   await app.restart('news/compose');
 
   await pressControl('Discard');
-  fireEvent.press(within(await screen.findByTestId('confirm-dialog')).getByText('Discard'));
+  await confirmDialog('Discard');
 
   await waitFor(() => expect(screen.getByLabelText('Text')).toHaveDisplayValue(''));
   expect(screen.queryByText('Draft saved')).toBeNull();

@@ -21,10 +21,10 @@ test('directory and detail', async ({ app }) => {
   await app.capture('offline');
   await app.setOnline(true);
 
-  await app.fillField('搜网点名称或地址', '京东');
+  await app.getByRole('searchbox', '搜网点名称或地址').fill('京东');
   await app.capture('no-match');
 
-  await app.fillField('搜网点名称或地址', '顺丰');
+  await app.getByRole('searchbox', '搜网点名称或地址').fill('顺丰');
   await app.pressControl(/顺丰速运/);
   await expect(app.getByText('网点详情')).toBeVisible();
   await app.capture('default');

@@ -11,7 +11,7 @@ export const map = {
     hint: 'Tap the map, or hold and drag the pin',
     confirm: 'Confirm location',
     useMyLocation: 'Use my location',
-    permissionReason: 'Your location is read once, only to place the pin.',
+    permissionReason: 'Location is used to place the pin, only while the app is open.',
     denied: 'Location access is off, so your position cannot be read.',
     unavailable: 'No position found. Turn on location services and try again outdoors.',
     offline: 'You are offline. The map may be incomplete.',

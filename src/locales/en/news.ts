@@ -1,6 +1,7 @@
 export const news = {
   feed: {
     title: 'News',
+    myPosts: 'My posts',
     prompt: 'What’s new in town?',
     draft: 'Draft',
     continueDraft: 'Continue your draft',

@@ -11,7 +11,7 @@ export const map = {
     hint: '点一下地图，或按住图钉拖动',
     confirm: '确认位置',
     useMyLocation: '使用我的位置',
-    permissionReason: '只读取一次你的位置，用来放置图钉',
+    permissionReason: '定位用来把图钉放到你所在的地方，不会在后台使用',
     denied: '定位权限未开启，读取不到你的位置',
     unavailable: '暂时定不到位，请打开手机定位，到空旷处再试',
     offline: '当前没有网络，地图可能显示不全',

@@ -1,6 +1,7 @@
 export const news = {
   feed: {
     title: '镇上事',
+    myPosts: '我的动态',
     prompt: '镇上有什么新鲜事？',
     draft: '草稿',
     continueDraft: '继续写草稿',

@@ -51,7 +51,7 @@ export function CourierDirectoryScreen({ navigation }: ScreenProps<'CourierDirec
     icon: 'cube',
     hue: 'orange',
     title: t('directory.empty'),
-    message: t('directory.emptyMessage'),
+    message: isModerator ? undefined : t('directory.emptyMessage'),
     action: isModerator ? { label: t('import.title'), onPress: openImport } : undefined,
   };
   const emptyResult: EmptyStateProps = {

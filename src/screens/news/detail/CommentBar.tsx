@@ -20,6 +20,7 @@ import { commentTextSchema, MAX_COMMENT_LENGTH } from '../newsRules';
 
 /** The counter appears only near the limit. */
 const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH - 50;
+const MAX_VISIBLE_LINES = 4;
 
 type CommentBarProps = { postId: string; inputRef: Ref<TextInput> };
 
@@ -75,6 +76,7 @@ function CommentInput({ postId, inputRef }: CommentBarProps) {
       <View style={styles.row}>
         <TextInput
           multiline
+          numberOfLines={draft ? MAX_VISIBLE_LINES : 1}
           ref={inputRef}
           aria-label={t('comments.inputLabel')}
           placeholder={t('comments.placeholder')}

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { useMyNewsPosts, useNewsFeed } from '@/lib/api/news';
 import { useSession } from '@/state/session';
 
@@ -29,9 +29,10 @@ export function NewsFeedScreen() {
       isTabRoot
       title={t('feed.title')}
       headerRight={
-        <IconButton
-          icon="albums-outline"
-          label={t('myPosts.title')}
+        <Button
+          variant="text"
+          size="small"
+          label={t('feed.myPosts')}
           onPress={() => navigation.navigate('MyNewsPosts')}
         />
       }
