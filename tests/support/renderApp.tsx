@@ -4,6 +4,8 @@ import { HttpResponse } from 'msw';
 import { AppState, BackHandler, Linking, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
+import { resolveConfirmation } from '@/components/overlay/confirmAction';
+import { hideToast } from '@/components/overlay/toast';
 import { APP_LINK_PREFIX } from '@/constants/links';
 
 import { interceptRequests } from './mockServer';
@@ -37,6 +39,9 @@ export async function renderApp(options: RenderOptions = {}) {
   let restoreRequests = () => {};
 
   async function launch(path?: string): Promise<void> {
+    // These live in module state, which a real launch starts without.
+    hideToast();
+    resolveConfirmation(false);
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? APP_LINK_PREFIX + path : null);
     render(<App apiUrl={getTestApiUrl()} adapters={adapters} />);
     await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
