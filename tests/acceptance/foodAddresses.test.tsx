@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { HttpResponse } from 'msw';
-
-import type { Schemas } from '@/lib/api/client';
 
 import { createFakeLocation } from '../../dev/fakes/location';
 import { createFakeMap } from '../../dev/fakes/map';
 import { createAddress } from '../support/foodFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
-import { interceptRequests } from '../support/mockServer';
+import { loseNextResponse } from '../support/lostResponse';
 import { renderApp } from '../support/renderApp';
 import { createUser, type TestUser } from '../support/testApi';
 
@@ -70,17 +67,9 @@ test('saving a changed form after a lost response updates the one address', asyn
   const user = await createUser();
   await renderApp({ user, path: 'addresses', adapters: createAdaptersWithoutMap() });
   await fillNewAddress();
-  const restoreRequests = interceptRequests('post', '/addresses', async ({ request }) => {
-    restoreRequests();
-    const body = (await request.json()) as Schemas['AddressInput'];
-    await user.api.post('/addresses', {
-      body,
-      idempotencyKey: request.headers.get('Idempotency-Key') ?? undefined,
-    });
-    return HttpResponse.error();
-  });
+  loseNextResponse('/addresses');
   await pressControl('Save');
-  await screen.findByRole('alert');
+  await screen.findByText(/Can't reach the server/);
 
   await fillField('Street and door number', '5 Zhacun Lane');
   await pressControl('Save');

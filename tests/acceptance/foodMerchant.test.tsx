@@ -19,13 +19,13 @@ async function setSwitch(name: string, value: boolean) {
 
 async function saveForm() {
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: 'Save' }).length).toBe(0));
 }
 
 async function addStorefrontPhoto() {
   await pressControl('Add: Storefront photo');
   await pressControl('Choose from library');
-  await waitFor(() => expect(screen.queryByLabelText(/no storefront photo/)).toBeNull());
+  await screen.findByLabelText('Photo of Old Street Noodles');
 }
 
 describe('store settings', () => {

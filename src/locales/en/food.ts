@@ -73,7 +73,8 @@ export const food = {
     title: 'Checkout',
     placeOrder: 'Place order',
     placed: 'Order placed',
-    alreadyPlaced: 'Your earlier order already went through. Your changes are still in the cart.',
+    alreadyPlaced:
+      'This is your earlier order. No new order was placed, and your cart is unchanged.',
     only: {
       delivery: 'This store offers delivery only',
       pickup: 'This store offers pickup only',

@@ -73,7 +73,7 @@ export const food = {
     title: '确认订单',
     placeOrder: '提交订单',
     placed: '下单成功',
-    alreadyPlaced: '之前的订单已经提交成功，之后的修改还在购物车里',
+    alreadyPlaced: '这是之前已提交的订单。这次没有重复下单，购物车还在',
     only: {
       delivery: '本店仅支持配送',
       pickup: '本店仅支持到店自取',

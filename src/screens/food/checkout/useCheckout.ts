@@ -6,7 +6,7 @@ import { showToast } from '@/components/overlay/toast';
 import { getUsableData } from '@/components/query/queryState';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { createIdempotencyKey } from '@/lib/api/idempotency';
-import { useOrderQuote, usePlaceOrder, type OrderQuote } from '@/lib/api/orders';
+import { isOrderOpen, useOrderQuote, usePlaceOrder, type OrderQuote } from '@/lib/api/orders';
 import { setCartLine, type CartLine } from '@/lib/cart';
 import { createTextSchema } from '@/lib/fieldSchemas';
 import { clearCart, updateCart, type Cart } from '@/state/carts';
@@ -54,6 +54,13 @@ export function useCheckout(
       navigation.dispatch(StackActions.replace('OrderDetail', { orderId }));
   }
 
+  /** The key belongs to an earlier submission whose response was lost. The cart stays, under a new key. */
+  function openEarlierOrder(orderId: string) {
+    openOrder(orderId);
+    updateCart(storeId, { idempotencyKey: createIdempotencyKey() });
+    showToast(t('checkout.alreadyPlaced'), 'info');
+  }
+
   async function placeOrder() {
     if (!canPlaceOrder) return;
     editCart(choices);
@@ -62,15 +69,14 @@ export function useCheckout(
         body: { ...request, note: note.data || undefined, expectedTotalFen: quote.totalFen },
         idempotencyKey: cart.idempotencyKey,
       });
+      if (!isOrderOpen(order)) return openEarlierOrder(order.id);
       openOrder(order.id);
       clearCart(storeId);
       if (order.actions.includes('pay')) void payOrder(order.id);
       else showToast(t('checkout.placed'));
     } catch (error) {
       if (hasErrorCode(error, 'idempotency_key_reused') && error.resourceId) {
-        openOrder(error.resourceId);
-        updateCart(storeId, { idempotencyKey: createIdempotencyKey() });
-        showToast(t('checkout.alreadyPlaced'), 'info');
+        openEarlierOrder(error.resourceId);
       } else {
         setFailure({ error, submittedQuote: quote });
       }
