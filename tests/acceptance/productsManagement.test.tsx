@@ -18,7 +18,7 @@ const MANAGEMENT_PATH = 'me/products';
 test('a link to Product Management is refused without the role', async () => {
   await renderApp({ user: await createUser(), path: MANAGEMENT_PATH });
 
-  expect(await screen.findByText(/do not have access/i)).toBeOnTheScreen();
+  expect(await screen.findByText("This page isn't open to your account")).toBeOnTheScreen();
   expect(sentRequests).not.toContain('GET /me/products');
 });
 
