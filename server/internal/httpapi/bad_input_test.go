@@ -21,7 +21,7 @@ import (
 	"zhenhao/server/internal/terms"
 )
 
-const maxRetainedHeapBytes = 128 << 20
+const maxAllocatedBytesPerOperation = 128 << 20
 
 // badInputFixture is a user with every role who owns one of each resource, so that bad values get past the access checks.
 type badInputFixture struct {
@@ -132,7 +132,7 @@ func (f badInputFixture) sendBadInput(t *testing.T, method, path string, paramet
 	}
 }
 
-func TestBadInputNeverCausesServerError(t *testing.T) {
+func TestBadInputCausesNoServerErrorOrLargeAllocation(t *testing.T) {
 	document, err := openapi.GetSpec()
 	require.NoError(t, err)
 
@@ -142,14 +142,20 @@ func TestBadInputNeverCausesServerError(t *testing.T) {
 			if len(parameters) > 0 || operation.RequestBody != nil {
 				t.Run(operation.OperationID, func(t *testing.T) {
 					server := apptest.NewServer(t, apptest.WithVariable("LISTINGS_PER_DAY", "1000"), apptest.WithVariable("NEWS_POSTS_PER_DAY", "1000"))
-					newBadInputFixture(server).sendBadInput(t, method, path, parameters, operation.RequestBody)
+					fixture := newBadInputFixture(server)
+					bytesBefore := getAllocatedBytes()
+
+					fixture.sendBadInput(t, method, path, parameters, operation.RequestBody)
+
+					assert.Less(t, getAllocatedBytes()-bytesBefore, uint64(maxAllocatedBytesPerOperation))
 				})
 			}
 		}
 	}
+}
 
-	runtime.GC()
+func getAllocatedBytes() uint64 {
 	var memory runtime.MemStats
 	runtime.ReadMemStats(&memory)
-	assert.Less(t, memory.HeapAlloc, uint64(maxRetainedHeapBytes))
+	return memory.TotalAlloc
 }

@@ -48,6 +48,12 @@ func TestNestedInvalidFieldIsNamedByPath(t *testing.T) {
 	apptest.NewServer(t).NewUser().Post("/orders", body).RequireInvalidField("items.0.itemId")
 }
 
+func TestInvalidFieldOfComposedSchemaIsNamed(t *testing.T) {
+	body := apptest.BuildListingBody(apptest.JSON{"contentVersion": 1, "priceFen": -1})
+
+	apptest.NewServer(t).NewUser().Put("/listings/"+uuid.NewString(), body).RequireInvalidField("priceFen")
+}
+
 func TestNULInBodyIsNamed(t *testing.T) {
 	body := apptest.BuildListingBody(apptest.JSON{"title": "二手\x00自行车"})
 

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"maps"
 	"net/url"
 	"slices"
@@ -20,6 +21,8 @@ import (
 
 var schemaOptions = []openapi3.SchemaValidationOption{
 	openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+	// The details embed the refused value as indented JSON, which takes gigabytes for a deeply nested body.
+	openapi3.DisableSchemaErrorDetails(),
 }
 
 // validateRequest checks parameters and body against the OpenAPI document, and refuses text that PostgreSQL cannot store.
@@ -78,6 +81,10 @@ func collectFieldErrors(validator *input.Validator, field string, err error) {
 	case *openapi3.SchemaError:
 		if pointer := cause.JSONPointer(); len(pointer) > 0 && field == "body" {
 			field = strings.Join(pointer, ".")
+		}
+		if parts, hasParts := errors.AsType[openapi3.MultiError](cause.Origin); hasParts && cause.SchemaField == "allOf" {
+			collectFieldErrors(validator, field, parts)
+			return
 		}
 		validator.Check(false, field, describeSchemaError(cause))
 	default:
