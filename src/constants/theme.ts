@@ -55,7 +55,7 @@ const darkColors: ThemeColors = {
   shadow: 'rgba(0, 0, 0, 0.5)',
 };
 
-export type ColorPair = { foreground: string; background: string };
+type ColorPair = { foreground: string; background: string };
 
 /** The meaning of a tag or notice. */
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';

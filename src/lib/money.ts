@@ -3,8 +3,8 @@ export const MAX_FEN = 100_000_000_000;
 const FEN_PER_YUAN = 100;
 const PRICE_PATTERN = /^¥?(\d+|\d{1,3}(?:,\d{3})+)?(?:\.(\d*))?[元块]?$/;
 
-export type PriceError = 'invalid' | 'tooPrecise' | 'tooLarge';
-export type ParsedPrice = { fen: number; error?: never } | { fen?: never; error: PriceError };
+type PriceError = 'invalid' | 'tooPrecise' | 'tooLarge';
+type ParsedPrice = { fen: number; error?: never } | { fen?: never; error: PriceError };
 
 /** Converts a typed yuan amount such as `19.9`, `1,280`, `¥20` or `２０元` to fen, using integers only. */
 export function parsePrice(input: string): ParsedPrice {

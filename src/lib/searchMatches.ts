@@ -1,4 +1,4 @@
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 /** The server's normalization: NFKC, lower case and no whitespace. */
 function normalizeText(text: string): string {

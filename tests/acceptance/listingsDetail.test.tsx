@@ -30,6 +30,17 @@ test("a guest signs in to see a job seeker's phone", async () => {
   expect(await screen.findByText('139 0000 1234')).toBeOnTheScreen();
 });
 
+test('a guest who reports a listing continues after signing in', async () => {
+  const { id } = await createApprovedListing();
+  await renderApp({ path: `listings/${id}` });
+
+  await pressControl('Report or block');
+  await pressControl('Report this listing');
+  await completeSignIn(createRandomPhone());
+
+  expect(await screen.findByText('Looks like a scam')).toBeOnTheScreen();
+});
+
 test("another user's pending listing is reported as unavailable", async () => {
   const { id } = await createPendingListing(await createUser());
 

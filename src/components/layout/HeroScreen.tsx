@@ -66,7 +66,7 @@ export function HeroScreen({
       <ScrollView
         refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />}
         onScroll={({ nativeEvent }) =>
-          setIsPastHero(nativeEvent.contentOffset.y > heroHeight - HEADER_HEIGHT)
+          setIsPastHero(nativeEvent.contentOffset.y > heroHeight - 2 * HEADER_HEIGHT)
         }
         scrollEventThrottle={32}
       >

@@ -1,7 +1,7 @@
 import { resolveApiPath } from '@/lib/api/client';
 
 export type ImageSize = 'thumbnail' | 'full';
-export type ImageSource = { uri: string; headers?: Record<string, string> };
+type ImageSource = { uri: string; headers?: Record<string, string> };
 
 const MEDIA_PATH_PATTERN = /^\/media\/[\w-]+$/;
 

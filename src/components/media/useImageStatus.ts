@@ -7,7 +7,7 @@ import { recordImageFailure, useHasImageFailed } from './imageFailures';
 export const IMAGE_TIMEOUT_MS = 10_000;
 
 /** `delayed` is a request that is still open after the timeout or while offline; it can still load. */
-export type ImageStatus = 'loading' | 'delayed' | 'loaded' | 'unavailable';
+type ImageStatus = 'loading' | 'delayed' | 'loaded' | 'unavailable';
 
 type Attempt = { uri: string | undefined; isLoaded: boolean; hasTimedOut: boolean };
 

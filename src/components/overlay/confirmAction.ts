@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export type ConfirmationOptions = {
+type ConfirmationOptions = {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { getErrorMessage } from '@/lib/api/errors';
 
-export type ToastTone = 'success' | 'error' | 'info';
+type ToastTone = 'success' | 'error' | 'info';
 
 export const useToastStore = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({
   toast: null,

@@ -29,13 +29,10 @@ export function Skeleton({
   style,
   testID,
 }: SkeletonProps) {
-  const { colors } = useTheme();
-  return (
-    <View
-      testID={testID}
-      style={[{ width, height, borderRadius, backgroundColor: colors.surfaceRaised }, style]}
-    />
-  );
+  const { colors, isDark } = useTheme();
+  // In the light theme surfaceRaised barely differs from the screen's background.
+  const backgroundColor = isDark ? colors.surfaceRaised : colors.border;
+  return <View testID={testID} style={[{ width, height, borderRadius, backgroundColor }, style]} />;
 }
 
 /** Announces its blocks to screen readers as one loading indicator. */

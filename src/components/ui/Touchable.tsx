@@ -8,7 +8,7 @@ import {
 
 import { PRESSED_OPACITY } from '@/constants/theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** A Pressable with the button role and the app's pressed feedback. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps) {

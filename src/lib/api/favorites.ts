@@ -33,9 +33,11 @@ export function useSetFavorite(listingId: string) {
         : api.delete('/me/favorites/{id}', request),
     onMutate: updateCachedListing,
     onError: (_error, isFavorite) => updateCachedListing(!isFavorite),
-    onSuccess: () => {
-      void queryClient.invalidateQueries({ queryKey: FAVORITES_QUERY_KEY });
+    onSuccess: async () => {
+      // A first load that started before the write would not be restarted by invalidation alone.
+      await queryClient.cancelQueries({ queryKey });
       void queryClient.invalidateQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey: FAVORITES_QUERY_KEY });
     },
   });
 }

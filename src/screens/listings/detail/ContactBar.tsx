@@ -4,32 +4,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { useIsOnline } from '@/hooks/useIsOnline';
+
 import type { Listing } from '@/lib/api/listings';
 import { formatPhone } from '@/lib/phone';
 import { useSession } from '@/state/session';
 
+import { FavoriteButton } from './FavoriteButton';
+
 /** The poster, and the main action: Call for a visitor, Edit for the owner. */
-export function ContactBar({
-  listing,
-  onToggleFavorite,
-}: {
-  listing: Listing;
-  onToggleFavorite: () => void;
-}) {
+export function ContactBar({ listing }: { listing: Listing }) {
   const { t } = useTranslation(['listings', 'common']);
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
-  const isOnline = useIsOnline();
+
   const isNarrow = useIsNarrow();
   const isOwner = useSession((session) => session.user?.id === listing.ownerId);
-  const { owner, contactPhone, isFavorite } = listing;
+  const { owner, contactPhone } = listing;
 
   function renderMainAction() {
     if (isOwner) {
@@ -80,16 +76,7 @@ export function ContactBar({
           </Text>
         </View>
       </Touchable>
-      {!isOwner && (
-        <IconButton
-          icon={isFavorite ? 'heart' : 'heart-outline'}
-          color={isFavorite ? 'danger' : 'textMuted'}
-          size={26}
-          label={t(isFavorite ? 'detail.removeFavorite' : 'detail.addFavorite')}
-          disabled={!isOnline}
-          onPress={onToggleFavorite}
-        />
-      )}
+      {!isOwner && <FavoriteButton listing={listing} />}
       {renderMainAction()}
     </View>
   );

@@ -2,13 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailSkeleton } from '@/components/content/DetailSkeleton';
 import { Screen } from '@/components/layout/Screen';
-import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { QueryFallback, RefreshErrorNotice } from '@/components/query/QueryFallback';
-import { getUsableData } from '@/components/query/queryState';
 import { CATEGORIES } from '@/constants/categories';
-import { useGuardedAction } from '@/hooks/useGuardedAction';
-import { useSetFavorite } from '@/lib/api/favorites';
-import { useListing } from '@/lib/api/listings';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ContactBar } from './ContactBar';
@@ -16,24 +11,12 @@ import { DetailLayout } from './DetailLayout';
 import { ListingBody } from './ListingBody';
 import { OtherListings } from './OtherListings';
 import { StorefrontBody } from './StorefrontBody';
+import { useDisplayedListing } from './useDisplayedListing';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   const { t } = useTranslation('listings');
-  const listingQuery = useListing(route.params.listingId);
-  const listing = getUsableData(listingQuery);
-
-  // Signing in reloads the listing and unmounts its body, so the pending action is kept here.
-  const runGuarded = useGuardedAction();
-  const setFavorite = useSetFavorite(route.params.listingId);
-
-  function toggleFavorite() {
-    const isFavorite = !listing?.isFavorite;
-    const onSuccess = () => showToast(t(isFavorite ? 'detail.favoriteAdded' : 'favorites.removed'));
-    runGuarded({ signIn: true }, () =>
-      setFavorite.mutate(isFavorite, { onSuccess, onError: showErrorToast }),
-    );
-  }
+  const { query: listingQuery, listing } = useDisplayedListing(route.params.listingId);
 
   if (!listing) {
     return (
@@ -51,7 +34,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
       key={listing.id}
       listing={listing}
       onRefresh={listingQuery.refetch}
-      footer={<ContactBar listing={listing} onToggleFavorite={toggleFavorite} />}
+      footer={<ContactBar listing={listing} />}
     >
       <RefreshErrorNotice query={listingQuery} />
       <ListingStatusNotice listing={listing} />
