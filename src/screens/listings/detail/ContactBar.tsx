@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-
 import type { Listing } from '@/lib/api/listings';
 import { formatPhone } from '@/lib/phone';
 import { useSession } from '@/state/session';
