@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { QueryState } from '@/components/query/queryState';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { spacing } from '@/constants/theme';
 import type { Order } from '@/lib/api/orders';
 
 import { MerchantOrderCard } from './MerchantOrderCard';
@@ -23,15 +25,17 @@ export function ActiveOrders({ query }: { query: QueryState<Order[]> }) {
 
   return (
     <>
-      <ChipRow
-        value={selectedStage}
-        onChange={setSelectedStage}
-        options={STAGES.map((stage) => ({
-          value: stage,
-          label: t(`stages.${stage}`),
-          count: stage === 'all' ? undefined : filterOrders(stage)?.length,
-        }))}
-      />
+      <View style={styles.chips}>
+        <ChipRow
+          value={selectedStage}
+          onChange={setSelectedStage}
+          options={STAGES.map((stage) => ({
+            value: stage,
+            label: t(`stages.${stage}`),
+            count: stage === 'all' ? undefined : filterOrders(stage)?.length,
+          }))}
+        />
+      </View>
       <OrderQueue
         key={selectedStage}
         query={{ ...query, data: filterOrders(selectedStage) }}
@@ -46,3 +50,5 @@ export function ActiveOrders({ query }: { query: QueryState<Order[]> }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { paddingBottom: spacing.xs } });

@@ -62,7 +62,6 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
       }
     >
       <View style={styles.controls}>
-        <StoreBar store={store} />
         <SegmentedControl<Tab>
           value={tab}
           onChange={setTab}
@@ -77,6 +76,7 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
             { value: 'today', label: t('today.tab') },
           ]}
         />
+        {tab === 'new' && <StoreBar store={store} />}
       </View>
       {tab === 'new' && (
         <OrderQueue

@@ -19,6 +19,7 @@ import { OrderCard } from '../shared/OrderCard';
 import { OrderTime } from '../shared/OrderTime';
 import { PaymentRow } from '../shared/PaymentRow';
 import { StageTag } from '../shared/StageTag';
+import { WaitingLabel } from '../shared/WaitingLabel';
 
 export function MerchantOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');
@@ -52,6 +53,12 @@ export function MerchantOrderCard({ order }: { order: Order }) {
         <ActionButton order={order} action="markReady" />
         <ActionButton order={order} action="selfDeliver" variant="tinted" />
         <ActionButton order={order} action="complete" />
+        {order.rider && order.status === 'ready' && (
+          <WaitingLabel label={t('merchant.awaitingPickup')} />
+        )}
+        {order.rider && order.status === 'delivering' && (
+          <WaitingLabel label={t('merchant.awaitingDelivery')} />
+        )}
       </ActionRow>
       {order.acceptanceDeadline && (
         <Text variant="caption" color="textMuted" align="center">

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
 import { Price } from '@/components/ui/Price';
@@ -9,13 +8,14 @@ import { Text } from '@/components/ui/Text';
 import type { Order } from '@/lib/api/orders';
 
 import { ActionButton } from '../shared/ActionButton';
-import { ActionRow, actionStyles } from '../shared/ActionRow';
+import { ActionRow } from '../shared/ActionRow';
 import { CustomerRow } from '../shared/CustomerRow';
 import { ItemSummary } from '../shared/ItemSummary';
 import { OrderCard } from '../shared/OrderCard';
 import { PaymentRow } from '../shared/PaymentRow';
 import { StageTag } from '../shared/StageTag';
 import { StoreRow } from '../shared/StoreRow';
+import { WaitingLabel } from '../shared/WaitingLabel';
 
 export function RiderOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');
@@ -25,9 +25,9 @@ export function RiderOrderCard({ order }: { order: Order }) {
       order={order}
       tags={<StageTag order={order} />}
       trailing={
-        <View accessible>
+        <View accessible style={styles.fee}>
           <Price fen={order.deliveryFen} />
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="caption" color="textMuted">
             {t('rider.deliveryFee')}
           </Text>
         </View>
@@ -45,15 +45,11 @@ export function RiderOrderCard({ order }: { order: Order }) {
         <ActionButton order={order} action="pickUp" />
         <ActionButton order={order} action="deliver" />
         {isAssigned && order.status === 'accepted' && (
-          <Button
-            label={t('rider.waitingForStore')}
-            variant="tinted"
-            disabled
-            onPress={() => undefined}
-            style={actionStyles.main}
-          />
+          <WaitingLabel label={t('rider.waitingForStore')} />
         )}
       </ActionRow>
     </OrderCard>
   );
 }
+
+const styles = StyleSheet.create({ fee: { alignItems: 'flex-end' } });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AfterSaleTag } from '@/components/orders/AfterSaleSummary';
 import { OrderStatusTag } from '@/components/orders/OrderStatusTag';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/lib/api/orders';
 import { joinDetails } from '@/lib/text';
@@ -21,7 +21,7 @@ export function FinishedOrderCard({ order, title }: { order: Order; title: strin
       tags={
         <>
           <OrderStatusTag order={order} />
-          {afterSale && <Tag tone="warning" label={t(`afterSale.state.${afterSale.state}`)} />}
+          {afterSale && <AfterSaleTag state={afterSale.state} />}
         </>
       }
       trailing={
