@@ -1,0 +1,183 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { advanceOrder, createStoreWithMenu, placeOrder } from '../support/foodFixtures';
+import { fillField, pressControl } from '../support/interactions';
+import { pressDialogButton } from '../support/listingInteractions';
+import { failRequests } from '../support/mockServer';
+import { createNodeSocket } from '../support/nodeAdapters';
+import { claimOrder, getOrder, openAfterSale, placeDeliveryOrder } from '../support/orderFixtures';
+import { renderApp } from '../support/renderApp';
+import type { TestAdapters } from '../support/testAdapters';
+import { createUser } from '../support/testApi';
+
+async function createFixture() {
+  const [shop, customer] = await Promise.all([createStoreWithMenu(), createUser()]);
+  const openConsole = () => renderApp({ user: shop.merchant, path: 'merchant' });
+  return { shop, customer, openConsole };
+}
+
+test('acceptance 8: once the merchant accepts, Order Detail shows accepted and hides cancel', async () => {
+  const { shop, customer } = await createFixture();
+  const { id } = await placeOrder(customer, shop);
+  await renderApp({ user: customer, path: `orders/${id}` });
+  await screen.findByRole('button', { name: 'Cancel order' });
+
+  await advanceOrder(shop.merchant, id, ['accepted']);
+
+  expect(await screen.findByRole('heading', { name: 'Order accepted' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+});
+
+test('a new order appears and rings until it is accepted', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  const { orderAlert } = (await openConsole()).adapters;
+  await screen.findByText('No new orders');
+  expect(orderAlert.isRinging).toBe(false);
+
+  await placeOrder(customer, shop);
+  await waitFor(() => expect(orderAlert.isRinging).toBe(true));
+
+  await pressControl('Accept 001');
+  await waitFor(() => expect(orderAlert.isRinging).toBe(false));
+});
+
+test('the screen stays awake only while the console is open', async () => {
+  const { openConsole } = await createFixture();
+  const app = await openConsole();
+  await screen.findByText('No new orders');
+  expect(app.adapters.orderAlert.isScreenAwake).toBe(true);
+
+  await app.pressAndroidBack();
+
+  await waitFor(() => expect(app.adapters.orderAlert.isScreenAwake).toBe(false));
+});
+
+test('polling finds a new order when the socket delivers nothing', async () => {
+  const { shop, customer } = await createFixture();
+  const { connect, openSockets } = createNodeSocket();
+  const socket: TestAdapters['socket'] = {
+    openSockets,
+    connect: (url, handlers) => connect(url, { ...handlers, onMessage() {} }),
+  };
+  await renderApp({ user: shop.merchant, path: 'merchant', adapters: { socket } });
+  await screen.findByText('No new orders');
+
+  await placeOrder(customer, shop);
+
+  expect(await screen.findByLabelText('Accept 001', {}, { timeout: 30_000 })).toBeOnTheScreen();
+});
+
+test('offline, the queue stays readable, its buttons are disabled and the ringing stops', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  await placeOrder(customer, shop);
+  const app = await openConsole();
+  await screen.findByLabelText('Accept 001');
+
+  await app.setOnline(false);
+
+  expect(screen.getByText('You are offline and cannot receive new orders.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Accept 001' })).toBeDisabled();
+  expect(app.adapters.orderAlert.isRinging).toBe(false);
+});
+
+test('a rejection sends its reason to the customer', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  const { id } = await placeOrder(customer, shop);
+  await openConsole();
+
+  await pressControl('Reject 001');
+  fireEvent.press(await screen.findByText('Sold out'));
+  await pressControl('Cancel the order');
+
+  await screen.findByText('Order 001 cancelled');
+  expect(await getOrder(customer, id)).toMatchObject({ cancelReason: 'Sold out' });
+});
+
+test('a failed rejection keeps the typed reason', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  await placeOrder(customer, shop);
+  await openConsole();
+  failRequests('patch', '/orders/:id/status');
+
+  await pressControl('Reject 001');
+  await fillField('Reason', 'The stove broke');
+  await pressControl('Cancel the order');
+
+  await screen.findByText('The service is unavailable.');
+  expect(screen.getByDisplayValue('The stove broke')).toBeOnTheScreen();
+});
+
+test('completing an unpaid order names the amount to collect', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  const { id } = await placeOrder(customer, shop);
+  await advanceOrder(shop.merchant, id, ['accepted', 'ready']);
+  await openConsole();
+
+  await pressControl('Active 1', 'tab');
+  await pressControl('Complete 001');
+  await screen.findByText('Confirm that you collected ¥16.00 from the customer.');
+  await pressDialogButton('Complete');
+
+  await screen.findByText('Order 001 completed');
+  expect(await getOrder(customer, id)).toMatchObject({ status: 'completed', payState: 'paid' });
+});
+
+test('the store unassigns the rider and delivers the order itself', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  const { id } = await placeDeliveryOrder(customer, shop);
+  await advanceOrder(shop.merchant, id, ['accepted', 'ready']);
+  await claimOrder(await createUser({ roles: ['rider'] }), id);
+  await openConsole();
+
+  await pressControl('Active 1', 'tab');
+  await pressControl('Unassign 001');
+  await pressDialogButton('Unassign');
+  await pressControl('Deliver myself 001');
+  await pressDialogButton('Deliver myself');
+
+  expect(await screen.findByText('Delivered by the store')).toBeOnTheScreen();
+});
+
+test('one tap closes the store', async () => {
+  const { shop, openConsole } = await createFixture();
+  await openConsole();
+
+  fireEvent(await screen.findByLabelText('Open for orders'), 'valueChange', false);
+
+  await screen.findByText(/^Turn on the switch/);
+  expect((await shop.merchant.api.get('/me/store')).store?.open).toBe(false);
+});
+
+test('a merchant without a store is led to create one', async () => {
+  await renderApp({ user: await createUser({ roles: ['merchant'] }), path: 'merchant' });
+
+  await pressControl('Create store');
+
+  expect(await screen.findByLabelText('Store name')).toBeOnTheScreen();
+});
+
+describe('after-sales', () => {
+  async function submitRefund(amount: string) {
+    const { shop, customer, openConsole } = await createFixture();
+    const { id } = await openAfterSale(customer, shop);
+    await openConsole();
+    await pressControl('Issues 1', 'tab');
+    await pressControl('Approve refund 001');
+    await fillField('Refund amount', amount);
+    await pressControl('Confirm refund');
+    return () => getOrder(customer, id);
+  }
+
+  test('a partial refund is converted to fen exactly', async () => {
+    const reloadOrder = await submitRefund('９.９元');
+
+    await screen.findByText('Refund of ¥9.90 approved');
+    expect((await reloadOrder()).refundedFen).toBe(990);
+  });
+
+  test('a refund above the total is refused under the field', async () => {
+    await submitRefund('16.01');
+
+    expect(await screen.findByText('Enter an amount from ¥0.01 to ¥16.00')).toBeOnTheScreen();
+  });
+});

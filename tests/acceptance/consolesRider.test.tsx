@@ -1,0 +1,105 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { advanceOrder, createAddress, createStoreWithMenu } from '../support/foodFixtures';
+import { pressControl } from '../support/interactions';
+import { pressDialogButton } from '../support/listingInteractions';
+import { failRequests } from '../support/mockServer';
+import { claimOrder, getOrder, placeDeliveryOrder } from '../support/orderFixtures';
+import { renderApp } from '../support/renderApp';
+import { createUser } from '../support/testApi';
+
+let cancelOpenOrder: () => Promise<void>;
+
+// All tests share one list of available orders, and a long list renders only its first cards.
+afterEach(() => act(cancelOpenOrder));
+
+/** Creates a delivery order of ¥19 that is ready and has no rider. */
+async function createFixture({ hasPin = true } = {}) {
+  const [shop, customer, rider] = await Promise.all([
+    createStoreWithMenu(),
+    createUser(),
+    createUser({ roles: ['rider'] }),
+  ]);
+  const address = await createAddress(customer, hasPin ? {} : { lat: undefined, lng: undefined });
+  const { id } = await placeDeliveryOrder(customer, shop, { addressId: address.id });
+  await advanceOrder(shop.merchant, id, ['accepted', 'ready']);
+  cancelOpenOrder = async () => {
+    if ((await getOrder(customer, id)).status === 'completed') return;
+    const body = { status: 'cancelled', reason: 'Test finished' } as const;
+    await shop.merchant.api.patch('/orders/{id}/status', { path: { id }, body });
+  };
+  return { id, customer, rider, openConsole: () => renderApp({ user: rider, path: 'rider' }) };
+}
+
+async function findCard(orderId: string) {
+  return within(await screen.findByTestId(`order-${orderId}`));
+}
+
+test('the address shows only after the rider takes the order', async () => {
+  const { id, openConsole } = await createFixture();
+  await openConsole();
+  const card = await findCard(id);
+  expect(card.getByText('About 0.4 km from the store')).toBeOnTheScreen();
+  expect(card.queryByText('88 Zhenbei Road')).toBeNull();
+
+  fireEvent.press(card.getByRole('button', { name: 'Take order 001' }));
+  await pressControl('Mine 1', 'tab');
+
+  expect(await screen.findByText('88 Zhenbei Road')).toBeOnTheScreen();
+});
+
+test('a rider who loses the order to another is told so', async () => {
+  const { id, openConsole } = await createFixture();
+  await openConsole();
+  const card = await findCard(id);
+  const message = 'This order was already taken or has ended.';
+  failRequests('post', '/orders/:id/claim', 409, { code: 'order_not_claimable', message });
+
+  fireEvent.press(card.getByRole('button', { name: 'Take order 001' }));
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('an order that another rider takes leaves the list', async () => {
+  const { id, openConsole } = await createFixture();
+  await openConsole();
+  await findCard(id);
+
+  await claimOrder(await createUser({ roles: ['rider'] }), id);
+
+  await waitFor(() => expect(screen.queryByTestId(`order-${id}`)).toBeNull());
+});
+
+test('an address without a pin is marked', async () => {
+  const { id, rider, openConsole } = await createFixture({ hasPin: false });
+  await claimOrder(rider, id);
+  await openConsole();
+
+  await pressControl('Mine 1', 'tab');
+
+  expect(await screen.findByText('Qiang · No map pin')).toBeOnTheScreen();
+});
+
+test('the rider releases an order after confirming', async () => {
+  const { id, customer, rider, openConsole } = await createFixture();
+  await claimOrder(rider, id);
+  await openConsole();
+
+  await pressControl('Mine 1', 'tab');
+  await pressControl('Release 001');
+  await pressDialogButton('Release');
+
+  await screen.findByText('No deliveries in progress');
+  expect((await getOrder(customer, id)).rider).toBeUndefined();
+});
+
+test('Today totals the cash collected for each store', async () => {
+  const { id, rider, openConsole } = await createFixture();
+  await claimOrder(rider, id);
+  await advanceOrder(rider, id, ['delivering', 'completed']);
+  await openConsole();
+
+  await pressControl('Today', 'tab');
+
+  expect(await screen.findByTestId('cash-total')).toHaveTextContent(/Old Street Noodles.*¥19\.00/);
+});
