@@ -1,5 +1,6 @@
 // Composes the sample pictures of the development seed: one emoji on a gradient per name in pictures.json.
 // The artwork is Fluent Emoji, (c) Microsoft Corporation, MIT licence, from @iconify-json/fluent-emoji.
+import { Buffer } from 'node:buffer';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
@@ -28,7 +29,11 @@ async function findMissingPictures() {
   const backgrounds = JSON.parse(await readFile(CATALOG_PATH, 'utf8'));
   return backgrounds
     .flatMap(({ colors, pictures }) =>
-      pictures.map((name) => ({ name, colors, outputPath: path.join(OUTPUT_DIRECTORY, `${name}.jpg`) })),
+      pictures.map((name) => ({
+        name,
+        colors,
+        outputPath: path.join(OUTPUT_DIRECTORY, `${name}.jpg`),
+      })),
     )
     .filter(({ outputPath }) => !existsSync(outputPath));
 }
@@ -38,7 +43,8 @@ async function composePictures(pictures) {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await Promise.all(
     pictures.map(({ name, colors, outputPath }) => {
-      if (!icons[name]) throw new Error(`${CATALOG_PATH} names "${name}", which is not a Fluent Emoji`);
+      if (!icons[name])
+        throw new Error(`${CATALOG_PATH} names "${name}", which is not a Fluent Emoji`);
       return sharp(Buffer.from(buildSvg(colors, icons[name].body)))
         .jpeg({ quality: 88 })
         .toFile(outputPath);

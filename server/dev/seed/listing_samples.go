@@ -210,7 +210,7 @@ var industryListings = []sampleListing{
 	{
 		owner: productManagerOwner, category: model.CategoryKidswear, title: "林姐童装 女童裙装源头工厂", age: 5*time.Hour + 30*time.Minute,
 		description: "做女童装十二年，自有版房和两条生产线。主营 90–150 码连衣裙、汉服和套装，每周上新。一手起批，支持贴牌和一件代发，欢迎来档口看样。",
-		price:       18, maxPrice: 68, unit: model.PriceUnitPiece, area: "童装城", pictures: "department-store dress kimono",
+		price:       18, maxPrice: 68, unit: model.PriceUnitPiece, area: "童装城", pictures: "department-store dress womans-clothes",
 		products: girlsWearProducts,
 	},
 	{

@@ -20,8 +20,8 @@ var girlsWearProducts = []sampleProduct{
 		description: "100% 纯棉，90–140 码，四个花色。一手五件起批，现货当天发。",
 	},
 	{
-		name: "儿童汉服 襦裙两件套", minPrice: 48, maxPrice: 68, pictures: "kimono ribbon",
-		description: "雪纺加纯棉里衬，刺绣领口，100–150 码。节日款，可配发饰。",
+		name: "儿童纱布浴袍", minPrice: 48, maxPrice: 68, pictures: "kimono shower",
+		description: "六层纯棉纱布，吸水透气，100–150 码。系带款，可配干发帽。",
 	},
 	{
 		name: "泡泡袖短袖 T 恤", minPrice: 18, pictures: "womans-clothes t-shirt",

@@ -12,7 +12,10 @@ import (
 	"zhenhao/server/internal/product"
 )
 
-const productAgeStep = 25 * time.Minute
+const (
+	productAgeStep    = 25 * time.Minute
+	pendingProductAge = 6 * time.Minute
+)
 
 func (s *seeder) seedProducts(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
@@ -23,6 +26,9 @@ func (s *seeder) seedProducts(ctx context.Context) error {
 		}
 		for index, sample := range sampleEntry.products {
 			postedAt := s.Clock.Now().Add(-time.Duration(index+1) * productAgeStep)
+			if sample.status == model.StatusPending {
+				postedAt = s.Clock.Now().Add(-pendingProductAge)
+			}
 			if err := s.createProduct(ctx, entry, sample, postedAt); err != nil {
 				return fmt.Errorf("seed product %q: %w", sample.name, err)
 			}

@@ -21,7 +21,7 @@ export const products = {
     title: '产品管理',
     add: '添加产品',
     emptyTitle: '还没有产品',
-    emptyMessage: '拍张照片，说一段介绍，买家就能在你的店铺和搜索里看到。',
+    emptyMessage: '拍张照片，说一段介绍，买家就能搜到。',
     emptyForStatus: '没有这个状态的产品',
     fixAndResubmit: '修改后重发',
     reopen: '重新上架',
@@ -38,7 +38,7 @@ export const products = {
     untitled: '未命名产品',
     continue: '继续编辑',
     saved: '草稿已保存',
-    discardTitle: '丢弃这份草稿？',
+    discardTitle: '放弃这份草稿？',
     discardMessage: '已填写的内容和添加的照片都不会保留。',
   },
   editor: {

@@ -16,7 +16,7 @@ export function StorefrontCard({ entry }: { entry: IndustryEntry }) {
   return (
     <Card onPress={openStorefront} style={styles.card}>
       <StoreImage url={entry.coverUrl} name={entry.title} size={48} />
-      <Text weight="semibold" numberOfLines={2} style={styles.name}>
+      <Text variant="secondary" weight="semibold" numberOfLines={2} style={styles.name}>
         {entry.title}
       </Text>
       <ViewDetailsLabel />

@@ -31,7 +31,7 @@ export function MyProductCard({ product }: { product: Product }) {
       <PostSummary
         cover={<ProductThumbnail url={product.imageUrls[0]} />}
         title={product.name}
-        details={joinDetails(product.entry.title, formatRelativeTime(product.submittedAt))}
+        details={joinDetails(formatRelativeTime(product.submittedAt), product.entry.title)}
         tag={<ContentStatusTag status={status} isTakenDown={isTakenDown} />}
         onPress={() => navigation.navigate('ProductDetail', { productId })}
       >

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusFilter } from '@/components/content/StatusFilter';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/query/PagedList';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
+import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/lib/api/client';
 import { useMyProductCounts, useMyProducts } from '@/lib/api/products';
@@ -22,17 +22,22 @@ export function ProductManagementScreen({ navigation }: ScreenProps<'ProductMana
   const countsQuery = useMyProductCounts();
   const drafts = useProductDrafts();
   const showsDrafts = status === undefined && drafts.length > 0;
-  const addAction = {
-    label: t('management.add'),
-    disabled: !isOnline,
-    onPress: () => navigation.navigate('ProductEditor'),
-  };
   const emptyState = status
     ? { title: t('management.emptyForStatus') }
     : { title: t('management.emptyTitle'), message: t('management.emptyMessage') };
 
   return (
-    <Screen title={t('management.title')}>
+    <Screen
+      title={t('management.title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('management.add')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('ProductEditor')}
+        />
+      }
+    >
       <StatusFilter value={status} onChange={setStatus} counts={countsQuery.data} />
       <PagedList
         key={status}
@@ -44,10 +49,8 @@ export function ProductManagementScreen({ navigation }: ScreenProps<'ProductMana
         header={
           showsDrafts && drafts.map((draft) => <ProductDraftCard key={draft.id} draft={draft} />)
         }
-        empty={{ ...emptyState, icon: 'shirt', action: addAction }}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        empty={{ ...emptyState, icon: 'shirt' }}
       />
-      {productsQuery.data?.length !== 0 && <FloatingButton {...addAction} />}
     </Screen>
   );
 }
