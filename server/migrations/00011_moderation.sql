@@ -1,10 +1,11 @@
 -- +goose Up
 
 -- A hash of body without case, width, whitespace and punctuation; NULL when fewer than 10 characters remain,
--- because short texts repeat by chance. The high cost keeps the planner on the indexes below.
+-- because short texts repeat by chance. The high cost keeps the planner on the indexes below;
+-- PARALLEL UNSAFE keeps that cost from starting workers, which takes longer than the queue query itself.
 -- +goose StatementBegin
 CREATE FUNCTION get_text_fingerprint(body text) RETURNS uuid
-    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE COST 100000
+    LANGUAGE plpgsql IMMUTABLE PARALLEL UNSAFE COST 100000
 AS $$
 DECLARE
     compact text := regexp_replace(lower(normalize(body, NFKC)), '[[:space:][:punct:]。、]', '', 'g');
@@ -19,6 +20,12 @@ CREATE INDEX products_fingerprint_idx ON products (get_text_fingerprint(descript
 CREATE INDEX news_posts_fingerprint_idx ON news_posts (get_text_fingerprint(text));
 CREATE INDEX comments_fingerprint_idx ON comments (get_text_fingerprint(text));
 CREATE INDEX listings_contact_phone_idx ON listings (contact_phone, owner_id);
+
+-- The queue's counts read only these indexes.
+CREATE INDEX listings_queue_count_idx ON listings (owner_id) WHERE status = 'pending' AND taken_down_at IS NULL;
+CREATE INDEX products_queue_count_idx ON products (owner_id) WHERE status = 'pending' AND taken_down_at IS NULL;
+CREATE INDEX news_posts_queue_count_idx ON news_posts (owner_id) WHERE status = 'pending' AND taken_down_at IS NULL;
+CREATE INDEX comments_queue_count_idx ON comments (owner_id) WHERE status = 'pending' AND taken_down_at IS NULL;
 
 CREATE INDEX listings_takedown_idx ON listings (taken_down_at, id) WHERE taken_down_at IS NOT NULL;
 CREATE INDEX products_takedown_idx ON products (taken_down_at, id) WHERE taken_down_at IS NOT NULL;
@@ -119,6 +126,8 @@ CREATE INDEX audit_entries_time_idx ON audit_entries (created_at, id);
 CREATE INDEX audit_entries_subject_idx ON audit_entries (subject_id, action);
 CREATE INDEX audit_entries_moderator_idx ON audit_entries (moderator_id);
 
+CREATE INDEX users_created_idx ON users (created_at, id);
+
 -- Users with the decisions on their content, as model.ManagedUser reads them.
 CREATE VIEW managed_users AS
 SELECT id, nickname, avatar_url, phone, roles, suspended_at, deletion_requested_at, created_at, record.*
@@ -137,5 +146,7 @@ CREATE TABLE backlog_alerts (
 -- +goose Down
 DROP VIEW managed_users, moderation_targets;
 DROP TABLE backlog_alerts, audit_entries, risk_keywords, reports, approved_snapshots;
-DROP INDEX listings_contact_phone_idx, listings_takedown_idx, products_takedown_idx, news_posts_takedown_idx, comments_takedown_idx;
+DROP INDEX users_created_idx, listings_contact_phone_idx,
+    listings_queue_count_idx, products_queue_count_idx, news_posts_queue_count_idx, comments_queue_count_idx,
+    listings_takedown_idx, products_takedown_idx, news_posts_takedown_idx, comments_takedown_idx;
 DROP FUNCTION get_text_fingerprint CASCADE;

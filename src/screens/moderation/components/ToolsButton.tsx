@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, type SheetOption } from '@/components/overlay/OptionSheet';
+import { formatChoiceLabel } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
+import { useOrderCases } from '@/lib/api/consoles';
 
 type ToolRoute = 'OrderCases' | 'Takedowns' | 'RiskKeywords' | 'CourierDirectory';
 
@@ -11,11 +13,12 @@ export function ToolsButton() {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
+  const orderCaseCount = useOrderCases().data?.length;
   const options: SheetOption<ToolRoute>[] = [
     {
       value: 'OrderCases',
       icon: 'receipt-outline',
-      label: t('tools.orderCases'),
+      label: formatChoiceLabel({ value: 'OrderCases', label: t('tools.orderCases'), count: orderCaseCount }),
       description: t('tools.orderCasesHint'),
     },
     {
@@ -39,7 +42,7 @@ export function ToolsButton() {
   ];
   return (
     <>
-      <IconButton icon="grid-outline" label={t('tools.title')} onPress={() => setIsVisible(true)} />
+      <IconButton icon="grid-outline" label={t('tools.title')} badgeCount={orderCaseCount} onPress={() => setIsVisible(true)} />
       <OptionSheet
         visible={isVisible}
         onClose={() => setIsVisible(false)}

@@ -1,0 +1,31 @@
+import { expect, test } from '../support/browser/fixtures';
+import { createPendingListing, listOwnListings } from '../support/listingFixtures';
+import { createUser } from '../support/testApi';
+
+test('a moderator clears the queue of an author and grants them a role', async ({ app }) => {
+  const author = await createUser({ nickname: 'Queue author' });
+  const rejected = await createPendingListing(author);
+  const approved = await createPendingListing(author);
+  await app.open(`moderation?userId=${author.user.id}`, {
+    user: await createUser({ roles: ['moderator'] }),
+  });
+
+  await app.getByRole('button', 'Reject').first().click();
+  await app.pressControl('Wrong category');
+  await app.pressControl('Reject and notify');
+  await expect(app.getByText(rejected.title)).toBeHidden();
+  await app.pressControl('Approve');
+  await expect(app.getByText('The queue is clear')).toBeVisible();
+
+  await app.pressControl('Users', 'tab');
+  await app.page.getByPlaceholder('Search by phone or nickname').fill(author.user.phone);
+  await app.pressControl(/Queue author/);
+  await app.pressControl('Merchant', 'switch');
+  await expect(app.getByText('Merchant role granted')).toBeVisible();
+
+  expect(await listOwnListings(author)).toMatchObject([
+    { id: approved.id, status: 'approved' },
+    { id: rejected.id, status: 'rejected', rejectReason: 'Wrong category' },
+  ]);
+  expect((await author.api.get('/me')).roles).toContain('merchant');
+});
