@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { completeSignIn, confirmDialog, pressControl } from '../support/interactions';
 import { createApprovedListing } from '../support/listingFixtures';
@@ -68,7 +68,7 @@ test('blocking the author of a listing asks first and then hides it', async () =
   await confirmDialog('Block');
 
   await screen.findByText(/is blocked/);
-  expect(screen.queryByText(listing.title)).toBeNull();
+  await waitFor(() => expect(screen.queryAllByText(listing.title).length).toBe(0));
 });
 
 test('a resident is not offered the takedown', async () => {

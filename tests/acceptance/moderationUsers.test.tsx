@@ -91,13 +91,13 @@ test('a keyword is removed after confirmation', async () => {
   await pressControl(`Remove “${keyword}”`);
   await confirmDialog('Remove');
 
-  await waitFor(() => expect(screen.queryByText(keyword)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(keyword).length).toBe(0));
 });
 
 test('a resident who follows a link to moderation sends no moderation request', async () => {
   await renderApp({ user: await createUser(), path: 'moderation' });
 
-  await screen.findByText('You do not have access');
+  await screen.findByText(/isn't open to your account/);
 
   expect(sentRequests.filter((line) => line.includes('/moderation'))).toEqual([]);
 });

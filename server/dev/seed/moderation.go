@@ -23,7 +23,7 @@ func (s *seeder) seedModeration(ctx context.Context) error {
 			return err
 		}
 	}
-	steps := []func(context.Context) error{s.backfillDecisions, s.seedEditedListing, s.seedSpam, s.seedReportedListing}
+	steps := []func(context.Context) error{s.backfillDecisions, s.seedEditedListing, s.seedSpam, s.seedReportedListing, s.seedProfileChange}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {
 			return err
@@ -133,4 +133,17 @@ func (s *seeder) seedReportedListing(ctx context.Context) error {
 	return errors.Join(firstErr, secondErr,
 		db.Model(&model.Listing{}).Where("id = ?", id).Update("published_at", dayAgo).Error,
 		db.Model(&model.Report{}).Where("target_id = ?", id).Update("created_at", s.Clock.Now().Add(-40*time.Minute)).Error)
+}
+
+func (s *seeder) seedProfileChange(ctx context.Context) error {
+	user, err := s.createUser(ctx, "阿珍")
+	if err != nil {
+		return err
+	}
+	avatarURL, err := s.uploadPicture(ctx, user.ID, "woman-office-worker")
+	if err != nil {
+		return err
+	}
+	_, err = s.Services.Accounts.SubmitProfile(ctx, user.ID, "阿珍辅料店", &avatarURL)
+	return err
 }

@@ -49,6 +49,7 @@ export const moderation = {
     days: 'Waiting {{count}} d',
   },
   snapshot: {
+    viewAvatar: 'View avatar',
     viewOnMap: 'View location',
     location: 'Location',
   },
@@ -79,7 +80,7 @@ export const moderation = {
       quoteSeparator: ', ',
       duplicate: 'Same text as another item',
       sharedPhone: 'Phone also used by another account',
-      separator: '; ',
+      separator: '. ',
     },
     grantOffer: 'The author needs the product manager role to add products',
     grant: 'Grant',
@@ -90,7 +91,7 @@ export const moderation = {
   bulk: {
     select: 'Select',
     selectAll: 'Select all',
-    approve: 'Approve {{count}} selected',
+    approve: 'Approve {{count}}',
     approved: '{{count}} approved',
     partlyApproved: '{{count}} approved; {{skippedCount}} had been edited or decided',
   },
@@ -203,6 +204,7 @@ export const moderation = {
     emptyMessage: 'Add the phrases that scams in your town use.',
   },
   log: {
+    importedCount: '{{count}} imported',
     commandLine: 'System',
     moderator: 'By {{name}}',
     subject: 'User: {{name}}',

@@ -49,6 +49,7 @@ export const moderation = {
     days: '已等待 {{count}} 天',
   },
   snapshot: {
+    viewAvatar: '查看头像',
     viewOnMap: '查看位置',
     location: '位置',
   },
@@ -201,6 +202,7 @@ export const moderation = {
     emptyMessage: '把诈骗信息里常见的说法加进来。',
   },
   log: {
+    importedCount: '共 {{count}} 个网点',
     commandLine: '系统',
     moderator: '操作：{{name}}',
     subject: '对象：{{name}}',

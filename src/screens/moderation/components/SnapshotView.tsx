@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ImageGrid } from '@/components/media/ImageGrid';
 import { StoreImage } from '@/components/store/StoreImage';
-import { Avatar } from '@/components/ui/Avatar';
 import { Price } from '@/components/ui/Price';
 import { CATEGORIES } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
@@ -10,9 +9,9 @@ import type { Schemas } from '@/lib/api/client';
 
 import { FlaggedText } from './FlaggedText';
 import { SnapshotContact } from './SnapshotContact';
+import { ZoomableAvatar } from './ZoomableAvatar';
 
 const LEADING_IMAGE_SIZE = 56;
-const AVATAR_SIZE = 72;
 
 type SnapshotViewProps = {
   targetType: Schemas['ModerationTargetType'];
@@ -43,7 +42,7 @@ export function SnapshotView({
     <>
       {title ? (
         <View style={styles.heading}>
-          {isPerson && <Avatar name={title} url={imageUrls[0]} size={AVATAR_SIZE} />}
+          {isPerson && <ZoomableAvatar name={title} url={imageUrls[0]} />}
           {isStorefront && <StoreImage name={title} url={imageUrls[0]} size={LEADING_IMAGE_SIZE} />}
           <View style={styles.titles}>
             <FlaggedText

@@ -18,7 +18,11 @@ export function ToolsButton() {
     {
       value: 'OrderCases',
       icon: 'receipt-outline',
-      label: formatChoiceLabel({ value: 'OrderCases', label: t('tools.orderCases'), count: orderCaseCount }),
+      label: formatChoiceLabel({
+        value: 'OrderCases',
+        label: t('tools.orderCases'),
+        count: orderCaseCount,
+      }),
       description: t('tools.orderCasesHint'),
     },
     {
@@ -42,7 +46,12 @@ export function ToolsButton() {
   ];
   return (
     <>
-      <IconButton icon="grid-outline" label={t('tools.title')} badgeCount={orderCaseCount} onPress={() => setIsVisible(true)} />
+      <IconButton
+        icon="grid-outline"
+        label={t('tools.title')}
+        badgeCount={orderCaseCount}
+        onPress={() => setIsVisible(true)}
+      />
       <OptionSheet
         visible={isVisible}
         onClose={() => setIsVisible(false)}

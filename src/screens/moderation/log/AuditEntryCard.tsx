@@ -10,6 +10,7 @@ import { spacing, type Hue } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { joinDetails } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
+import { i18n } from '@/locales/i18n';
 
 import { GRANTABLE_ROLES } from '../users/grantableRoles';
 
@@ -40,14 +41,22 @@ const ACTION_ICONS: Record<Schemas['AuditAction'], { icon: IconName; hue: Hue }>
 /** The target types that an action's name leaves open. */
 const NAMED_TARGET_TYPES = ['listing', 'news', 'comment', 'product', 'profile', 'store'] as const;
 
+function formatSummary({ action, summary, subject }: Schemas['AuditEntry']): string {
+  const role = GRANTABLE_ROLES.find((name) => name === summary);
+  if (role && (action === 'grantRole' || action === 'revokeRole'))
+    return i18n.t(`moderation:role.${role}`);
+  if (action === 'importCourierPoints')
+    return i18n.t('moderation:log.importedCount', { count: Number(summary) });
+  // The last line of the card already names the subject.
+  return summary === subject?.nickname ? '' : summary;
+}
+
 export function AuditEntryCard({ entry }: { entry: Schemas['AuditEntry'] }) {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const { action, subject, reason } = entry;
   const targetType = NAMED_TARGET_TYPES.find((type) => type === entry.targetType);
-  const isRoleChange = action === 'grantRole' || action === 'revokeRole';
-  const role = isRoleChange && GRANTABLE_ROLES.find((name) => name === entry.summary);
-  const summary = role ? t(`role.${role}`) : entry.summary;
+  const summary = formatSummary(entry);
 
   return (
     <Card

@@ -21,7 +21,6 @@ import { formatWaitingTime } from '../components/formatWaitingTime';
 import { findSnapshotChanges } from '../components/snapshotChanges';
 import { isIndustryEntry, SnapshotView } from '../components/SnapshotView';
 
-
 type QueueCardProps = {
   item: Schemas['ModerationQueueItem'];
   isApproving: boolean;

@@ -9,7 +9,6 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { useDecideContent, useModerationQueue } from '@/lib/api/moderation';
 
-
 import { BulkApprovalBar } from './BulkApprovalBar';
 import { QueueCard } from './QueueCard';
 import { useCommentSelection } from './useCommentSelection';

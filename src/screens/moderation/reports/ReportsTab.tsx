@@ -11,7 +11,6 @@ import { ReportCard } from './ReportCard';
 import { CardSkeletons } from '../components/CardSkeletons';
 import { useOneTapAction } from '../components/useOneTapAction';
 
-
 type ReportGroup = Schemas['ReportGroup'];
 type Remedy = Exclude<Schemas['ReportResolution'], 'dismiss'>;
 

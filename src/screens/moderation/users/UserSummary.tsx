@@ -11,7 +11,6 @@ import { spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import type { Schemas } from '@/lib/api/client';
 import { formatPhone } from '@/lib/phone';
-import { joinDetails } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
 const RECORD_FIELDS = ['approvedCount', 'rejectedCount', 'takedownCount'] as const;
@@ -26,10 +25,10 @@ export function UserSummary({ user }: { user: Schemas['ManagedUser'] }) {
         <View style={styles.fill}>
           <Text variant="section">{user.nickname}</Text>
           <Text variant="secondary" color="textMuted">
-            {joinDetails(
-              formatPhone(user.phone),
-              t('user.joinedOn', { date: formatDate(user.createdAt) }),
-            )}
+            {formatPhone(user.phone)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('user.joinedOn', { date: formatDate(user.createdAt) })}
           </Text>
         </View>
         <IconButton
