@@ -2880,7 +2880,7 @@ components:
       required: [id, reporterNickname, reason, createdAt]
       properties:
         id: {type: string, format: uuid}
-        reporterNickname: {type: string}
+        reporterNickname: {type: string, description: Empty in a report about the caller.}
         reason: {type: string}
         createdAt: {type: string, format: date-time}
     ReportGroup:

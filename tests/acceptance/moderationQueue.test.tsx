@@ -87,6 +87,23 @@ test('approving a card that was edited meanwhile shows the edit instead', async 
   await app.setAppState('active');
 });
 
+test('an edit that replaces an open card is approved only by a second tap', async () => {
+  const author = await createUser();
+  const listing = await createPendingListing(author);
+  const { app } = await openQueueOf(author);
+  await screen.findByText(listing.title);
+  await waitFor(() => expect(app.adapters.socket.openSockets.size).toBe(1));
+  const edited = await editListing(author, listing, { title: createUniqueTitle('Edited') });
+  await screen.findByText(edited.title);
+
+  await pressControl('Approve');
+  await screen.findByText(/has just edited this/);
+  expect(await getOnlyListing(author)).toMatchObject({ status: 'pending' });
+
+  await pressControl('Approve');
+  await screen.findByText('The queue is clear');
+});
+
 test('the second half of a double tap does not approve the next card', async () => {
   const author = await createUser();
   const first = await createPendingListing(author);

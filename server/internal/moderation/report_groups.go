@@ -32,10 +32,11 @@ type ReportGroup struct {
 	CanDecide      bool
 }
 
+// reportGroupColumns completes a ReportGroup. A moderator does not learn who reported them.
 const reportGroupColumns = `oldest.*,
 	(SELECT count(*) FROM reports WHERE state = 'open' AND target_id = oldest.target_id) AS report_count,
 	(SELECT jsonb_agg(summary) FROM (
-		SELECT reports.id, users.nickname, reports.reason, reports.created_at
+		SELECT reports.id, CASE WHEN reports.owner_id = ? THEN '' ELSE users.nickname END AS nickname, reports.reason, reports.created_at
 		FROM reports JOIN users ON users.id = reports.reporter_id
 		WHERE state = 'open' AND target_id = oldest.target_id
 		ORDER BY reports.created_at, reports.id LIMIT 20) summary) AS reports,
@@ -50,7 +51,7 @@ func (s *Service) ListReportGroups(
 ) (database.Page[ReportGroup], error) {
 	query := s.DB.WithContext(ctx).
 		Table("(SELECT DISTINCT ON (target_id) * FROM reports WHERE state = 'open' ORDER BY target_id, created_at, id) AS oldest").
-		Select(reportGroupColumns, moderatorID, audit.BuildSoleModeratorCondition(moderatorID))
+		Select(reportGroupColumns, moderatorID, moderatorID, audit.BuildSoleModeratorCondition(moderatorID))
 	if ownerID != nil {
 		query = query.Where("oldest.owner_id = ?", *ownerID)
 	}

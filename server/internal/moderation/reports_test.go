@@ -214,6 +214,18 @@ func TestModeratorCannotDismissReportsAboutThemselves(t *testing.T) {
 	f.resolveReports(model.TargetUser, f.moderator.ID, "dismiss").RequireError(http.StatusForbidden, "own_case")
 }
 
+func TestModeratorDoesNotLearnWhoReportedThem(t *testing.T) {
+	f := newFixture(t)
+	reporter := f.NewUser()
+	reportTarget(reporter, model.TargetUser, f.author.ID).RequireSuccess()
+	reportTarget(reporter, model.TargetUser, f.moderator.ID).RequireSuccess()
+
+	groups := f.listReportGroups()
+
+	assert.NotEmpty(t, groups[0].Reports[0].ReporterNickname)
+	assert.Empty(t, groups[1].Reports[0].ReporterNickname)
+}
+
 func TestPurgeRedactsReportSnapshotsAndAuditEntries(t *testing.T) {
 	f := newFixture(t)
 	id := f.publishListing(JSON{"title": "注销前发布的标题"})

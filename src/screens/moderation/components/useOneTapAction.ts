@@ -1,21 +1,32 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 
-/** A handled card leaves and the next takes its position, where the second half of a double tap would hit it unread. */
+/** When a card leaves, the next one moves under the finger, where a tap meant for the first would hit it unread. */
 const COOLDOWN_MS = 400;
 
-/** Runs a card's one-tap action, such as an approval, and tracks which cards are waiting for the server. */
-export function useOneTapAction(successMessage: string) {
+/** Runs a one-tap action, such as an approval, on one of `cards`, and tracks which wait for the server. */
+export function useOneTapAction(
+  cards: readonly { targetId: string }[] | undefined,
+  successMessage: string,
+) {
   const [pendingIds, setPendingIds] = useState<readonly string[]>([]);
-  const lastSuccessTime = useRef(0);
+  const previousCards = useRef(cards);
+  const lastShiftTime = useRef(0);
+
+  useEffect(() => {
+    const hasShifted = previousCards.current?.some(
+      ({ targetId }, index) => cards?.[index]?.targetId !== targetId,
+    );
+    if (hasShifted) lastShiftTime.current = Date.now();
+    previousCards.current = cards;
+  }, [cards]);
 
   async function runAction(targetId: string, submit: () => Promise<unknown>) {
-    if (Date.now() - lastSuccessTime.current < COOLDOWN_MS) return;
+    if (Date.now() - lastShiftTime.current < COOLDOWN_MS) return;
     setPendingIds((ids) => [...ids, targetId]);
     try {
       await submit();
-      lastSuccessTime.current = Date.now();
       showToast(successMessage);
     } catch (error) {
       showErrorToast(error);

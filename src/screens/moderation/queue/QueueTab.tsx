@@ -12,6 +12,7 @@ import { useDecideContent, useModerationQueue } from '@/lib/api/moderation';
 import { BulkApprovalBar } from './BulkApprovalBar';
 import { QueueCard } from './QueueCard';
 import { useCommentSelection } from './useCommentSelection';
+import { useReadVersions } from './useReadVersions';
 import { CardSkeletons } from '../components/CardSkeletons';
 import { useOneTapAction } from '../components/useOneTapAction';
 
@@ -34,26 +35,37 @@ export function QueueTab({ ownerId, counts }: QueueTabProps) {
   const [filter, setFilter] = useState<TargetType | 'all'>('all');
   const queue = useModerationQueue({ targetType: filter === 'all' ? undefined : filter, ownerId });
   const decide = useDecideContent();
-  const approval = useOneTapAction(t('queue.approved'));
+  const approval = useOneTapAction(queue.data, t('queue.approved'));
+  const takeReadVersion = useReadVersions(queue.data);
   const { promptForReason, reasonSheet } = useReasonPrompt();
   const isBulkMode = filter === 'comment';
   const selection = useCommentSelection(isBulkMode ? (queue.data ?? []) : []);
 
   function renderItem(item: Schemas['ModerationQueueItem']) {
     const { targetType, targetId, contentVersion } = item;
-    const seenVersion = { targetType, targetId, contentVersion };
     return (
       <QueueCard
         item={item}
         isApproving={approval.pendingIds.includes(targetId)}
         onApprove={() =>
           void approval.runAction(targetId, () =>
-            decide.mutateAsync({ ...seenVersion, decision: 'approve' }),
+            decide.mutateAsync({
+              targetType,
+              targetId,
+              contentVersion: takeReadVersion(item),
+              decision: 'approve',
+            }),
           )
         }
         onReject={() =>
           promptForReason(REJECTION_PROMPTS[targetType], (reason) =>
-            decide.mutateAsync({ ...seenVersion, decision: 'reject', reason }),
+            decide.mutateAsync({
+              targetType,
+              targetId,
+              contentVersion,
+              decision: 'reject',
+              reason,
+            }),
           )
         }
         selection={isBulkMode && item.canDecide ? selection : undefined}

@@ -18,7 +18,7 @@ export function ReportsTab({ ownerId }: { ownerId?: string }) {
   const { t } = useTranslation('moderation');
   const groups = useReportGroups(ownerId);
   const resolveReports = useResolveReports();
-  const dismissal = useOneTapAction(t('reports.dismissed'));
+  const dismissal = useOneTapAction(groups.data, t('reports.dismissed'));
   const { promptForReason, reasonSheet } = useReasonPrompt();
   const [openedGroup, setOpenedGroup] = useState<ReportGroup>();
   const [isChoosingRemedy, setIsChoosingRemedy] = useState(false);
