@@ -35,7 +35,13 @@ export function ScreenHeader({ title, right, onBack }: ScreenHeaderProps) {
       <View style={styles.side}>
         <BackButton onPress={onBack} />
       </View>
-      <Text role="heading" variant="cardTitle" weight="bold" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="cardTitle"
+        weight="bold"
+        numberOfLines={1}
+        style={right ? styles.titleBesideActions : styles.title}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.actions]}>{right}</View>
@@ -84,7 +90,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   actions: { justifyContent: 'flex-end' },
-  title: { maxWidth: '52%' },
+  title: { flexShrink: 1 },
+  titleBesideActions: { maxWidth: '52%' },
   tabHeader: { minHeight: 56, paddingLeft: spacing.lg, paddingRight: 6 },
   tabTitles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   subtitle: { flexShrink: 1 },
