@@ -8,13 +8,18 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { RecorderAdapter } from './recorder';
 import type { LocalFile } from './upload';
 
+const PRESET = RecordingPresets.HIGH_QUALITY;
+
 // Mono AAC for speech, about 240 KB a minute. The low preset would record AMR on Android.
 const SPEECH_OPTIONS: RecordingOptions = {
-  ...RecordingPresets.HIGH_QUALITY,
+  ...PRESET,
+  // The native constructor reads the platform's format and encoder from the top level.
+  ...(Platform.OS === 'ios' ? PRESET.ios : PRESET.android),
   sampleRate: 16_000,
   numberOfChannels: 1,
   bitRate: 32_000,
@@ -51,8 +56,7 @@ export const nativeRecorder: RecorderAdapter = {
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     const recorder = new AudioModule.AudioRecorder(SPEECH_OPTIONS);
     try {
-      // Only this call, not the constructor, applies the options' `ios` and `android` parts.
-      await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
+      await recorder.prepareToRecordAsync();
       recorder.record();
     } catch (error) {
       await releaseRecorder(recorder);
