@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
-import { State } from 'react-native-gesture-handler';
+import { State, type GestureStateChangeEvent } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeRecorder, type FakeRecorderState } from '../../dev/fakes/fakeRecorder';
@@ -38,8 +38,8 @@ async function switchToVoice(): Promise<void> {
 
 /** `fireGestureHandler` always completes a gesture at once, so a hold calls the callbacks itself. */
 function emitGestureEvent(name: 'onBegin' | 'onFinalize', event: object = {}): Promise<void> {
-  const callback = Reflect.get(getByGestureTestId('hold-to-talk'), 'handlers')[name];
-  return act(async () => callback(event));
+  const { handlers } = getByGestureTestId('hold-to-talk');
+  return act(async () => handlers[name]?.(event as GestureStateChangeEvent<never>, true));
 }
 
 async function holdToTalk(): Promise<void> {
