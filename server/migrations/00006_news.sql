@@ -33,6 +33,9 @@ CREATE TABLE comments (
     created_at      timestamptz NOT NULL,
     updated_at      timestamptz NOT NULL
 );
+-- Most posts have few comments, and a plan for that average sorts all the comments of a popular
+-- post to return one page. This makes the planner assume 200 comments a post.
+ALTER TABLE comments ALTER COLUMN post_id SET (n_distinct = -0.005);
 CREATE INDEX comments_post_index ON comments (post_id, created_at DESC, id DESC);
 -- Lets the per-viewer comment count run as an index-only scan.
 CREATE INDEX comments_count_index ON comments (post_id, owner_id)

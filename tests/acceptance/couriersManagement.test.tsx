@@ -10,8 +10,8 @@ import {
 } from '../support/courierFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createUser } from '../support/testApi';
 import type { TestAdapters } from '../support/testAdapters';
+import { createUser } from '../support/testApi';
 
 async function renderAsModerator(path: string, adapters?: Partial<TestAdapters>) {
   return renderApp({ user: await createUser({ roles: ['moderator'] }), path, adapters });

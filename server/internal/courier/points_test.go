@@ -58,6 +58,13 @@ func TestPointPhoneIsNormalized(t *testing.T) {
 	assert.Equal(t, "05723181234", createPoint(moderator, apptest.JSON{"phone": "０５７２-318 1234"}).Phone)
 }
 
+func TestPointNameLosesControlCharactersAndKeepsEmoji(t *testing.T) {
+	t.Parallel()
+	moderator := newModerator(apptest.NewServer(t))
+
+	assert.Equal(t, "顺丰 👨\u200d🔧", createPoint(moderator, apptest.JSON{"name": "\x1b顺丰\t👨\u200d🔧"}).Name)
+}
+
 func TestInvalidPointFieldIsNamed(t *testing.T) {
 	t.Parallel()
 	moderator := newModerator(apptest.NewServer(t))

@@ -53,8 +53,9 @@ func (s *Service) isNearTown(position geo.Point) bool {
 
 // collapseSpaces removes invisible characters, trims text and replaces each run of whitespace with one space.
 func collapseSpaces(text string) string {
+	const emojiJoiner = '\u200d'
 	visible := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Cf, character) {
+		if unicode.In(character, unicode.Cc, unicode.Cf) && !unicode.IsSpace(character) && character != emojiJoiner {
 			return -1
 		}
 		return character

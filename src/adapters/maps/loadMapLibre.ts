@@ -1,3 +1,4 @@
+import type * as MapLibre from '@maplibre/maplibre-react-native';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
@@ -6,7 +7,7 @@ export function isMapLibreAvailable(): boolean {
 }
 
 /** The package throws on import where its native module is absent, so it is loaded on demand. */
-export function loadMapLibre(): typeof import('@maplibre/maplibre-react-native') {
+export function loadMapLibre(): typeof MapLibre {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('@maplibre/maplibre-react-native');
 }

@@ -6,8 +6,8 @@ import { getUsableData } from '@/components/query/queryState';
 import { useNewsPost } from '@/lib/api/news';
 import type { ScreenProps } from '@/navigation/types';
 
-import { PostSkeleton } from '../post/PostSkeleton';
 import { PostForm } from './PostForm';
+import { PostSkeleton } from '../post/PostSkeleton';
 
 export function NewsComposerScreen({ route }: ScreenProps<'NewsComposer'>) {
   const postId = route.params?.postId;

@@ -7,8 +7,8 @@ import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { useDeleteComment, type Comment } from '@/lib/api/comments';
 import { useSession } from '@/state/session';
 
-import { OwnerMenu } from '../post/OwnerMenu';
 import { CommentEditorSheet } from './CommentEditorSheet';
+import { OwnerMenu } from '../post/OwnerMenu';
 
 /** Edit and delete for the author; report and block for anyone else. */
 export function CommentMenu({ comment }: { comment: Comment }) {

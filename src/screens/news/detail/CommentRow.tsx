@@ -12,8 +12,8 @@ import type { Comment } from '@/lib/api/comments';
 import { formatRelativeTime } from '@/lib/time';
 
 import { isPublic } from '../newsRules';
-import { ReviewNotice } from '../post/ReviewNotice';
 import { CommentMenu } from './CommentMenu';
+import { ReviewNotice } from '../post/ReviewNotice';
 
 type CommentRowProps = { comment: Comment; postAuthorId: string };
 

@@ -13,10 +13,10 @@ import { useNewsPost } from '@/lib/api/news';
 import type { ScreenProps } from '@/navigation/types';
 
 import { isPublic } from '../newsRules';
-import { PostCard } from '../post/PostCard';
-import { PostSkeleton } from '../post/PostSkeleton';
 import { CommentBar } from './CommentBar';
 import { CommentRow } from './CommentRow';
+import { PostCard } from '../post/PostCard';
+import { PostSkeleton } from '../post/PostSkeleton';
 
 export function NewsDetailScreen({ route, navigation }: ScreenProps<'NewsDetail'>) {
   const { t } = useTranslation('news');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { useMyNewsPosts } from '@/lib/api/news';
 
-import { PostList } from '../post/PostList';
 import { ComposePrompt } from './ComposePrompt';
+import { PostList } from '../post/PostList';
 
 export function MyNewsPostsScreen() {
   const { t } = useTranslation('news');

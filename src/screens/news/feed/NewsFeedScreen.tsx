@@ -8,8 +8,8 @@ import { useMyNewsPosts, useNewsFeed } from '@/lib/api/news';
 import { useSession } from '@/state/session';
 
 import { mergeOwnPosts } from '../newsRules';
-import { PostList } from '../post/PostList';
 import { ComposePrompt } from './ComposePrompt';
+import { PostList } from '../post/PostList';
 
 export function NewsFeedScreen() {
   const { t } = useTranslation('news');
