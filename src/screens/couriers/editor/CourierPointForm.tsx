@@ -100,7 +100,11 @@ function PointLocationField({
   name,
   label,
 }: FormFieldProps<CourierFormValues, CourierPointInput, Coordinates | null>) {
-  const { value, onChange, error, containerRef } = useFormField(control, name);
+  const { value, onChange, error, containerRef } = useFormField<
+    CourierFormValues,
+    CourierPointInput,
+    Coordinates | null
+  >(control, name);
   return (
     <LocationField
       required
