@@ -12,8 +12,9 @@ import { renderAsModerator } from '../support/moderationInteractions';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
+/** Testing Library's role query knows only the iOS switch, so this finds it by label. */
 async function setRoleSwitch(name: string, isOn: boolean): Promise<void> {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 test('a moderator finds a user by phone and grants a role', async () => {
