@@ -18,9 +18,12 @@ test('a new customer finds a store, adds an address and pays online', async ({ a
   await app.fillField('Contact name', 'Qiang');
   await app.pressControl('Save');
 
-  const paymentPage = page.context().waitForEvent('page');
   await app.pressControl('Place order');
-  await (await paymentPage).getByRole('button', { name: '支付成功 Succeed' }).click();
+  await app.pressControl('支付成功 Succeed');
+  await expect(app.getByText('Paid. Return to the app.')).toBeVisible();
+  // The preview opens the payment page in its own tab: one step back for the form, one for the app.
+  await page.goBack();
+  await page.goBack();
 
   await expect(app.getByRole('heading', 'Waiting for the store')).toBeVisible();
   await expect(app.getByText('To 88 Zhenbei Road')).toBeVisible();

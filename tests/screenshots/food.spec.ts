@@ -63,15 +63,21 @@ async function openCheckout(app: PreviewApp, user: TestUser, storeId: string, di
   await expect(app.getByText('菜品小计')).toBeVisible();
 }
 
-test('food home', async ({ app }) => {
+test('food home', async ({ app, page }) => {
+  // Stores that other specs created would come first in the real list.
+  const items = await Promise.all(
+    ['老街面馆', '王记快餐', '巷口茶铺', '阿婆馄饨'].map(findSeededStore),
+  );
+  await app.stubRequests('/stores', { items, nextCursor: null });
   await app.open('food');
   await captureWithText(app, '老街面馆', 'list');
+  await page.unrouteAll();
   await app.getByRole('searchbox', '搜店铺或菜品').fill('饭');
   await captureWithText(app, '咖喱鸡饭', 'search');
   await app.getByRole('searchbox', '搜店铺或菜品').fill('寿司');
   await captureWithText(app, '没有找到相关店铺', 'no-match');
-  await app.pressControl('查看全部店铺');
   await app.setOnline(false);
+  await app.pressControl('查看全部店铺');
   await captureWithText(app, '老街面馆', 'offline');
 });
 

@@ -2,17 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField, TextField } from '@/components/form/TextField';
+import { useEditor } from '@/hooks/useEditor';
 import { useMapAvailability } from '@/hooks/useMapAvailability';
 import { useDeleteAddress, useSaveAddress, type Address } from '@/lib/api/addresses';
 import { getCoordinates } from '@/lib/geo/coordinates';
 import { useSession } from '@/state/session';
 
 import { DeleteButton } from '../DeleteButton';
-import { EditorFooter } from '@/components/form/EditorFooter';
 import { PinField } from '../PinField';
-import { useEditor } from '@/hooks/useEditor';
 import { createAddressSchema, MAX_DETAIL_LENGTH } from './addressSchema';
 
 export function AddressForm({ address }: { address: Address | undefined }) {

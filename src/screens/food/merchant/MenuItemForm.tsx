@@ -3,18 +3,18 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { PriceField, TextField } from '@/components/form/TextField';
 import { SingleImageField } from '@/components/media/ImageUploadGrid';
+import { useEditor } from '@/hooks/useEditor';
 import { useDeleteMenuItem, useSaveMenuItem, type MenuItem } from '@/lib/api/stores';
 import { singleImageSchema, toDraftImages } from '@/lib/draftImages';
 import { createTextSchema, priceSchema } from '@/lib/fieldSchemas';
 import { formatPriceInput } from '@/lib/money';
 
 import { DeleteButton } from '../DeleteButton';
-import { EditorFooter } from '@/components/form/EditorFooter';
-import { useEditor } from '@/hooks/useEditor';
 
 const MAX_NAME_LENGTH = 30;
 const MAX_DESCRIPTION_LENGTH = 100;

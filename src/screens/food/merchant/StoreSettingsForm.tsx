@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FieldLayout } from '@/components/form/FieldLayout';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField, TextField } from '@/components/form/TextField';
@@ -9,12 +10,11 @@ import { SingleImageField } from '@/components/media/ImageUploadGrid';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useEditor } from '@/hooks/useEditor';
 import { useSaveStore, type StoreDetail } from '@/lib/api/stores';
 
-import { EditorFooter } from '@/components/form/EditorFooter';
 import { PinField } from '../PinField';
 import { StoreSummary } from '../StoreSummary';
-import { useEditor } from '@/hooks/useEditor';
 import { OrderingFields } from './OrderingFields';
 import {
   getStoreFormValues,

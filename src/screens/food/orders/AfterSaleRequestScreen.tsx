@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/layout/Screen';
@@ -17,14 +18,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Price } from '@/components/ui/Price';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
+import { useEditor } from '@/hooks/useEditor';
 import { useOrder, useRequestAfterSale, type Order } from '@/lib/api/orders';
 import { imageListSchema } from '@/lib/draftImages';
 import { createTextSchema } from '@/lib/fieldSchemas';
 import type { ScreenProps } from '@/navigation/types';
 
-import { EditorFooter } from '@/components/form/EditorFooter';
 import { StoreTitleRow } from '../StoreTitleRow';
-import { useEditor } from '@/hooks/useEditor';
 
 const MAX_REASON_LENGTH = 500;
 const MAX_PHOTO_COUNT = 6;
