@@ -58,6 +58,8 @@ function getLanAddress(): string {
 
 async function printUrlsWhenReady(): Promise<void> {
   while (!(await fetch(`http://127.0.0.1:${PORT}/readyz`).catch(() => null))?.ok) await sleep(500);
+  // On a first start the seeded jobs fill the log right after this.
+  await sleep(3000);
   console.log(`
   Browser preview  http://localhost:${PREVIEW_PORT}
   Phone            exp://${getLanAddress()}:${METRO_PORT}
