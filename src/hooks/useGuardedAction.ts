@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { findUnmetRequirement, type AccessRequirements, type Requirement } from '@/lib/access';
+import { findUnmetRequirement, type AccessRequirements } from '@/lib/access';
 
-import { useViewer } from './useViewer';
-
-type ActionRequirements = Omit<AccessRequirements, 'role'>;
-
-interface PendingAction {
-  requirements: ActionRequirements;
-  action: () => void;
-  requestedRequirement: Requirement;
-}
+import { getViewer } from './useViewer';
 
 /**
  * Returns a function that runs `action` once `requirements` are met, opening sign-in and the terms
@@ -19,25 +11,21 @@ interface PendingAction {
  */
 export function useGuardedAction() {
   const navigation = useNavigation();
-  const viewer = useViewer();
-  const pendingAction = useRef<PendingAction | null>(null);
+  const queryClient = useQueryClient();
 
-  function runGuarded(requirements: ActionRequirements, action: () => void): void {
-    const unmetRequirement = findUnmetRequirement(requirements, viewer);
-    if (!unmetRequirement) return action();
-    pendingAction.current = { requirements, action, requestedRequirement: unmetRequirement };
-    navigation.navigate(unmetRequirement === 'signIn' ? 'SignIn' : 'TermsGate');
-  }
+  return function runGuarded(
+    requirements: Omit<AccessRequirements, 'role'>,
+    action: () => void,
+  ): void {
+    const findNextRequirement = () => findUnmetRequirement(requirements, getViewer(queryClient));
+    const requirement = findNextRequirement();
+    if (!requirement) return action();
 
-  const resumePendingAction = useEffectEvent(() => {
-    const pending = pendingAction.current;
-    pendingAction.current = null;
-    if (!pending) return;
-    if (findUnmetRequirement(pending.requirements, viewer) === pending.requestedRequirement) return;
-    runGuarded(pending.requirements, pending.action);
-  });
-
-  useEffect(() => navigation.addListener('focus', () => resumePendingAction()), [navigation]);
-
-  return runGuarded;
+    // The listener belongs to the screen: sign-in clears the cache, which may unmount the caller.
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      if (findNextRequirement() !== requirement) runGuarded(requirements, action);
+    });
+    navigation.navigate(requirement === 'signIn' ? 'SignIn' : 'TermsGate');
+  };
 }

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import { listings } from '@/locales/en/listings';
+
 import { createWrongCode } from '../support/accountFixtures';
 import {
   completeSignIn,
@@ -10,6 +12,7 @@ import {
   pressControl,
   requestCode,
 } from '../support/interactions';
+import { createApprovedListing } from '../support/listingFixtures';
 import { failRequests, interceptRequests, sentRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { SESSION_TOKEN_KEY } from '../support/storedState';
@@ -122,6 +125,19 @@ describe('entering the code', () => {
     await completeSignIn(createRandomPhone());
 
     expect(await screen.findByText('Export my data')).toBeOnTheScreen();
+  });
+
+  test('continues with the action that required sign-in', async () => {
+    const { api, user } = await createUser();
+    const { id } = await createApprovedListing();
+    await renderApp({ path: `listings/${id}` });
+    await pressControl(listings.detail.addFavorite);
+
+    await completeSignIn(user.phone);
+
+    await waitFor(async () =>
+      expect(await api.get('/listings/{id}', { path: { id } })).toMatchObject({ isFavorite: true }),
+    );
   });
 
   test('says that a deleted account is restored', async () => {

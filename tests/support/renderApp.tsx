@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { AppState, BackHandler, Linking, type AppStateStatus } from 'react-native';
@@ -40,6 +41,7 @@ export async function renderApp(options: RenderOptions = {}) {
 
   async function launch(path?: string): Promise<void> {
     // These live in module state, which a real launch starts without.
+    focusManager.setFocused(true);
     hideToast();
     resolveConfirmation(false);
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? APP_LINK_PREFIX + path : null);

@@ -1,4 +1,10 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import { saveGuestAcceptance } from '@/state/guestTerms';
 import { updateSessionUser, useSession } from '@/state/session';
@@ -25,6 +31,10 @@ export const termsQuery = queryOptions({
 export function useTerms(): { terms: Schemas['Terms']; isVerifying: boolean } {
   const { data, isFetching, failureCount } = useQuery(termsQuery);
   return { terms: data ?? bundledTerms, isVerifying: isFetching && failureCount === 0 };
+}
+
+export function getTerms(queryClient: QueryClient): Schemas['Terms'] {
+  return queryClient.getQueryData(termsQuery.queryKey) ?? bundledTerms;
 }
 
 /** Stores the acceptance of a version: on the account, or for a guest on the device. */

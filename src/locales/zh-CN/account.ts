@@ -118,7 +118,7 @@ export const account = {
     hiddenTitle: '立即隐藏',
     hiddenMessage: '你的资料、发布、评论和店铺不再显示，所有设备退出登录。',
     restoreTitle: '{{days}} 天内可以反悔',
-    restoreMessage: '这段时间内重新登录，账号和内容就会恢复。',
+    restoreMessage: '期间重新登录，账号和内容就会恢复。',
     purgeTitle: '到期永久删除',
     purgeMessage: '手机号、地址、发布和照片都会删除。订单记录会保留，但不含你的个人信息。',
     openOrders: '进行中的订单',
@@ -131,7 +131,7 @@ export const account = {
     submit: '申请注销',
     confirm: '确定注销',
     confirmTitle: '确定注销账号？',
-    confirmMessage: '账号会立即隐藏，{{days}} 天内不再登录就永久删除。',
+    confirmMessage: '立即隐藏，{{days}} 天内不登录就永久删除。',
     success: '已申请注销，{{date}} 前重新登录可恢复',
   },
   blockedUsers: {
