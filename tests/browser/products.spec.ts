@@ -12,7 +12,7 @@ test('a product manager publishes a product described by voice, and a guest sees
   await app.pressControl(/Product Management/);
   await expect(app.getByText('No products yet')).toBeVisible();
   await app.pressControl('Add a product');
-  await app.pressControl('Add: Photos');
+  await app.pressControl('Add photos');
   await choosePictures(app, 'Choose from library', ['dress']);
   await app.fillField('Name', 'Cotton hoodie');
   await app.pressControl('Voice note');
