@@ -98,6 +98,8 @@ export const CATEGORIES: Record<ListingCategory, CategoryDefinition> = {
 /** Every category, in display order. */
 export const LISTING_CATEGORIES = Object.keys(CATEGORIES) as ListingCategory[];
 
+export const PROPERTY_DEALS: readonly Schemas['PropertyDeal'][] = ['rent', 'sale'];
+
 /** Narrows a value from outside the app, such as a deep link's parameter. */
 export function parseCategory(value: string | undefined): ListingCategory | undefined {
   return LISTING_CATEGORIES.find((category) => category === value);

@@ -7,6 +7,8 @@ import { i18n } from '@/locales/i18n';
 const UPLOAD_LIFETIME_DAYS = 6;
 
 const draftImageSchema = z.object({
+  /** The picker's temporary file. Present until its compressed local copy replaces it. */
+  picked: z.object({ id: z.string(), uri: z.string() }).optional(),
   /** The photo adapter's name for the local copy. Absent for an image that is already published. */
   fileName: z.string().optional(),
   /** The media path. Absent until the upload succeeds. */
@@ -18,7 +20,14 @@ const draftImageSchema = z.object({
 export type DraftImage = z.infer<typeof draftImageSchema>;
 
 export function getDraftImageKey(image: DraftImage): string {
-  return image.fileName ?? image.url ?? '';
+  return image.picked?.id ?? image.fileName ?? image.url ?? '';
+}
+
+/** Returns the local file names of the images at any depth of `storedValue`, such as a list of drafts. */
+export function findImageFileNames(storedValue: unknown): string[] {
+  if (typeof storedValue !== 'object' || storedValue === null) return [];
+  const fileName = draftImageSchema.safeParse(storedValue).data?.fileName;
+  return fileName ? [fileName] : Object.values(storedValue).flatMap(findImageFileNames);
 }
 
 /** Converts published images to the value of an image field. Absent URLs are skipped. */

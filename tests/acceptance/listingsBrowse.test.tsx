@@ -33,6 +33,15 @@ describe('search', () => {
     expect(await screen.findByText('Try fewer or shorter words.')).toBeOnTheScreen();
   });
 
+  test('a query that names a kind of listing leads to its category', async () => {
+    await renderApp({ path: 'search' });
+    await submitSearch('找工作');
+
+    await pressControl(/Hiring.*See all/);
+
+    expect(await screen.findByRole('heading', { name: 'Hiring' })).toBeOnTheScreen();
+  });
+
   test('a query over the limit is refused with the limit', async () => {
     await renderApp({ path: 'search' });
 
@@ -97,6 +106,19 @@ describe('filters', () => {
 
     await waitFor(() => expect(screen.queryByText(highPaid.title)).toBeNull());
     expect(await screen.findByText(lowPaid.title)).toBeOnTheScreen();
+  });
+
+  test('choosing homes for sale drops a monthly price range', async () => {
+    await renderApp({ path: 'listings?category=propertyOffer' });
+    await pressControl('Price');
+    await fillField('Maximum', '800');
+    await pressControl('Show results');
+    await screen.findByRole('button', { name: /¥800/ });
+
+    await pressControl('Rent or sale');
+    await pressControl('Property for sale');
+
+    expect(await screen.findByRole('button', { name: 'Price' })).toBeOnTheScreen();
   });
 
   test('filters without matches can be cleared', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
-import { completeSignIn, pressControl } from '../support/interactions';
+import { completeSignIn, confirmDialog, pressControl } from '../support/interactions';
 import { createApprovedListing, createPendingListing } from '../support/listingFixtures';
 import { failRequests } from '../support/mockServer';
 import { renderApp, waitForPersistedText } from '../support/renderApp';
@@ -47,6 +47,33 @@ test("another user's pending listing is reported as unavailable", async () => {
   await renderApp({ path: `listings/${id}` });
 
   expect(await screen.findByText('This listing is no longer available')).toBeOnTheScreen();
+});
+
+describe('the owner', () => {
+  test('closes a published listing', async () => {
+    const user = await createUser();
+    const { id } = await createApprovedListing({}, user);
+    await renderApp({ user, path: `listings/${id}` });
+
+    await pressControl('Close');
+    await confirmDialog('Close');
+
+    expect(await screen.findByText(/closed and hidden from others/)).toBeOnTheScreen();
+  });
+
+  test('renews a closed listing', async () => {
+    const user = await createUser();
+    const { id } = await createApprovedListing({}, user);
+    await user.api.post('/listings/{id}/close', { path: { id } });
+    await renderApp({ user, path: `listings/${id}` });
+
+    await pressControl('Renew');
+
+    await screen.findByRole('button', { name: 'Close' });
+    expect(await user.api.get('/listings/{id}', { path: { id } })).toMatchObject({
+      status: 'approved',
+    });
+  });
 });
 
 test('a viewed listing opens after a cold start offline', async () => {

@@ -3,7 +3,7 @@ import { HttpResponse } from 'msw';
 
 import type { ListingInput } from '@/lib/api/listings';
 
-import { fillField, pressControl } from '../support/interactions';
+import { completeSignIn, fillField, pressControl } from '../support/interactions';
 import {
   createApprovedListing,
   createUniqueTitle,
@@ -150,6 +150,17 @@ test('editing an approved listing returns it to pending', async () => {
   });
 });
 
+test('submitting an approved listing without changes keeps it published', async () => {
+  const user = await createUser();
+  const { id } = await createApprovedListing({ priceFen: 1990 }, user);
+  await renderApp({ user, path: `post?listingId=${id}` });
+
+  await pressControl('Submit for review');
+
+  await screen.findByText(/Nothing has changed/);
+  expect(await getOnlyListing(user)).toMatchObject({ status: 'approved' });
+});
+
 test("another user's listing does not open in the editor", async () => {
   const { id } = await createApprovedListing();
 
@@ -201,6 +212,17 @@ describe('drafts', () => {
       adapters: app.adapters,
     });
     expect(await screen.findByText('Private draft')).toBeOnTheScreen();
+  });
+
+  test('signing in after the session expired returns to the filled form', async () => {
+    const { user } = await openEditor();
+    await fillRequiredFields('Interrupted draft');
+    await user.api.post('/auth/logout');
+    await pressControl('Submit for review');
+
+    await completeSignIn(user.user.phone);
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Interrupted draft');
   });
 
   test('a successful submission deletes the draft', async () => {

@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../support/interactions';
+import { confirmDialog, pressControl } from '../support/interactions';
 import {
   createApprovedListing,
   createPendingListing,
   decideListing,
   listOwnListings,
 } from '../support/listingFixtures';
-import { pressDialogButton } from '../support/listingInteractions';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
@@ -55,7 +54,7 @@ test('closing asks first and then offers renewal', async () => {
   await renderApp({ user, path: 'my-posts' });
 
   await pressControl('Close');
-  await pressDialogButton('Close');
+  await confirmDialog('Close');
 
   expect(await screen.findByRole('button', { name: 'Renew' })).toBeOnTheScreen();
 });
@@ -77,7 +76,7 @@ test('a confirmed deletion removes the listing', async () => {
   await renderApp({ user, path: 'my-posts' });
 
   await pressControl('Delete');
-  await pressDialogButton('Delete');
+  await confirmDialog('Delete');
 
   expect(await screen.findByText('No posts yet — publish the first one')).toBeOnTheScreen();
 });
@@ -88,7 +87,7 @@ test('a cancelled deletion keeps the listing', async () => {
   await renderApp({ user, path: 'my-posts' });
 
   await pressControl('Delete');
-  await pressDialogButton('Cancel');
+  await confirmDialog('Cancel');
 
   expect(await listOwnListings(user)).toHaveLength(1);
 });

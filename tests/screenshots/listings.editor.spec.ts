@@ -37,6 +37,18 @@ test('a new listing with photos', async ({ app }) => {
   await app.capture('offline');
 });
 
+test('a submission that waits for its photos', async ({ app }) => {
+  await app.holdRequests('/media');
+  await app.open('post?category=propertyOffer', { user: await createUser() });
+  await app.pressControl('添加照片');
+  await choosePictures(app, '从相册选择', ['house', 'couch-and-lamp']);
+  await app.fillField('标题', '童装城旁单间 带独立卫生间');
+  await app.fillField('描述', '三楼朝南，有空调和热水器，押一付一。');
+  await app.pressControl('提交审核');
+  await expect(app.getByText('照片传完就提交')).toBeVisible();
+  await app.capture('waiting-for-uploads');
+});
+
 test('a job, its submission and its draft', async ({ app, page }) => {
   await app.holdRequests('/listings');
   await app.open('post?category=hire', { user: await createUser() });

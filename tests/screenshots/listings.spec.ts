@@ -72,6 +72,9 @@ test('search', async ({ app }) => {
   await captureWithText(app, '招熟练', 'results');
   await app.pressControl('清除');
   await captureWithText(app, '最近搜索', 'recent');
+  await searchBox.fill('找工作');
+  await app.pressControl('搜索');
+  await captureWithText(app, '没有找到相关信息', 'category-suggestion');
 });
 
 test('detail with images', async ({ app, page }) => {
@@ -124,6 +127,9 @@ test('my posts', async ({ app }) => {
   await captureWithText(app, '儿童自行车', 'all');
   await app.pressControl(/^已关闭/);
   await captureWithText(app, '重新发布', 'closed');
+  await app.getByText('液晶电视').click();
+  await captureWithText(app, '联系电话', 'own-closed');
+  await app.pressControl('返回');
   await app.getByRole('button', '删除').first().click();
   await captureWithText(app, '删除这条信息', 'delete');
   await app.open('my-posts', { user: await createUser() });

@@ -16,6 +16,8 @@ export function ImageGallery({ urls, height = 320 }: ImageGalleryProps) {
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  // The list has cached this thumbnail, so it shows at once on a slow network and offline.
+  const coverThumbnail = <RemoteImage url={urls[0]} style={StyleSheet.absoluteFill} />;
 
   return (
     <View style={{ height }}>
@@ -37,7 +39,13 @@ export function ImageGallery({ urls, height = 320 }: ImageGalleryProps) {
             aria-label={t('photo', { position: index + 1, total: urls.length })}
             onPress={() => setViewerIndex(index)}
           >
-            <RemoteImage url={item} size="full" style={{ width, height }} />
+            <RemoteImage
+              url={item}
+              size="full"
+              loadingView={index === 0 ? coverThumbnail : undefined}
+              fallback={index === 0 ? coverThumbnail : undefined}
+              style={{ width, height }}
+            />
           </Pressable>
         )}
       />

@@ -56,7 +56,7 @@ export function ImageUploadGrid<Values extends FieldValues, Output>({
     maxCount,
     keepsFiles,
   });
-  const { pickPhotos, isProcessing } = usePhotoPicker(addImage);
+  const { pickPhotos, isProcessing } = usePhotoPicker(addImage, name);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const isSingle = maxCount === 1;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { OptionSheet, type SheetOption } from '@/components/overlay/OptionSheet';
@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { DraftImage } from '@/lib/draftImages';
 import { joinDetails } from '@/lib/text';
@@ -50,15 +50,17 @@ export function UploadTile({ image, label, isCover, actions, onUploaded }: Uploa
         onPress={() => setIsMenuOpen(true)}
         style={styles.tile}
       >
-        <RemoteImage
-          url={image.fileName ? photos.getPhotoUri(image.fileName) : image.url}
-          fallback={
-            image.fileName && image.url ? (
-              <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />
-            ) : undefined
-          }
-          style={StyleSheet.absoluteFill}
-        />
+        {!image.picked && (
+          <RemoteImage
+            url={image.fileName ? photos.getPhotoUri(image.fileName) : image.url}
+            fallback={
+              image.fileName && image.url ? (
+                <RemoteImage url={image.url} style={StyleSheet.absoluteFill} />
+              ) : undefined
+            }
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {status !== 'uploaded' && <UploadOverlay status={status} progress={progress} />}
         {status === 'uploaded' && isCover && (
           <Tag tone="overlay" label={t('upload.cover')} style={styles.coverTag} />
@@ -87,14 +89,17 @@ function UploadOverlay({
 }) {
   const { t } = useTranslation('media');
   const styles = useStyles();
+  const { colors } = useTheme();
   const percent = Math.round(progress * 100);
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {status === 'uploading' ? (
+      {status === 'processing' && <ActivityIndicator aria-hidden color={colors.onFill} />}
+      {status === 'uploading' && (
         <View style={styles.progressTrack}>
           <View style={[styles.progressBar, { width: `${percent}%` }]} />
         </View>
-      ) : (
+      )}
+      {(status === 'failed' || status === 'waiting') && (
         <Icon
           name={status === 'failed' ? 'refresh-circle' : 'cloud-offline'}
           size={26}

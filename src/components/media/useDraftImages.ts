@@ -1,7 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { getDraftImageKey, type DraftImage } from '@/lib/draftImages';
+
+import { usePhotoImport } from './usePhotoImport';
 
 /** Returns a function that deletes the local files of `images`. Call it when a draft is published or discarded. */
 export function useDeleteImageFiles(): (images: readonly DraftImage[]) => void {
@@ -45,22 +48,33 @@ export function useDraftImages({ images, onChange, maxCount, keepsFiles }: Draft
     );
   }
 
+  function removeImage(image: DraftImage) {
+    deleteImageFiles([image]);
+    setImages(getOtherImages(image));
+  }
+
+  function replaceImage(key: string, replacement: DraftImage) {
+    setImages(
+      latestImages.current.map((image) => (getDraftImageKey(image) === key ? replacement : image)),
+    );
+  }
+
+  usePhotoImport(images, {
+    onImported: (picked, fileName) => replaceImage(picked.id, { fileName }),
+    onFailed: (picked) => removeImage({ picked }),
+  });
+
   return {
     /** A field for one image replaces it; a full list ignores the photo. */
-    addImage(fileName: string) {
+    addImage(pickedUri: string) {
+      const image = { picked: { id: randomUUID(), uri: pickedUri } };
       const nextImages =
-        maxCount === 1
-          ? [{ fileName }, ...latestImages.current]
-          : [...latestImages.current, { fileName }];
+        maxCount === 1 ? [image, ...latestImages.current] : [...latestImages.current, image];
       deleteImageFiles(nextImages.slice(maxCount));
       setImages(nextImages.slice(0, maxCount));
     },
     markUploaded(fileName: string, url: string) {
-      setImages(
-        latestImages.current.map((image) =>
-          image.fileName === fileName ? { fileName, url, uploadedAt: Date.now() } : image,
-        ),
-      );
+      replaceImage(fileName, { fileName, url, uploadedAt: Date.now() });
     },
     moveImage(image: DraftImage, index: number) {
       const current = latestImages.current.find(
@@ -70,9 +84,6 @@ export function useDraftImages({ images, onChange, maxCount, keepsFiles }: Draft
       const others = getOtherImages(image);
       setImages([...others.slice(0, index), current, ...others.slice(index)]);
     },
-    removeImage(image: DraftImage) {
-      deleteImageFiles([image]);
-      setImages(getOtherImages(image));
-    },
+    removeImage,
   };
 }

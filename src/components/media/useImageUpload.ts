@@ -4,7 +4,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUploadPhoto } from '@/lib/api/media';
 import { needsUpload, type DraftImage } from '@/lib/draftImages';
 
-export type UploadStatus = 'uploaded' | 'uploading' | 'waiting' | 'failed';
+export type UploadStatus = 'processing' | 'uploaded' | 'uploading' | 'waiting' | 'failed';
 
 /** Uploads `image` whenever it needs it and the device is online. Unmounting cancels the request. */
 export function useImageUpload(
@@ -32,6 +32,7 @@ export function useImageUpload(
   }, [pendingFileName, isOnline, retryCount, mutate]);
 
   function getStatus(): UploadStatus {
+    if (image.picked) return 'processing';
     if (pendingFileName === undefined) return 'uploaded';
     if (!isOnline) return 'waiting';
     return error ? 'failed' : 'uploading';

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,27 +6,26 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { confirmAction } from '@/components/overlay/confirmAction';
 import { showToast } from '@/components/overlay/toast';
+import { createAccountStore } from '@/state/accountStore';
 
 export type PhotoSource = 'camera' | 'library';
 
-/** Picks photos, compresses each into local storage and passes its file name to `onPhotoAdded`. */
-export function usePhotoPicker(onPhotoAdded: (fileName: string) => void) {
+// Android can kill the app while a picker is open. Only the field that opened it may take the result.
+const lastPickerField = createAccountStore<string | null>('last-picker-field', null);
+
+/**
+ * Opens the camera or the library and passes each photo's temporary URI to `onPhotoPicked`.
+ * `fieldName` distinguishes several image fields of one screen.
+ */
+export function usePhotoPicker(onPhotoPicked: (uri: string) => void, fieldName = '') {
   const { t } = useTranslation(['media', 'common']);
   const { photos } = useAdapters();
+  const fieldId = `${useRoute().name}.${fieldName}`;
+  // The system picker can take seconds to return after it has closed, as for a photo in iCloud.
   const [isProcessing, setIsProcessing] = useState(false);
 
-  async function importPhotos(uris: string[]) {
-    if (uris.length === 0) return;
-    setIsProcessing(true);
-    // One at a time, because several decoded camera photos can exhaust a mid-range phone's memory.
-    for (const uri of uris) {
-      try {
-        onPhotoAdded(await photos.importPhoto(uri));
-      } catch {
-        showToast(t('picker.unreadable'), 'error');
-      }
-    }
-    setIsProcessing(false);
+  function reportPhotos(uris: string[]) {
+    for (const uri of uris) onPhotoPicked(uri);
   }
 
   async function ensureCameraPermission(): Promise<boolean> {
@@ -51,18 +51,23 @@ export function usePhotoPicker(onPhotoAdded: (fileName: string) => void) {
 
   async function pickPhotos(source: PhotoSource, limit: number) {
     try {
-      if (source === 'library')
-        await importPhotos((await photos.pickFromLibrary(limit)).slice(0, limit));
-      else if (await ensureCameraPermission()) await importPhotos(await photos.takePhoto());
+      if (source === 'camera' && !(await ensureCameraPermission())) return;
+      lastPickerField.setValue(fieldId);
+      setIsProcessing(true);
+      reportPhotos(
+        await (source === 'camera' ? photos.takePhoto() : photos.pickFromLibrary(limit)),
+      );
     } catch {
       showToast(t('picker.failed'), 'error');
     }
+    setIsProcessing(false);
   }
 
-  const importInterruptedPhotos = useEffectEvent(importPhotos);
+  const reportInterruptedPick = useEffectEvent(reportPhotos);
   useEffect(() => {
-    photos.getInterruptedPick().then(importInterruptedPhotos);
-  }, [photos]);
+    if (lastPickerField.getValue() === fieldId)
+      void photos.getInterruptedPick().then((uris) => reportInterruptedPick(uris));
+  }, [photos, fieldId]);
 
   return { pickPhotos, isProcessing };
 }

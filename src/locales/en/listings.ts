@@ -91,6 +91,7 @@ export const listings = {
     closed: 'This listing is closed and hidden from others.',
     expired: 'This listing has expired. Renew it to publish it again.',
     rejected: 'This listing was not approved.',
+    rejectedTitle: 'Not approved',
     takenDown: 'A moderator took this down. It cannot be edited or renewed.',
   },
   editor: {
@@ -115,6 +116,8 @@ export const listings = {
     area: 'Area',
     location: 'Location',
     submit: 'Submit for review',
+    submitAfterUpload: 'Submitting after the upload',
+    unchanged: 'Nothing has changed, so the listing stays published.',
     submitted: 'Submitted. We will tell you once it is reviewed.',
     alreadySubmitted: 'This was already submitted. Your later changes are kept as a draft.',
     draftSaved: 'Draft saved',
@@ -165,6 +168,7 @@ export const listings = {
   mine: {
     title: 'My Posts',
     newsPosts: 'News posts',
+    onlyDrafts: 'Finish your draft to publish it',
     emptyForStatus: 'Nothing with this status',
     expiresOn: 'Closes {{date}}',
     fixAndResubmit: 'Edit and resubmit',

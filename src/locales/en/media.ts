@@ -18,6 +18,7 @@ export const media = {
     add: 'Add',
     addNamed: 'Add: {{label}}',
     cover: 'Cover',
+    processing: 'Preparing',
     uploading: 'Uploading',
     waiting: 'Offline',
     failed: 'Upload failed',

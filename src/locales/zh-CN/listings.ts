@@ -90,6 +90,7 @@ export const listings = {
     closed: '这条信息已关闭，别人看不到。',
     expired: '这条信息已到期，可以重新发布。',
     rejected: '这条信息没有通过审核。',
+    rejectedTitle: '没有通过审核',
     takenDown: '已被管理员下架，不能编辑或重新发布。',
   },
   editor: {
@@ -114,6 +115,8 @@ export const listings = {
     area: '区域',
     location: '位置',
     submit: '提交审核',
+    submitAfterUpload: '照片传完就提交',
+    unchanged: '没有改动，不用重新提交',
     submitted: '已提交，审核后会通知你',
     alreadySubmitted: '这条信息之前已经提交了，后来的修改已存为草稿',
     draftSaved: '草稿已保存',
@@ -163,6 +166,7 @@ export const listings = {
   mine: {
     title: '我的发布',
     newsPosts: '我的动态',
+    onlyDrafts: '草稿还没提交，写完就能发布',
     emptyForStatus: '没有这个状态的信息',
     expiresOn: '{{date}}到期',
     fixAndResubmit: '修改后重发',

@@ -18,6 +18,7 @@ export const media = {
     add: '添加',
     addNamed: '添加{{label}}',
     cover: '封面',
+    processing: '处理中',
     uploading: '上传中',
     waiting: '等待网络',
     failed: '上传失败',

@@ -5,19 +5,36 @@ import { StyleSheet, View } from 'react-native';
 import { OptionSheet, type SheetOption } from '@/components/overlay/OptionSheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipRow';
-import { CATEGORIES, LISTING_CATEGORIES, type ListingCategory } from '@/constants/categories';
+import {
+  CATEGORIES,
+  LISTING_CATEGORIES,
+  PROPERTY_DEALS,
+  type ListingCategory,
+} from '@/constants/categories';
 import { spacing } from '@/constants/theme';
 import { useConfig } from '@/lib/api/config';
 import type { ListingFilters } from '@/lib/api/listings';
+import { getPriceUnits } from '@/lib/listingForm';
 
-import { PriceFilter } from './PriceFilter';
+import { NO_PRICE_FILTER, PriceFilter } from './PriceFilter';
 import { formatListingKind } from '../components/listingLabels';
 
 const AGE_OPTIONS_DAYS = [1, 3, 7, 30];
-const PROPERTY_DEALS = ['rent', 'sale'] as const;
 
 export function hasActiveFilter(filters: ListingFilters): boolean {
   return Object.values(filters).some((value) => value !== undefined);
+}
+
+/** Drops a price range that the deal cannot match, such as a monthly rent for a sale. */
+function applyDealFilter(
+  filters: ListingFilters,
+  category: ListingCategory,
+  propertyDeal: ListingFilters['propertyDeal'],
+): ListingFilters {
+  const { priceUnit } = filters;
+  const hasConflict =
+    propertyDeal && priceUnit && !getPriceUnits(category, propertyDeal).includes(priceUnit);
+  return { ...filters, ...(hasConflict && NO_PRICE_FILTER), propertyDeal };
 }
 
 type FilterBarProps = {
@@ -68,7 +85,7 @@ export function FilterBar({ fixedCategory, filters, onChange }: FilterBarProps) 
               label: formatListingKind({ category, propertyDeal: value }),
             }))}
             value={filters.propertyDeal}
-            onChange={(propertyDeal) => updateFilters({ propertyDeal })}
+            onChange={(propertyDeal) => onChange(applyDealFilter(filters, category, propertyDeal))}
           />
         )}
         <PriceFilter category={category} filters={filters} onChange={updateFilters} />

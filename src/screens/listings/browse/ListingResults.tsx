@@ -5,7 +5,9 @@ import { PagedList } from '@/components/query/PagedList';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { useListings, type ListingFilters } from '@/lib/api/listings';
+import { suggestCategories } from '@/lib/categorySuggestions';
 
+import { CategorySuggestions } from './CategorySuggestions';
 import { FilterBar, hasActiveFilter } from './FilterBar';
 import { ListingCard, ListingGridSkeleton } from '../components/ListingCard';
 import { ListingRow } from '../components/ListingRow';
@@ -45,6 +47,7 @@ export function ListingResults({
   const isGrid = query === '' && definition?.allowsImages === true && !definition.isIndustry;
   const showsKind = !definition || definition.isProperty === true;
   const coverSize = definition && !definition.allowsImages ? ICON_COVER_SIZE : undefined;
+  const suggestedCategories = request.category || ownerId ? [] : suggestCategories(query);
 
   function getEmptyState(): EmptyStateProps {
     if (hasActiveFilter(filters)) {
@@ -81,6 +84,9 @@ export function ListingResults({
               coverSize={coverSize}
             />
           )
+        }
+        header={
+          suggestedCategories.length > 0 && <CategorySuggestions categories={suggestedCategories} />
         }
         skeleton={isGrid ? <ListingGridSkeleton /> : undefined}
         empty={getEmptyState()}

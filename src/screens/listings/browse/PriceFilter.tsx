@@ -24,7 +24,11 @@ import { i18n } from '@/locales/i18n';
 import { formatPriceLabel } from '../components/listingLabels';
 
 const ALL_PRICE_UNITS: PriceUnit[] = ['total', 'month', 'day', 'hour', 'piece', 'year'];
-const NO_PRICE_FILTER = { priceUnit: undefined, minPriceFen: undefined, maxPriceFen: undefined };
+export const NO_PRICE_FILTER = {
+  priceUnit: undefined,
+  minPriceFen: undefined,
+  maxPriceFen: undefined,
+};
 
 const priceRangeSchema = z
   .object({

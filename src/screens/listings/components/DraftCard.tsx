@@ -42,7 +42,6 @@ export function DraftCard({ draft, onOpen }: { draft: ListingDraft; onOpen: () =
           <ListingCover size={POST_COVER_SIZE} category={category} title={title} url={coverUrl} />
         }
         title={trimText(title) || t('drafts.untitled')}
-
         details={joinDetails(t(`common:category.${category}`), formatRelativeTime(draft.savedAt))}
         tag={
           <Tag

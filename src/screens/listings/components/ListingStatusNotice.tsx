@@ -11,7 +11,13 @@ export function ListingStatusNotice({ listing }: { listing: Listing }) {
   if (takenDownAt) return <Notice tone="danger" message={t('status.takenDown')} />;
   switch (status) {
     case 'rejected':
-      return <Notice tone="danger" message={rejectReason ?? t('status.rejected')} />;
+      return (
+        <Notice
+          tone="danger"
+          title={rejectReason && t('status.rejectedTitle')}
+          message={rejectReason ?? t('status.rejected')}
+        />
+      );
     case 'pending':
       return <Notice icon="time" message={t('status.pending')} />;
     case 'closed':

@@ -11,33 +11,18 @@ import { useDialPhone } from '@/hooks/useDialPhone';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Listing } from '@/lib/api/listings';
 import { formatPhone } from '@/lib/phone';
-import { useSession } from '@/state/session';
 
 import { FavoriteButton } from './FavoriteButton';
 
-/** The poster, and the main action: Call for a visitor, Edit for the owner. */
+/** The poster and a visitor's actions. */
 export function ContactBar({ listing }: { listing: Listing }) {
   const { t } = useTranslation(['listings', 'common']);
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
-
   const isNarrow = useIsNarrow();
-  const isOwner = useSession((session) => session.user?.id === listing.ownerId);
   const { owner, contactPhone } = listing;
 
   function renderMainAction() {
-    if (isOwner) {
-      const openEditor = () => navigation.navigate('PostEditor', { listingId: listing.id });
-      return (
-        <Button
-          icon="create-outline"
-          label={t('common:actions.edit')}
-          disabled={Boolean(listing.takenDownAt)}
-          onPress={openEditor}
-          style={styles.action}
-        />
-      );
-    }
     if (listing.isPhoneMasked) {
       return (
         <Button
@@ -74,7 +59,7 @@ export function ContactBar({ listing }: { listing: Listing }) {
           </Text>
         </View>
       </Touchable>
-      {!isOwner && <FavoriteButton listing={listing} />}
+      <FavoriteButton listing={listing} />
       {renderMainAction()}
     </View>
   );

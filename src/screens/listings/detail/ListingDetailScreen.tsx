@@ -5,11 +5,13 @@ import { Screen } from '@/components/layout/Screen';
 import { QueryFallback, RefreshErrorNotice } from '@/components/query/QueryFallback';
 import { CATEGORIES } from '@/constants/categories';
 import type { ScreenProps } from '@/navigation/types';
+import { useSession } from '@/state/session';
 
 import { ContactBar } from './ContactBar';
 import { DetailLayout } from './DetailLayout';
 import { ListingBody } from './ListingBody';
 import { OtherListings } from './OtherListings';
+import { OwnerBar } from './OwnerBar';
 import { StorefrontBody } from './StorefrontBody';
 import { useDisplayedListing } from './useDisplayedListing';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
@@ -17,6 +19,7 @@ import { ListingStatusNotice } from '../components/ListingStatusNotice';
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   const { t } = useTranslation('listings');
   const { query: listingQuery, listing } = useDisplayedListing(route.params.listingId);
+  const accountId = useSession((session) => session.user?.id);
 
   if (!listing) {
     return (
@@ -34,7 +37,13 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
       key={listing.id}
       listing={listing}
       onRefresh={listingQuery.refetch}
-      footer={<ContactBar listing={listing} />}
+      footer={
+        listing.ownerId === accountId ? (
+          <OwnerBar listing={listing} />
+        ) : (
+          <ContactBar listing={listing} />
+        )
+      }
     >
       <RefreshErrorNotice query={listingQuery} />
       <ListingStatusNotice listing={listing} />

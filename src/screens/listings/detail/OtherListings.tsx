@@ -6,18 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { useListings, type Listing } from '@/lib/api/listings';
+import { useSession } from '@/state/session';
 
 import { ListingRow } from '../components/ListingRow';
 
 const PREVIEW_COUNT = 3;
 
-/** The poster's other listings. The section is supplementary, so it is absent until it has any. */
+/** The poster's other listings, for a visitor. The section is supplementary, so it is absent until it has any. */
 export function OtherListings({ listing }: { listing: Listing }) {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
   const { ownerId } = listing;
   const otherListings = useListings({ ownerId }).data?.filter(({ id }) => id !== listing.id) ?? [];
-  if (otherListings.length === 0) return null;
+  const isOwner = useSession((session) => session.user?.id === ownerId);
+  if (isOwner || otherListings.length === 0) return null;
 
   const openAll = () => navigation.dispatch(StackActions.push('ListingList', { ownerId }));
   return (

@@ -11,15 +11,18 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { CATEGORIES, LISTING_CATEGORIES, type ListingCategory } from '@/constants/categories';
+import {
+  CATEGORIES,
+  LISTING_CATEGORIES,
+  PROPERTY_DEALS,
+  type ListingCategory,
+} from '@/constants/categories';
 import type { Schemas } from '@/lib/api/client';
 import type { ListingInput } from '@/lib/api/listings';
 import { getPriceUnits, type ListingFormValues } from '@/lib/listingForm';
 
 import type { ListingFormMethods } from './editorTypes';
 import { formatListingKind } from '../components/listingLabels';
-
-const PROPERTY_DEALS = ['rent', 'sale'] as const;
 
 /** The category and, for property, rent or sale. Changing either adjusts the fields that depend on it. */
 export function CategoryFields({ form }: { form: ListingFormMethods }) {

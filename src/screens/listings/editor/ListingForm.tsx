@@ -2,14 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { CATEGORIES } from '@/constants/categories';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useConfig } from '@/lib/api/config';
 import type { Listing } from '@/lib/api/listings';
 import { listingFormSchema, TITLE_LIMITS } from '@/lib/listingForm';
@@ -31,15 +29,10 @@ type ListingFormProps = {
 /** Each field subscribes to its own value, so a keystroke does not render this component. */
 export function ListingForm({ draft, editedListing, onResumeDraft }: ListingFormProps) {
   const { t } = useTranslation('listings');
-  const isOnline = useIsOnline();
   const areas = useConfig().data?.town.areas ?? [];
   const form = useForm({ resolver: zodResolver(listingFormSchema), defaultValues: draft.values });
   const { control } = form;
-  const { submitForm, isSubmitting, errorMessage } = useListingSubmission(
-    form,
-    draft,
-    editedListing,
-  );
+  const submission = useListingSubmission(form, draft, editedListing);
   const category = useWatch({ control, name: 'category' });
   const { allowsImages, isIndustry } = CATEGORIES[category];
 
@@ -49,15 +42,10 @@ export function ListingForm({ draft, editedListing, onResumeDraft }: ListingForm
       headerRight={<DraftSavedLabel draftId={draft.id} />}
       offlineMessage={t('editor.offline')}
       footer={
-        <>
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-          <Button
-            label={t('editor.submit')}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submitForm}
-          />
-        </>
+        <EditorFooter
+          label={t(submission.isWaitingForUploads ? 'editor.submitAfterUpload' : 'editor.submit')}
+          editor={submission}
+        />
       }
     >
       {editedListing && <EditNotices listing={editedListing} draft={draft} />}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
@@ -31,6 +32,7 @@ function NewListingEditor({
   initialDraftId?: string;
   initialCategory?: ListingCategory;
 }) {
+  const navigation = useNavigation<ScreenProps<'PostEditor'>['navigation']>();
   const accountPhone = useSession((session) => session.user?.phone ?? '');
   const createDraft = (category: ListingCategory) => ({
     id: createIdempotencyKey(),
@@ -39,6 +41,12 @@ function NewListingEditor({
   const [draft, setDraft] = useState<EditorDraft | undefined>(
     () => findListingDraft(initialDraftId) ?? (initialCategory && createDraft(initialCategory)),
   );
+
+  // Sign-in or the terms gate can replace this screen, which then remounts from its route params.
+  const draftId = draft?.id;
+  useEffect(() => {
+    if (draftId) navigation.setParams({ draftId });
+  }, [navigation, draftId]);
 
   if (!draft)
     return (

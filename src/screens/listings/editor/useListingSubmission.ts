@@ -1,14 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteImageFiles } from '@/components/media/useDraftImages';
+import { usePendingUploads } from '@/components/media/usePendingUploads';
 import { showToast } from '@/components/overlay/toast';
 import { useFormAutosave } from '@/hooks/useFormAutosave';
 import { ApiError, getErrorMessage } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
 import { useSubmitListing, type Listing, type ListingInput } from '@/lib/api/listings';
-import { FORM_FIELD_NAMES, hasUnsavedWork } from '@/lib/listingForm';
+import { FORM_FIELD_NAMES, hasUnsavedWork, listingFormSchema } from '@/lib/listingForm';
 import { useListingDraftWriter } from '@/state/listingDrafts';
 
 import type { EditorDraft, ListingFormMethods } from './editorTypes';
@@ -31,6 +33,7 @@ export function useListingSubmission(
   });
   const deleteImageFiles = useDeleteImageFiles();
   const mutation = useSubmitListing();
+  const uploads = usePendingUploads(useWatch({ control: form.control, name: 'images' }));
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function finishDraft() {
@@ -64,9 +67,22 @@ export function useListingSubmission(
     if (navigation.isFocused()) navigation.dispatch(StackActions.popTo('MyPosts'));
   }
 
+  async function submitForm() {
+    const values = form.getValues();
+    // Any submission hides a public listing until it is approved again.
+    if (editedListing?.status === 'approved' && !hasUnsavedWork(values, editedListing)) {
+      showToast(t('editor.unchanged'), 'info');
+      return;
+    }
+    const areOtherFieldsValid = listingFormSchema.safeParse({ ...values, images: [] }).success;
+    if (areOtherFieldsValid) await uploads.waitForUploads();
+    await form.handleSubmit(sendListing)();
+  }
+
   return {
-    submitForm: () => form.handleSubmit(sendListing)(),
-    isSubmitting: mutation.isPending,
+    submitForm,
+    isWaitingForUploads: uploads.isWaiting,
+    isSubmitting: uploads.isWaiting || mutation.isPending,
     errorMessage,
   };
 }

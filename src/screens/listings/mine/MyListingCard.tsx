@@ -40,7 +40,6 @@ export function MyListingCard({ listing }: { listing: Listing }) {
           />
         }
         title={listing.title}
-
         details={joinDetails(
           formatListingKind(listing),
           formatRelativeTime(listing.submittedAt),

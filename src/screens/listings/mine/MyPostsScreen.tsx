@@ -6,6 +6,7 @@ import { StatusFilter } from '@/components/content/StatusFilter';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/query/PagedList';
 import { Button } from '@/components/ui/Button';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/lib/api/client';
@@ -29,6 +30,20 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
       'PostEditor',
       editedVersion === undefined ? { draftId: id } : { listingId: id },
     );
+  }
+
+  function getEmptyState(): EmptyStateProps {
+    if (status === undefined && drafts.length > 0)
+      return { icon: 'document-text', title: t('mine.onlyDrafts') };
+    return {
+      icon: 'document-text',
+      title: t(status ? 'mine.emptyForStatus' : 'list.empty'),
+      action: {
+        label: t('list.emptyAction'),
+        disabled: !isOnline,
+        onPress: () => navigation.navigate('PostEditor'),
+      },
+    };
   }
 
   return (
@@ -59,15 +74,7 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
             <DraftCard key={draft.id} draft={draft} onOpen={() => openDraft(draft)} />
           ))
         }
-        empty={{
-          icon: 'document-text',
-          title: t(status ? 'mine.emptyForStatus' : 'list.empty'),
-          action: {
-            label: t('list.emptyAction'),
-            disabled: !isOnline,
-            onPress: () => navigation.navigate('PostEditor'),
-          },
-        }}
+        empty={getEmptyState()}
       />
     </Screen>
   );
