@@ -37,7 +37,7 @@ describe('search', () => {
     await renderApp({ path: 'search' });
     await submitSearch('找工作');
 
-    await pressControl(/Hiring.*See all/);
+    await pressControl('See all');
 
     expect(await screen.findByRole('heading', { name: 'Hiring' })).toBeOnTheScreen();
   });

@@ -29,3 +29,18 @@ test('a moderator clears the queue of an author and grants them a role', async (
   ]);
   expect((await author.api.get('/me')).roles).toContain('merchant');
 });
+
+test('after a long card is approved, the next one shows from its start', async ({ app }) => {
+  const author = await createUser();
+  const description = 'One more line of a long description.\n'.repeat(50);
+  await createPendingListing(author, { description });
+  const nextListing = await createPendingListing(author, { description });
+  await app.open(`moderation?userId=${author.user.id}`, {
+    user: await createUser({ roles: ['moderator'] }),
+  });
+
+  await app.getByRole('button', 'Approve').first().click();
+
+  await expect(app.getByRole('button', 'Approve')).toHaveCount(1);
+  await expect(app.getByText(nextListing.title)).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
@@ -28,23 +28,31 @@ export function BackButton({
 
 type ScreenHeaderProps = { title: string; right?: ReactNode; onBack?: () => void };
 
-/** The header of a pushed screen: back button, centred title and optional actions. */
+/** The header of a pushed screen: back button, title and optional actions. The title is centred while it fits. */
 export function ScreenHeader({ title, right, onBack }: ScreenHeaderProps) {
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         <BackButton onPress={onBack} />
       </View>
-      <Text
-        role="heading"
-        variant="cardTitle"
-        weight="bold"
-        numberOfLines={1}
-        style={right ? styles.titleBesideActions : styles.title}
-      >
+      <Text role="heading" variant="cardTitle" weight="bold" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{right}</View>
+      <View
+        style={[
+          styles.side,
+          styles.trailingSide,
+          { minWidth: Math.max(MIN_TOUCH_SIZE, actionsWidth) },
+        ]}
+      >
+        <View
+          onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {right}
+        </View>
+      </View>
     </View>
   );
 }
@@ -89,9 +97,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  actions: { justifyContent: 'flex-end' },
+  trailingSide: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1 },
-  titleBesideActions: { maxWidth: '52%' },
   tabHeader: { minHeight: 56, paddingLeft: spacing.lg, paddingRight: 6 },
   tabTitles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   subtitle: { flexShrink: 1 },

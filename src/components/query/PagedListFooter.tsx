@@ -22,6 +22,8 @@ export function PagedListFooter({ query }: { query: ListQueryState<unknown> }) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
 
+  // A whole array has no pages, so it needs no end marker.
+  if (query.hasNextPage === undefined) return null;
   if (query.isFetchNextPageError && !query.isFetching && isOnline) {
     const retryAction = { label: t('actions.retry'), onPress: () => query.fetchNextPage?.() };
     return <Notice tone="danger" message={getErrorMessage(query.error)} action={retryAction} />;

@@ -36,6 +36,7 @@ export const listings = {
     ownerEmpty: 'This poster has no public listings',
     noMatches: 'No matching listings',
     noMatchesForQuery: 'Try fewer or shorter words.',
+    trySuggestion: 'Browse the category above instead.',
     noMatchesForFilters: 'Try removing a filter.',
     clearFilters: 'Clear filters',
   },

@@ -36,6 +36,7 @@ export const listings = {
     ownerEmpty: 'TA 暂时没有公开的信息',
     noMatches: '没有找到相关信息',
     noMatchesForQuery: '换个短一点的词试试',
+    trySuggestion: '到上面的分类里看看吧',
     noMatchesForFilters: '少选几个条件试试',
     clearFilters: '清除筛选',
   },

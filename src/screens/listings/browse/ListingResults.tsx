@@ -59,9 +59,11 @@ export function ListingResults({
         action,
       };
     }
-    return query
-      ? { icon: 'search', title: t('list.noMatches'), message: t('list.noMatchesForQuery') }
-      : empty;
+    if (query === '') return empty;
+    const message = t(
+      suggestedCategories.length > 0 ? 'list.trySuggestion' : 'list.noMatchesForQuery',
+    );
+    return { icon: 'search', title: t('list.noMatches'), message };
   }
 
   return (

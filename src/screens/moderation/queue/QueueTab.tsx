@@ -14,8 +14,10 @@ import { QueueCard } from './QueueCard';
 import { useCommentSelection } from './useCommentSelection';
 import { useReadVersions } from './useReadVersions';
 import { CardSkeletons } from '../components/CardSkeletons';
+import { useNextCardScroll } from '../components/useNextCardScroll';
 import { useOneTapAction } from '../components/useOneTapAction';
 
+type QueueItem = Schemas['ModerationQueueItem'];
 type TargetType = Schemas['ReviewTargetType'];
 
 const TARGET_TYPES = ['listing', 'news', 'comment', 'product', 'profile'] as const;
@@ -38,34 +40,27 @@ export function QueueTab({ ownerId, counts }: QueueTabProps) {
   const approval = useOneTapAction(queue.data, t('queue.approved'));
   const takeReadVersion = useReadVersions(queue.data);
   const { promptForReason, reasonSheet } = useReasonPrompt();
+  const { listRef, removeAndScroll } = useNextCardScroll<QueueItem>();
   const isBulkMode = filter === 'comment';
   const selection = useCommentSelection(isBulkMode ? (queue.data ?? []) : []);
 
-  function renderItem(item: Schemas['ModerationQueueItem']) {
+  function renderItem(item: QueueItem, index: number) {
     const { targetType, targetId, contentVersion } = item;
+    const sendDecision = (
+      decision: Omit<Schemas['ModerationDecisionRequest'], 'targetType' | 'targetId'>,
+    ) => removeAndScroll(index, () => decide.mutateAsync({ targetType, targetId, ...decision }));
     return (
       <QueueCard
         item={item}
         isApproving={approval.pendingIds.includes(targetId)}
         onApprove={() =>
           void approval.runAction(targetId, () =>
-            decide.mutateAsync({
-              targetType,
-              targetId,
-              contentVersion: takeReadVersion(item),
-              decision: 'approve',
-            }),
+            sendDecision({ decision: 'approve', contentVersion: takeReadVersion(item) }),
           )
         }
         onReject={() =>
           promptForReason(REJECTION_PROMPTS[targetType], (reason) =>
-            decide.mutateAsync({
-              targetType,
-              targetId,
-              contentVersion,
-              decision: 'reject',
-              reason,
-            }),
+            sendDecision({ decision: 'reject', contentVersion, reason }),
           )
         }
         selection={isBulkMode && item.canDecide ? selection : undefined}
@@ -91,6 +86,7 @@ export function QueueTab({ ownerId, counts }: QueueTabProps) {
       </View>
       <PagedList
         key={filter}
+        ref={listRef}
         testID="moderation-queue"
         query={queue}
         keyExtractor={(item) => item.targetId}

@@ -9,6 +9,7 @@ import { useReportGroups, useResolveReports } from '@/lib/api/moderation';
 
 import { ReportCard } from './ReportCard';
 import { CardSkeletons } from '../components/CardSkeletons';
+import { useNextCardScroll } from '../components/useNextCardScroll';
 import { useOneTapAction } from '../components/useOneTapAction';
 
 type ReportGroup = Schemas['ReportGroup'];
@@ -20,6 +21,7 @@ export function ReportsTab({ ownerId }: { ownerId?: string }) {
   const resolveReports = useResolveReports();
   const dismissal = useOneTapAction(groups.data, t('reports.dismissed'));
   const { promptForReason, reasonSheet } = useReasonPrompt();
+  const { listRef, removeAndScroll } = useNextCardScroll<ReportGroup>();
   const [openedGroup, setOpenedGroup] = useState<ReportGroup>();
   const [isChoosingRemedy, setIsChoosingRemedy] = useState(false);
 
@@ -28,7 +30,10 @@ export function ReportsTab({ ownerId }: { ownerId?: string }) {
     resolution: Schemas['ReportResolution'],
     reason?: string,
   ) {
-    return resolveReports.mutateAsync({ targetType, targetId, reportCount, resolution, reason });
+    const index = groups.data?.findIndex((group) => group.targetId === targetId) ?? -1;
+    return removeAndScroll(index, () =>
+      resolveReports.mutateAsync({ targetType, targetId, reportCount, resolution, reason }),
+    );
   }
 
   function listRemedies({ targetType, currentContent, owner }: ReportGroup): SheetOption<Remedy>[] {
@@ -57,6 +62,7 @@ export function ReportsTab({ ownerId }: { ownerId?: string }) {
   return (
     <>
       <PagedList
+        ref={listRef}
         query={groups}
         keyExtractor={(group) => group.targetId}
         getItemType={(group) => group.targetType}
