@@ -31,7 +31,7 @@ const (
 // TestFaults breaks each dependency in turn under load, then audits what the instances acknowledged.
 func TestFaults(t *testing.T) {
 	town := newDeployment(t)
-	town.extraEnvironment = []string{"LISTINGS_PER_DAY=1000"}
+	town.extraEnvironment = []string{"LISTINGS_PER_DAY=1000", "ORDERS_PER_DAY=1000"}
 	// Both instances migrate the empty database at the same time.
 	first, second := town.startInstance(), town.startInstance()
 	first.waitUntilReady()
