@@ -10,6 +10,7 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { keepScreenAwake } from './keepScreenAwake';
 import type { RecorderAdapter } from './recorder';
 import type { LocalFile } from './upload';
 
@@ -62,12 +63,14 @@ export const nativeRecorder: RecorderAdapter = {
       await releaseRecorder(recorder);
       throw error;
     }
+    // expo-audio pauses the recorder when the screen locks, which a minute without a touch would cause.
+    const allowScreenLock = keepScreenAwake('recorder');
     return {
       getStatus() {
         const { durationMillis, metering } = recorder.getStatus();
         return { durationMs: durationMillis, decibels: metering };
       },
-      stop: () => stopRecorder(recorder),
+      stop: () => stopRecorder(recorder).finally(allowScreenLock),
     };
   },
 

@@ -8,4 +8,10 @@ export function getOrderStage({ status, mode, payMethod, payState }: Order) {
   return status;
 }
 
+/** Returns the key of the customer's headline: the stage, unless the store delivers the order itself. */
+export function getOrderHeadline(order: Order) {
+  const stage = getOrderStage(order);
+  return stage === 'delivering' && order.selfDelivered ? 'selfDelivering' : stage;
+}
+
 export type OrderStage = ReturnType<typeof getOrderStage>;

@@ -11,12 +11,14 @@ import { trimText } from './text';
 export const NAME_LIMITS = { min: 2, max: 40 };
 export const DESCRIPTION_LIMITS = { max: 2000 };
 
+const nameSchema = createTextSchema(NAME_LIMITS);
+
 /** Takes the product editor's fields and outputs the request body. */
 export const productFormSchema = z
   .object({
     listingId: z.string().min(1, { error: () => i18n.t('products:editor.storefrontRequired') }),
     images: imageListSchema,
-    name: createTextSchema(NAME_LIMITS),
+    name: nameSchema,
     description: createTextSchema(DESCRIPTION_LIMITS),
     minPrice: optionalPriceSchema,
     maxPrice: optionalPriceSchema,
@@ -58,6 +60,14 @@ export function convertProductToValues(product: Product): ProductFormValues {
     minPrice: formatPriceInput(product.priceMinFen),
     maxPrice: formatPriceInput(product.priceMaxFen),
   };
+}
+
+/** Punctuation that ends a clause. A Latin mark counts only before a space, so that 19.9 stays whole. */
+const CLAUSE_END = /[，。；！？\n]|[,.;!?](?:\s|$)/;
+
+/** Returns the first clause of `transcript` if it is a valid product name. */
+export function suggestProductName(transcript: string): string | undefined {
+  return nameSchema.safeParse(transcript.split(CLAUSE_END)[0]).data;
 }
 
 /** Whether `values` hold work that a draft should keep. For an edit, that is any change to `editedProduct`. */

@@ -181,11 +181,21 @@ test('a price that changes during checkout is shown instead of charged', async (
   expect(await listOrders(customer)).toEqual([]);
 });
 
+test('after a lost response, checkout leads to the order in My Orders', async () => {
+  await openCheckout();
+  loseNextResponse('/orders');
+  await pressControl('Place order');
+
+  await pressControl('My Orders');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
 test('resubmitting after a lost response and a restart creates one order', async () => {
   const { app, customer, store } = await openCheckout();
   loseNextResponse('/orders');
   await pressControl('Place order');
-  await screen.findByText(/Can't reach the server/);
+  await screen.findByText(/may have gone through/);
 
   await app.restart(`stores/${store.id}/checkout`);
   await pressControl('Place order');
@@ -198,7 +208,7 @@ test('resubmitting a changed cart after a lost response opens the existing order
   const { customer } = await openCheckout();
   loseNextResponse('/orders');
   await pressControl('Place order');
-  await screen.findByText(/Can't reach the server/);
+  await screen.findByText(/may have gone through/);
 
   await pressControl('Add Noodles');
   await pressControl('Place order');
@@ -211,7 +221,7 @@ test('resubmitting after the earlier order has finished says so and keeps the ca
   const { app, customer, merchant } = await openCheckout({ supportsDelivery: false });
   loseNextResponse('/orders');
   await pressControl('Place order');
-  await screen.findByText(/Can't reach the server/);
+  await screen.findByText(/may have gone through/);
   const [order] = await listOrders(customer);
   await advanceOrder(merchant, order!.id, ['accepted', 'ready', 'completed']);
 
@@ -236,6 +246,54 @@ test('an address outside the delivery radius blocks the order until a nearer one
   await pressControl(/Near workshop/, 'radio');
 
   await waitUntilOrderable();
+});
+
+describe('delivery address', () => {
+  async function openAddressPicker() {
+    const { store } = await createStoreWithMenu();
+    const customer = await createUser();
+    await createAddress(customer, { detail: 'Dormitory' });
+    await createAddress(customer, { detail: 'Workshop' });
+    const app = await renderApp({ user: customer, path: `stores/${store.id}` });
+    await pressControl('Add Noodles');
+    await pressControl('Checkout');
+    await pressControl('Pay on delivery', 'radio');
+    await pressControl(/Workshop/);
+    return { app, customer };
+  }
+
+  async function placeOrderAndGetAddress(customer: TestUser) {
+    await pressControl('Place order');
+    await screen.findByText('Waiting for the store');
+    return (await listOrders(customer))[0]?.addressSnapshot?.detail;
+  }
+
+  test('an address added from the picker replaces the chosen one', async () => {
+    const { customer } = await openAddressPicker();
+    await pressControl(/Dormitory/, 'radio');
+    await pressControl(/Dormitory/);
+
+    await pressControl('Add address');
+    await fillField('Street and door number', 'Warehouse');
+    await fillField('Contact name', 'Qiang');
+    await pressControl(/Map pin/);
+    await pressControl('Confirm location');
+    await pressControl('Save');
+
+    expect(await placeOrderAndGetAddress(customer)).toBe('Warehouse');
+  });
+
+  test('editing another address keeps the chosen one', async () => {
+    const { app, customer } = await openAddressPicker();
+
+    await pressControl('Edit Dormitory');
+    await fillField('Contact name', 'Fang');
+    await pressControl('Save');
+    await screen.findByRole('radio', { name: /Fang/ });
+    await app.pressAndroidBack();
+
+    expect(await placeOrderAndGetAddress(customer)).toBe('Workshop');
+  });
 });
 
 test('a guest keeps the cart through sign-in', async () => {

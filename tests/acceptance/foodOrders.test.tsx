@@ -1,17 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { HttpResponse } from 'msw';
 
 import type { Schemas } from '@/lib/api/client';
 
 import {
   advanceOrder,
+  buildFailingRefund,
   createAddress,
   createStoreWithMenu,
   placeOrder,
   submitPayment,
 } from '../support/foodFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
-import { failRequests } from '../support/mockServer';
+import { failRequests, interceptRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
@@ -50,6 +52,54 @@ describe('My Orders', () => {
     await pressControl('Order again');
 
     expect(await screen.findByLabelText('3 of Dumplings')).toBeOnTheScreen();
+  });
+
+  test('ordering again keeps pickup and payment at handover', async () => {
+    await openOrder(PICKUP_STATUSES);
+
+    await pressControl('Order again');
+    await pressControl('Checkout');
+
+    expect(await screen.findByRole('radio', { name: 'Pay on pickup' })).toBeChecked();
+  });
+});
+
+test('Food Home leads to an order in progress', async () => {
+  const customer = await createUser();
+  await placeOrder(customer, await createStoreWithMenu());
+  await renderApp({ user: customer, path: 'food' });
+
+  await pressControl(/Waiting for the store/);
+
+  expect(await screen.findByRole('button', { name: 'Cancel order' })).toBeOnTheScreen();
+});
+
+// These states take hours to arise, so they are stubbed into a real order.
+describe('an order that needs a moderator', () => {
+  async function openStubbedOrder(changes: Partial<Schemas['Order']>) {
+    const customer = await createUser();
+    const order = { ...(await placeOrder(customer, await createStoreWithMenu())), ...changes };
+    interceptRequests('get', '/orders/:id', () => HttpResponse.json(order));
+    await renderApp({ user: customer, path: `orders/${order.id}` });
+    return order;
+  }
+
+  test('the customer escalates an overdue order', async () => {
+    const order = await openStubbedOrder({ status: 'accepted', actions: ['escalate'] });
+    interceptRequests('post', `/orders/${order.id}/escalation`, () =>
+      HttpResponse.json(Object.assign(order, { escalatedAt: order.createdAt, actions: [] })),
+    );
+
+    await pressControl('Ask a moderator for help');
+    await confirmDialog('Submit');
+
+    expect(await screen.findByText('A moderator is looking at this order.')).toBeOnTheScreen();
+  });
+
+  test('a refund that keeps failing is shown as delayed', async () => {
+    await openStubbedOrder({ status: 'cancelled', refunds: [buildFailingRefund(1600)] });
+
+    expect(await screen.findByText(/The refund of ¥16.00 is delayed/)).toBeOnTheScreen();
   });
 });
 
@@ -159,6 +209,12 @@ describe('after-sales', () => {
     await openOrderWithCase({ decision: 'approve', refundFen: 500 });
 
     expect(await screen.findByText('Refund of ¥5.00, settled in person')).toBeOnTheScreen();
+  });
+
+  test('a cash refund tells the customer to get it from the store', async () => {
+    await openOrderWithCase({ decision: 'approve' });
+
+    expect(await screen.findByText(/call the store/)).toBeOnTheScreen();
   });
 
   test('a declined request can go to a moderator', async () => {

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { HttpResponse } from 'msw';
 
-import { createStoreWithMenu } from '../support/foodFixtures';
+import { createStoreWithMenu, takeDownStore } from '../support/foodFixtures';
 import {
   confirmDialog,
   fillField,
@@ -171,5 +171,25 @@ describe('cart', () => {
     await confirmDialog('Clear');
 
     expect(await findCartButton(0)).toBeOnTheScreen();
+  });
+});
+
+describe('a store that is taken down', () => {
+  test('tells its owner that customers cannot see it', async () => {
+    const { merchant, store } = await createStoreWithMenu();
+    await takeDownStore(store);
+
+    await renderApp({ user: merchant, path: `stores/${store.id}` });
+
+    expect(await screen.findByText(/A moderator took this store down/)).toBeOnTheScreen();
+  });
+
+  test('is gone for a customer', async () => {
+    const { store } = await createStoreWithMenu();
+    await takeDownStore(store);
+
+    await renderApp({ path: `stores/${store.id}` });
+
+    expect(await screen.findByText('This store is no longer available')).toBeOnTheScreen();
   });
 });

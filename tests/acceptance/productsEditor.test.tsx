@@ -78,17 +78,37 @@ test('a highest price alone asks for the lowest', async () => {
   expect(await screen.findByText('Enter the lowest price too')).toBeOnTheScreen();
 });
 
-test('a voice note is appended to the typed description', async () => {
-  const { app } = await openEditor();
-  app.adapters.recorder.state.durationMs = 3000;
-  await fillField('Description', 'New for spring.');
+describe('voice note', () => {
+  async function recordVoiceNoteAfterTyping(label: string, text: string) {
+    const { app } = await openEditor();
+    app.adapters.recorder.state.durationMs = 3000;
+    await fillField(label, text);
+    await pressControl('Voice note');
+    await pressControl('Start recording');
+    await screen.findByText(/0:03/);
+    await pressControl('Finish');
+  }
 
-  await pressControl('Voice note');
-  await pressControl('Start recording');
-  await screen.findByText(/0:03/);
-  await pressControl('Finish');
+  test('the transcript is appended to the typed description', async () => {
+    await recordVoiceNoteAfterTyping('Description', 'New for spring.');
 
-  expect(await screen.findByDisplayValue(`New for spring.\n${FAKE_TRANSCRIPT}`)).toBeOnTheScreen();
+    expect(
+      await screen.findByDisplayValue(`New for spring.\n${FAKE_TRANSCRIPT}`),
+    ).toBeOnTheScreen();
+  });
+
+  test('its first clause fills an empty name', async () => {
+    await recordVoiceNoteAfterTyping('Name', '');
+
+    expect(await screen.findByDisplayValue('纯棉儿童卫衣')).toBeOnTheScreen();
+  });
+
+  test('a typed name is kept', async () => {
+    await recordVoiceNoteAfterTyping('Name', 'Spring hoodie');
+
+    await screen.findByDisplayValue(FAKE_TRANSCRIPT);
+    expect(screen.getByDisplayValue('Spring hoodie')).toBeOnTheScreen();
+  });
 });
 
 test('AI polish replaces the description only after confirmation', async () => {

@@ -6,10 +6,12 @@ import { expect, test } from '../support/browser/fixtures';
 import type { PreviewApp } from '../support/browser/PreviewApp';
 import {
   advanceOrder,
+  buildFailingRefund,
   createAddress,
   createStoreWithMenu,
   placeOrder,
   submitPayment,
+  takeDownStore,
 } from '../support/foodFixtures';
 import { createUser, guestApi, type TestUser } from '../support/testApi';
 
@@ -114,6 +116,26 @@ test('closed and removed stores', async ({ app }) => {
   await captureWithText(app, '这家店铺已下线', 'removed');
 });
 
+test('taken-down store', async ({ app }) => {
+  const { merchant, store } = await createLunchStore();
+  await takeDownStore(store);
+  await app.open(`stores/${store.id}`, { user: merchant });
+  await captureWithText(app, '雪菜肉丝面', 'taken-down');
+});
+
+test('food home with an order in progress', async ({ app }) => {
+  await app.open('food', { user: await createUser({ phone: '13800000001' }) });
+  await captureWithText(app, '骑手正在送来', 'open-order');
+});
+
+test('checkout without a response', async ({ app, page }) => {
+  const { customer } = await createCustomer();
+  await openCheckout(app, customer, (await createLunchStore()).store.id, ['雪菜肉丝面']);
+  await page.route('**/orders', (route) => route.abort());
+  await app.pressControl('提交订单');
+  await captureWithText(app, '订单可能已经提交', 'unconfirmed');
+});
+
 test('checkout', async ({ app }) => {
   const { customer } = await createCustomer();
   await openCheckout(app, customer, (await findSeededStore('老街面馆')).id, [
@@ -200,6 +222,41 @@ test('pickup order and after-sales', async ({ app }) => {
     body: { decision: 'deny', reason: '出餐时封口完好' },
   });
   await captureWithText(app, '出餐时封口完好', 'after-sale-denied');
+});
+
+// These states take hours to arise, so they are stubbed into a real order.
+test('overdue order and delayed refund', async ({ app }) => {
+  const { customer, merchant, id, path } = await createOrder({ mode: 'delivery' });
+  async function openOrderWith(changes: Partial<Schemas['Order']>) {
+    const order = await customer.api.get('/orders/{id}', { path });
+    await app.stubRequests(`/orders/${id}`, { ...order, ...changes });
+    await app.open(`orders/${id}`, { user: customer });
+  }
+  await advanceOrder(merchant, id, ['accepted']);
+  await openOrderWith({ actions: ['escalate'] });
+  await captureWithText(app, '请管理员介入', 'overdue');
+  await merchant.api.patch('/orders/{id}/status', {
+    path,
+    body: { status: 'cancelled', reason: '没有骑手接单' },
+  });
+  await openOrderWith({
+    payMethod: 'online',
+    payState: 'paid',
+    refunds: [buildFailingRefund(2900)],
+  });
+  await captureWithText(app, '没有骑手接单', 'refund-delayed');
+});
+
+test('cash refund', async ({ app }) => {
+  const { customer, merchant, id, path } = await createOrder();
+  await advanceOrder(merchant, id, ['accepted', 'ready', 'completed']);
+  await customer.api.post('/orders/{id}/after-sale', { path, body: { reason: '少送了煎饺' } });
+  await merchant.api.post('/orders/{id}/after-sale/decision', {
+    path,
+    body: { decision: 'approve', refundFen: 1000 },
+  });
+  await app.open(`orders/${id}`, { user: customer });
+  await captureWithText(app, '当面结清', 'cash-refund');
 });
 
 test('order that is loading', async ({ app }) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import axios from 'axios';
 
 import type { components } from '@/lib/api/schema.gen';
@@ -95,4 +97,22 @@ export async function submitPayment(
   outcome: 'succeed' | 'fail',
 ): Promise<void> {
   await axios.post(paymentUrl, `outcome=${outcome}`, { proxy: false });
+}
+
+export function buildFailingRefund(amountFen: number): Schemas['Refund'] {
+  return {
+    id: randomUUID(),
+    amountFen,
+    cause: 'cancellation',
+    state: 'pending',
+    failing: true,
+    createdAt: new Date().toISOString(),
+  };
+}
+
+export async function takeDownStore({ id }: Schemas['Store']): Promise<void> {
+  const moderator = await createUser({ roles: ['moderator'] });
+  await moderator.api.post('/moderation/takedowns', {
+    body: { targetType: 'store', targetId: id, reason: 'No licence' },
+  });
 }

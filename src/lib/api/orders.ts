@@ -1,5 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useSession } from '@/state/session';
+
 import { api, type Schemas } from './client';
 import { ApiError } from './errors';
 import { usePagedQuery } from './pagination';
@@ -23,9 +25,11 @@ export function isOrderOpen({ status }: Order): boolean {
 }
 
 export function useMyOrders() {
+  const isSignedIn = useSession((session) => session.token !== null);
   return usePagedQuery({
     queryKey: ['orders', 'mine'],
     fetchPage: (cursor, signal) => api.get('/orders', { query: { cursor }, signal }),
+    enabled: isSignedIn,
     meta: { topics: ['order'], persist: true },
   });
 }

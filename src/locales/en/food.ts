@@ -73,6 +73,8 @@ export const food = {
     title: 'Checkout',
     placeOrder: 'Place order',
     placed: 'Order placed',
+    unconfirmed:
+      'No answer from the server, so your order may have gone through. Placing it again will not order twice.',
     alreadyPlaced:
       'This is your earlier order. No new order was placed, and your cart is unchanged.',
     only: {
@@ -195,6 +197,7 @@ export const food = {
     failing: 'The refund of {{amount}} is delayed. A moderator is following it up.',
     succeeded: '{{amount}} refunded to your payment method',
     settledInPerson: 'Refund of {{amount}}, settled in person',
+    collectFromStore: 'If you have not received it, call the store.',
   },
   afterSale: {
     title: 'After-sales',

@@ -46,7 +46,7 @@ export const food = {
     setMeals: '套餐',
     singles: '单点',
     setMeal: '套餐',
-    soldOut: '已售罄',
+    soldOut: '已售完',
     emptyTitle: '还没有上架菜品',
     emptyMessage: '晚点再来，或者看看别家',
     add: '添加{{name}}',
@@ -61,7 +61,7 @@ export const food = {
     browse: '去选菜',
     checkout: '去结算',
     belowMinimum: '还差 {{amount}} 起送',
-    hasUnavailable: '有菜品已售罄',
+    hasUnavailable: '有菜品已售完',
     extraFees: '打包和配送费结算时计算',
     noExtraFees: '无其他费用',
     remove: '移除{{name}}',
@@ -73,6 +73,7 @@ export const food = {
     title: '确认订单',
     placeOrder: '提交订单',
     placed: '下单成功',
+    unconfirmed: '网络不好，订单可能已经提交。再点一次提交不会重复下单',
     alreadyPlaced: '这是之前已提交的订单。这次没有重复下单，购物车还在',
     only: {
       delivery: '本店仅支持配送',
@@ -194,6 +195,7 @@ export const food = {
     failing: '{{amount}} 退款有延迟，管理员正在跟进',
     succeeded: '{{amount}} 已原路退回',
     settledInPerson: '{{amount}} 退款，当面结清',
+    collectFromStore: '还没拿到钱的话，请联系商家',
   },
   afterSale: {
     title: '售后',
@@ -292,6 +294,6 @@ export const food = {
     setMealHint: '套餐会排在菜单最前面',
     delete: '删除菜品',
     deleteTitle: '删除“{{name}}”？',
-    deleteMessage: '已有订单不受影响。只是今天卖完的话，设为售罄就好',
+    deleteMessage: '已有订单不受影响。只是今天卖完的话，设为售完就好',
   },
 };

@@ -22,8 +22,9 @@ export type FoodParamList = {
   OrderDetail: { orderId: string };
   AfterSaleRequest: { orderId: string };
   Addresses: undefined;
-  AddressPicker: { storeId: string; selectedAddressId: string };
-  AddressEditor: { addressId?: string } | undefined;
+  AddressPicker: { storeId: string };
+  /** With `storeId`, the saved address becomes the delivery address of that store's cart. */
+  AddressEditor: { addressId?: string; storeId?: string } | undefined;
   StoreSettings: undefined;
   MenuManagement: undefined;
   MenuItemEditor: { itemId?: string } | undefined;

@@ -15,7 +15,9 @@ import { DeleteButton } from '../DeleteButton';
 import { PinField } from '../PinField';
 import { createAddressSchema, MAX_DETAIL_LENGTH } from './addressSchema';
 
-export function AddressForm({ address }: { address: Address | undefined }) {
+type AddressFormProps = { address: Address | undefined; onSaved: (address: Address) => void };
+
+export function AddressForm({ address, onSaved }: AddressFormProps) {
   const { t } = useTranslation(['food', 'common']);
 
   const accountPhone = useSession((session) => session.user?.phone);
@@ -33,7 +35,8 @@ export function AddressForm({ address }: { address: Address | undefined }) {
   });
   const editor = useEditor({
     form,
-    save: (body, idempotencyKey) => saving.mutateAsync({ id: address?.id, body, idempotencyKey }),
+    save: async (body, idempotencyKey) =>
+      onSaved(await saving.mutateAsync({ id: address?.id, body, idempotencyKey })),
     successMessage: t('common:states.saved'),
   });
   const { control } = form;

@@ -20,10 +20,11 @@ import { AddressSummary } from '../AddressSummary';
 type AddressListProps = {
   title: string;
   /** Makes the list a single choice. Without it, pressing an address opens the editor. */
-  selection?: { addressId: string; onChange: (address: Address) => void };
+  selection?: { addressId: string | undefined; onChange: (address: Address) => void };
+  onAdd: () => void;
 };
 
-export function AddressList({ title, selection }: AddressListProps) {
+export function AddressList({ title, selection, onAdd }: AddressListProps) {
   const { t } = useTranslation('food');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -68,14 +69,7 @@ export function AddressList({ title, selection }: AddressListProps) {
   return (
     <Screen
       title={title}
-      footer={
-        <Button
-          icon="add"
-          label={t('addresses.add')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('AddressEditor')}
-        />
-      }
+      footer={<Button icon="add" label={t('addresses.add')} disabled={!isOnline} onPress={onAdd} />}
     >
       <PagedList
         query={addresses}

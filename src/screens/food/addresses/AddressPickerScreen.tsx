@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Address } from '@/lib/api/addresses';
+import { useAddresses, type Address } from '@/lib/api/addresses';
 import type { ScreenProps } from '@/navigation/types';
-import { updateCart } from '@/state/carts';
+import { updateCart, useCart } from '@/state/carts';
 
+import { resolveAddress } from '../checkout/checkoutChoices';
 import { AddressList } from './AddressList';
 
 /** Chooses the delivery address for the cart of one store. */
 export function AddressPickerScreen({ route, navigation }: ScreenProps<'AddressPicker'>) {
   const { t } = useTranslation('food');
-  const { storeId, selectedAddressId } = route.params;
+  const { storeId } = route.params;
+  const selectedAddress = resolveAddress(useAddresses().data ?? [], useCart(storeId)?.addressId);
 
   function selectAddress(address: Address) {
     updateCart(storeId, { addressId: address.id });
@@ -19,7 +21,8 @@ export function AddressPickerScreen({ route, navigation }: ScreenProps<'AddressP
   return (
     <AddressList
       title={t('addresses.chooseTitle')}
-      selection={{ addressId: selectedAddressId, onChange: selectAddress }}
+      selection={{ addressId: selectedAddress?.id, onChange: selectAddress }}
+      onAdd={() => navigation.replace('AddressEditor', { storeId })}
     />
   );
 }

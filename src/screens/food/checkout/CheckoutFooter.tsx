@@ -55,6 +55,10 @@ function CheckoutNotice({ storeId, checkout }: CheckoutFooterProps) {
   const { quote, priceChanges, errorMessage, noteError } = checkout;
   const blocker = quote?.blockers.at(0);
 
+  if (checkout.isUnconfirmed) {
+    const showOrders = { label: t('orders.title'), onPress: () => navigation.navigate('MyOrders') };
+    return <Notice tone="danger" message={t('checkout.unconfirmed')} action={showOrders} />;
+  }
   if (blocker) {
     const addDishes = {
       label: t('checkout.addMore'),

@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { StoreDetail } from '@/lib/api/stores';
+import { updateCart } from '@/state/carts';
 
 import { AddressSummary } from '../AddressSummary';
 import type { CheckoutChoices } from './checkoutChoices';
@@ -32,9 +33,9 @@ export function HandoverSelector({
   const navigation = useNavigation();
 
   function chooseAddress() {
-    if (address)
-      navigation.navigate('AddressPicker', { storeId: store.id, selectedAddressId: address.id });
-    else navigation.navigate('AddressEditor');
+    // Saving the default keeps it selected when an edit to another address reorders the list.
+    updateCart(store.id, { addressId: address?.id });
+    navigation.navigate(address ? 'AddressPicker' : 'AddressEditor', { storeId: store.id });
   }
 
   return (

@@ -16,6 +16,14 @@ type CheckoutOptions = {
   offersOnlinePayment: boolean;
 };
 
+/** Returns the address `addressId` or, if it is undefined or deleted, the most recently saved one. */
+export function resolveAddress(
+  addresses: readonly Address[],
+  addressId: string | undefined,
+): Address | undefined {
+  return addresses.find(({ id }) => id === addressId) ?? addresses.at(0);
+}
+
 /** Keeps each choice saved in `cart` while it is still possible, and otherwise takes the default. */
 export function resolveChoices(
   cart: Cart,
@@ -24,9 +32,7 @@ export function resolveChoices(
   const isPickup = !store.supportsDelivery || (store.supportsPickup && cart.mode === 'pickup');
   return {
     mode: isPickup ? 'pickup' : 'delivery',
-    address: isPickup
-      ? undefined
-      : (addresses.find(({ id }) => id === cart.addressId) ?? addresses.at(0)),
+    address: isPickup ? undefined : resolveAddress(addresses, cart.addressId),
     payMethod: offersOnlinePayment ? (cart.payMethod ?? 'online') : 'onPickup',
   };
 }

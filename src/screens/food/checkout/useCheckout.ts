@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/overlay/toast';
 import { getUsableData } from '@/components/query/queryState';
-import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
+import { ApiError, getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { createIdempotencyKey } from '@/lib/api/idempotency';
 import { isOrderOpen, useOrderQuote, usePlaceOrder, type OrderQuote } from '@/lib/api/orders';
 import { setCartLine, type CartLine } from '@/lib/cart';
@@ -92,6 +92,8 @@ export function useCheckout(
     canPlaceOrder,
     isPlacingOrder: orderMutation.isPending,
     noteError: note.error?.issues[0]?.message,
+    /** The last submission got no response, so the order may exist. */
+    isUnconfirmed: failure?.error instanceof ApiError && failure.error.status === undefined,
     errorMessage: failure && getErrorMessage(failure.error),
     priceChanges:
       quote && failure && hasErrorCode(failure.error, 'total_changed')

@@ -12,9 +12,11 @@ import { SearchBar } from '@/components/ui/SearchBar';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { isOrderOpen, useMyOrders } from '@/lib/api/orders';
 import { useStores, type StoreFilter } from '@/lib/api/stores';
 
 import { STORE_IMAGE_SIZE } from '../StoreSummary';
+import { OpenOrderCard } from './OpenOrderCard';
 import { StoreCard } from './StoreCard';
 
 const FILTERS = ['open', 'delivery', 'pickup'] as const;
@@ -26,6 +28,8 @@ export function FoodHomeScreen() {
   const [filter, setFilter] = useState<StoreFilter>();
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const stores = useStores({ q, filter });
+  const openOrders = useMyOrders().data?.filter(isOrderOpen) ?? [];
+  const showsOpenOrders = openOrders.length > 0 && !q;
 
   function showAllStores() {
     setSearchText('');
@@ -83,6 +87,10 @@ export function FoodHomeScreen() {
         renderItem={(store) => <StoreCard store={store} />}
         skeleton={<SkeletonRows imageSize={STORE_IMAGE_SIZE} />}
         empty={empty}
+        header={
+          showsOpenOrders &&
+          openOrders.map((order) => <OpenOrderCard key={order.id} order={order} />)
+        }
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Order } from '@/lib/api/orders';
-import { getOrderStage } from '@/lib/orderStage';
+import { getOrderHeadline, getOrderStage } from '@/lib/orderStage';
 import { formatPickupNumber } from '@/lib/pickupNumber';
 
 export function OrderHeadline({ order }: { order: Order }) {
@@ -13,12 +13,11 @@ export function OrderHeadline({ order }: { order: Order }) {
   const styles = useStyles();
   const stage = getOrderStage(order);
   const pickupNumber = formatPickupNumber(order.pickupNumber);
-  const isSelfDelivering = stage === 'delivering' && order.selfDelivered;
   return (
     <>
       <View>
         <Text role="heading" aria-live="polite" variant="pageTitle">
-          {t(`headline.${isSelfDelivering ? 'selfDelivering' : stage}`)}
+          {t(`headline.${getOrderHeadline(order)}`)}
         </Text>
         <Text variant="secondary" color="textMuted">
           {t('order.subtitle', { number: pickupNumber, store: order.store.name })}

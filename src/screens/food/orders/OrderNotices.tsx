@@ -48,7 +48,7 @@ export function OrderNotices({ order }: { order: Order }) {
         />
       )}
       {order.refunds.map((refund) => (
-        <RefundNotice key={refund.id} refund={refund} />
+        <RefundNotice key={refund.id} refund={refund} payMethod={order.payMethod} />
       ))}
       {order.escalatedAt ? (
         <Notice tone="accent" icon="shield-checkmark" message={t('order.escalated')} />
@@ -63,14 +63,18 @@ export function OrderNotices({ order }: { order: Order }) {
   );
 }
 
-function RefundNotice({ refund }: { refund: Schemas['Refund'] }) {
+type RefundNoticeProps = { refund: Schemas['Refund']; payMethod: Order['payMethod'] };
+
+function RefundNotice({ refund, payMethod }: RefundNoticeProps) {
   const { t } = useTranslation('food');
   const message = t(`refund.${refund.failing ? 'failing' : refund.state}`, {
     amount: formatMoney(refund.amountFen),
   });
-  return refund.state === 'pending' ? (
-    <Notice icon="time" message={message} />
-  ) : (
-    <Notice tone="success" message={message} />
-  );
+  if (refund.state === 'pending') return <Notice icon="time" message={message} />;
+  // The server records a cash refund when it is approved, which is before the store hands it over.
+  if (payMethod === 'onPickup')
+    return (
+      <Notice tone="accent" icon="cash" title={message} message={t('refund.collectFromStore')} />
+    );
+  return <Notice tone="success" message={message} />;
 }

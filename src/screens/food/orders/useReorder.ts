@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/overlay/toast';
 import { isOrderOpen, type Order } from '@/lib/api/orders';
-import { updateCartLine } from '@/state/carts';
+import { updateCart, updateCartLine } from '@/state/carts';
 
 /**
- * Returns a function that puts the order's dishes in the store's cart and opens the store, or
- * undefined if the order is still open or its store is deleted.
+ * Returns a function that puts the order's dishes, mode and payment method in the store's cart and
+ * opens the store, or undefined if the order is still open or its store is deleted.
  */
 export function useReorder(order: Order): (() => void) | undefined {
   const { t } = useTranslation('food');
@@ -16,6 +16,7 @@ export function useReorder(order: Order): (() => void) | undefined {
   if (storeId === undefined || isOrderOpen(order)) return undefined;
   return () => {
     for (const item of order.items) updateCartLine(storeId, item);
+    updateCart(storeId, { mode: order.mode, payMethod: order.payMethod });
     showToast(t('orders.reordered'));
     navigation.navigate('Store', { storeId });
   };

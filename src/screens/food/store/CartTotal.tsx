@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Store } from '@/lib/api/stores';
+import type { Store, StoreDetail } from '@/lib/api/stores';
 import { countCartItems, type PricedCart } from '@/lib/cart';
 import { formatMoney } from '@/lib/money';
 
@@ -26,7 +26,7 @@ function getCartHint(store: Store, cart: PricedCart, t: TFunction<'food'>): stri
 }
 
 type CartTotalProps = {
-  store: Store;
+  store: StoreDetail;
   cart: PricedCart;
   onPressCart: () => void;
   onCheckout: () => void;
@@ -37,6 +37,7 @@ export function CartTotal({ store, cart, onPressCart, onCheckout }: CartTotalPro
   const isOnline = useIsOnline();
   const itemCount = countCartItems(cart.lines);
   const isEmpty = itemCount === 0;
+  const takesOrders = store.open && !store.takenDownAt;
   const hint = getCartHint(store, cart, t);
   return (
     <View style={styles.bar}>
@@ -59,8 +60,8 @@ export function CartTotal({ store, cart, onPressCart, onCheckout }: CartTotalPro
         </View>
       </Touchable>
       <Button
-        label={t(store.open ? 'cart.checkout' : 'store.closed')}
-        disabled={isEmpty || !store.open || !isOnline}
+        label={t(takesOrders ? 'cart.checkout' : 'store.closed')}
+        disabled={isEmpty || !takesOrders || !isOnline}
         onPress={onCheckout}
         style={styles.checkout}
       />

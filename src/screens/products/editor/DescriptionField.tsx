@@ -7,7 +7,8 @@ import { VoiceNoteButton } from '@/components/assistant/VoiceNoteButton';
 import { TextField } from '@/components/form/TextField';
 import { spacing } from '@/constants/theme';
 import { joinLines } from '@/lib/joinLines';
-import { DESCRIPTION_LIMITS } from '@/lib/productForm';
+import { DESCRIPTION_LIMITS, suggestProductName } from '@/lib/productForm';
+import { trimText } from '@/lib/text';
 
 import type { ProductFormMethods } from './useProductSubmission';
 
@@ -21,6 +22,9 @@ export function DescriptionField({ form }: { form: ProductFormMethods }) {
 
   function appendTranscript(transcript: string) {
     setDescription(joinLines(form.getValues('description'), transcript));
+    const name = suggestProductName(transcript);
+    if (name && trimText(form.getValues('name')) === '')
+      form.setValue('name', name, { shouldValidate: true });
   }
 
   return (
