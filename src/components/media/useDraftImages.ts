@@ -32,7 +32,11 @@ export function useDraftImages({ images, onChange, maxCount, keepsFiles }: Draft
     latestImages.current = images;
   }, [images]);
 
+  // What a field for one image held before its pick. It returns if the picked photo is unreadable.
+  const replacedImages = useRef<DraftImage[]>([]);
+
   const releaseFiles = useEffectEvent(() => {
+    deleteImageFiles(replacedImages.current);
     if (!keepsFiles) deleteImageFiles(latestImages.current);
   });
   useEffect(() => () => releaseFiles(), []);
@@ -60,18 +64,28 @@ export function useDraftImages({ images, onChange, maxCount, keepsFiles }: Draft
   }
 
   usePhotoImport(images, {
-    onImported: (picked, fileName) => replaceImage(picked.id, { fileName }),
-    onFailed: (picked) => removeImage({ picked }),
+    onImported(picked, fileName) {
+      deleteImageFiles(replacedImages.current.splice(0));
+      replaceImage(picked.id, { fileName });
+    },
+    onFailed: (picked) =>
+      setImages([...replacedImages.current.splice(0), ...getOtherImages({ picked })]),
   });
 
   return {
     /** A field for one image replaces it; a full list ignores the photo. */
     addImage(pickedUri: string) {
       const image = { picked: { id: randomUUID(), uri: pickedUri } };
-      const nextImages =
-        maxCount === 1 ? [image, ...latestImages.current] : [...latestImages.current, image];
-      deleteImageFiles(nextImages.slice(maxCount));
-      setImages(nextImages.slice(0, maxCount));
+      const currentImages = latestImages.current;
+      if (maxCount === 1) {
+        if (!currentImages[0]?.picked) {
+          deleteImageFiles(replacedImages.current);
+          replacedImages.current = [...currentImages];
+        }
+        setImages([image]);
+      } else if (currentImages.length < maxCount) {
+        setImages([...currentImages, image]);
+      }
     },
     markUploaded(fileName: string, url: string) {
       replaceImage(fileName, { fileName, url, uploadedAt: Date.now() });
