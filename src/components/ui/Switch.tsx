@@ -15,7 +15,9 @@ export function Switch({ label, ...props }: SwitchProps) {
   return (
     <NativeSwitch
       {...props}
+      accessible
       aria-label={label}
+      accessibilityState={{ checked: props.value }}
       thumbColor={colors.onFill}
       trackColor={{ false: colors.textMuted, true: colors.accentFill }}
     />
