@@ -2,6 +2,7 @@ package main
 
 import (
 	"encoding/json"
+	"net"
 	"net/http"
 	"net/http/httptest"
 
@@ -22,7 +23,8 @@ func newRouter(instance *app.App, fakes *local.Fakes) http.Handler {
 		AllowHeaders:    []string{"Authorization", "Content-Type", "Idempotency-Key", "X-Terms-Version", "Cache-Control"},
 		ExposeHeaders:   []string{"Retry-After"},
 	}))
-	engine.GET("/dev/sms", func(c *gin.Context) {
+	signInRoutes := engine.Group("/dev", requireLoopback)
+	signInRoutes.GET("/sms", func(c *gin.Context) {
 		code := fakes.SMS.GetLastCode(input.NormalizePhone(c.Query("phone")))
 		if code == "" {
 			c.JSON(http.StatusNotFound, gin.H{"code": "sms_not_found", "message": "No code was sent to this phone."})
@@ -30,9 +32,16 @@ func newRouter(instance *app.App, fakes *local.Fakes) http.Handler {
 		}
 		c.JSON(http.StatusOK, gin.H{"code": code})
 	})
-	engine.POST("/dev/sessions", func(c *gin.Context) { createSession(c, instance) })
+	signInRoutes.POST("/sessions", func(c *gin.Context) { createSession(c, instance) })
 	engine.NoRoute(gin.WrapH(fakes.Payments.ServePaymentPage(instance.Handler)))
 	return engine
+}
+
+// requireLoopback keeps the routes that sign anyone in from the network, on which the API listens for phones.
+func requireLoopback(c *gin.Context) {
+	if !net.ParseIP(c.RemoteIP()).IsLoopback() {
+		c.AbortWithStatusJSON(http.StatusForbidden, gin.H{"code": "loopback_only", "message": "This route answers loopback addresses only."})
+	}
 }
 
 // createSession answers like POST /auth/verify, without a code.
