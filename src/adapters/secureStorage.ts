@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
 export interface SecureStorageAdapter {
   getItem(key: string): Promise<string | null>;
@@ -8,6 +13,8 @@ export interface SecureStorageAdapter {
 
 export const nativeSecureStorage: SecureStorageAdapter = {
   getItem: getItemAsync,
-  setItem: setItemAsync,
+  // By default iOS copies the item into backups, and refuses to read it while the phone is locked.
+  setItem: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   removeItem: deleteItemAsync,
 };

@@ -17,9 +17,17 @@ export interface SocketAdapter {
 export const nativeSocket: SocketAdapter = {
   connect(url, handlers) {
     const socket = new WebSocket(url);
-    socket.onopen = () => handlers.onOpen();
+    let isClosed = false;
+    // Android ignores close() until the connection is open, so the call is repeated then.
+    socket.onopen = () => (isClosed ? socket.close() : handlers.onOpen());
     socket.onmessage = (event) => handlers.onMessage(String(event.data));
     socket.onclose = () => handlers.onClose();
-    return socket;
+    return {
+      send: (text) => socket.send(text),
+      close() {
+        isClosed = true;
+        socket.close();
+      },
+    };
   },
 };
