@@ -1,6 +1,7 @@
 package courier
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -57,6 +58,15 @@ func indexFieldsByHeader() map[string]string {
 		}
 	}
 	return fields
+}
+
+// headerNotePattern matches a bracketed note, as in "电话（选填）".
+var headerNotePattern = regexp.MustCompile(`[(（].*[)）]`)
+
+// findField returns the API field that header names.
+func findField(header string) (field string, isKnown bool) {
+	field, isKnown = fieldsByHeader[normalizeLabel(headerNotePattern.ReplaceAllString(header, ""))]
+	return field, isKnown
 }
 
 // normalizeLabel keeps only the letters and digits of label, in lower case and half width.

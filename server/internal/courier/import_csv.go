@@ -51,6 +51,16 @@ type table struct {
 	records        []record
 }
 
+// hasPointData is false for a row that fills only ignored columns, such as a prefilled serial number.
+func (t table) hasPointData(row record) bool {
+	for _, index := range t.indexesByField {
+		if index < len(row.cells) && row.cells[index] != "" {
+			return true
+		}
+	}
+	return false
+}
+
 // readTable returns an error when the file as a whole is unusable. It does not validate cells.
 func readTable(data []byte, encoding Encoding) (table, error) {
 	text, err := decodeText(data, encoding)
@@ -101,7 +111,7 @@ func findHeader(reader *recordReader) (header record, found bool) {
 		}
 		knownCount := 0
 		for _, cell := range candidate.cells {
-			if fieldsByHeader[normalizeLabel(cell)] != "" {
+			if _, isKnown := findField(cell); isKnown {
 				knownCount++
 			}
 		}
@@ -127,6 +137,8 @@ func readTableBody(reader *recordReader, header record) (table, error) {
 			return result, nil
 		case err != nil:
 			return table{}, err
+		case !result.hasPointData(next):
+			continue
 		case len(result.records) == maxImportRows:
 			return table{}, errTooManyRows
 		}
@@ -138,7 +150,7 @@ func readTableBody(reader *recordReader, header record) (table, error) {
 func indexColumns(headers []string) (map[string]int, error) {
 	indexesByField := map[string]int{}
 	for index, header := range headers {
-		field, isKnown := fieldsByHeader[normalizeLabel(header)]
+		field, isKnown := findField(header)
 		if !isKnown {
 			continue
 		}

@@ -39,6 +39,8 @@ func TestSpreadsheetVariantsReadLikeTheCleanFile(t *testing.T) {
 		"full-width digits":  strings.ReplaceAll(cleanFile, "30.8627", "３０．８６２７"),
 		"line break in cell": strings.ReplaceAll(cleanFile, "利济路 1 号", "\"利济路\n1 号\""),
 		"English headers":    "NAME,type,Address,Opening Hours,phone,LAT,Longitude\n" + firstRow + secondRow,
+		"notes in headers":   "名称*,类型（快递/物流/驿站）,地址,营业时间（选填）,电话(选填),纬度（WGS-84）,经度(°)\n" + firstRow + secondRow,
+		"numbered empty row": "序号," + header + "1," + firstRow + "2," + secondRow + "3,,,,,,,\n",
 		"reordered and unknown columns": "序号,经度,纬度,电话,营业时间,地址,类型,名称\n" +
 			"1,120.2506,30.8627,0572-3181234,08:00-20:00,利济路 1 号,Express,顺丰速运\n2,120.24,30.85,,,富民路 2 号,pickup,菜鸟驿站\n",
 	}
