@@ -13,10 +13,18 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /** Drives the browser preview. Its locators skip covered screens, which stay in the DOM. */
 export class PreviewApp {
+  private readonly serverMessages: string[] = [];
+
   constructor(
     readonly page: Page,
     private readonly testInfo: TestInfo,
-  ) {}
+  ) {
+    page.on('response', async (response) => {
+      if (response.status() < 400) return;
+      const body: { message?: string } = await response.json().catch(() => ({}));
+      if (body.message) this.serverMessages.push(body.message);
+    });
+  }
 
   /** Launches the app on a fresh device at a deep link's path, such as "me" or "" for Home. */
   async open(linkPath = '', options: DeviceOptions = {}): Promise<void> {
@@ -77,7 +85,8 @@ export class PreviewApp {
   async capture(state: string): Promise<void> {
     const area = path.basename(this.testInfo.file).split('.')[0];
     // React Navigation sets the document's title to the focused route's name.
-    await captureVariants(this.page, `${area}/${await this.page.title()}-${state}`);
+    const name = `${area}/${await this.page.title()}-${state}`;
+    await captureVariants(this.page, name, this.serverMessages);
   }
 
   private matchApiPath(apiPath: string): string {
