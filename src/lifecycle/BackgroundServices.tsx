@@ -5,6 +5,7 @@ import { useConnectivitySync } from './useConnectivitySync';
 import { useCrashReporting } from './useCrashReporting';
 import { useRealtimeUpdates } from './useRealtimeUpdates';
 import { useSessionLifecycle } from './useSessionLifecycle';
+import { useTermsSync } from './useTermsSync';
 
 /** Runs what outlives any screen. A component of its own, so that screens do not render with it. */
 export function BackgroundServices() {
@@ -12,6 +13,7 @@ export function BackgroundServices() {
   useSessionLifecycle();
   useAccountScopedCache();
   useAccountSync();
+  useTermsSync();
   usePushTokenRegistration();
   useRealtimeUpdates();
   useCrashReporting();

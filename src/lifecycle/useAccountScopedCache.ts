@@ -26,10 +26,13 @@ export function useAccountScopedCache(): void {
 
   // Reloads after the render, when guards have unmounted what the new account may not request.
   useEffect(() => {
-    void queryClient.refetchQueries(
-      { type: 'active', predicate: isAccountScoped },
-      { cancelRefetch: false },
-    );
+    // A query's `enabled` option changes in an effect too, which may run after this one.
+    queueMicrotask(() => {
+      void queryClient.refetchQueries(
+        { type: 'active', predicate: isAccountScoped },
+        { cancelRefetch: false },
+      );
+    });
     return persistQueryCache(queryClient, accountId);
   }, [queryClient, accountId]);
 }

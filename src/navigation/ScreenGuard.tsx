@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { useTermsAcceptance } from '@/hooks/useTermsAcceptance';
 import { useViewer } from '@/hooks/useViewer';
 import { findUnmetRequirement, type AccessRequirements } from '@/lib/access';
-import { useTerms } from '@/lib/api/terms';
 import { SignInScreen } from '@/screens/account/signIn/SignInScreen';
 import { TermsGateScreen } from '@/screens/account/terms/TermsGateScreen';
 import { ForbiddenScreen } from '@/screens/system/ForbiddenScreen';
@@ -19,14 +19,15 @@ interface ScreenGuardProps {
  */
 export function ScreenGuard({ requires = {}, children }: ScreenGuardProps) {
   const unmetRequirement = findUnmetRequirement(requires, useViewer());
-  const { isVerifying } = useTerms();
+  const { acceptedVersion, isVerifying } = useTermsAcceptance();
   // Only the first check is awaited, so that a later one does not unmount a form.
   const [hasVerifiedTerms, setHasVerifiedTerms] = useState(false);
   if (!hasVerifiedTerms && !isVerifying) setHasVerifiedTerms(true);
 
   if (unmetRequirement === 'signIn') return <SignInScreen />;
   if (unmetRequirement === 'role') return <ForbiddenScreen />;
+  // Cached terms cannot tell whether an earlier acceptance is of the current version.
+  if (requires.terms && acceptedVersion && !hasVerifiedTerms) return <LoadingScreen />;
   if (unmetRequirement === 'terms') return <TermsGateScreen />;
-  if (requires.terms && !hasVerifiedTerms) return <LoadingScreen />;
   return children;
 }

@@ -14,7 +14,7 @@ interface AccountStoreOptions<Value> {
 
 interface RegisteredStore {
   adoptGuestValue(accountId: string): void;
-  deleteValue(accountId: string): void;
+  deleteValue(accountId: string): unknown;
 }
 
 const registeredStores: RegisteredStore[] = [];
@@ -44,9 +44,10 @@ export function createAccountStore<Value>(
     useValues.setState({ [accountId]: value });
   }
 
-  function deleteValue(accountId: string): void {
-    const { [accountId]: _deleted, ...remainingValues } = useValues.getState();
+  function deleteValue(accountId: string): Value | undefined {
+    const { [accountId]: deletedValue, ...remainingValues } = useValues.getState();
     useValues.setState(remainingValues, true);
+    return deletedValue;
   }
 
   function adoptGuestValue(accountId: string): void {
@@ -80,6 +81,7 @@ export function adoptGuestValues(accountId: string): void {
   registeredStores.forEach((store) => store.adoptGuestValue(accountId));
 }
 
-export function deleteAccountValues(accountId: string): void {
-  registeredStores.forEach((store) => store.deleteValue(accountId));
+/** Returns the deleted values. */
+export function deleteAccountValues(accountId: string): unknown[] {
+  return registeredStores.map((store) => store.deleteValue(accountId));
 }

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createAssistantUser } from '../support/assistantFixtures';
 import { createStoreWithMenu, placeOrder } from '../support/foodFixtures';
 import { fillField, pressControl, signInFromMe, signOutFromMe } from '../support/interactions';
+import { sentRequests } from '../support/mockServer';
 import { renderApp, waitForPersistedText } from '../support/renderApp';
 import { createUser, type TestUser } from '../support/testApi';
 
@@ -16,6 +17,17 @@ async function switchAccount(app: RenderedApp, nextUser: TestUser): Promise<void
   // Offline, a screen can only show what the device kept.
   await app.setOnline(false);
 }
+
+test('signing out requests nothing that needs an account', async () => {
+  await renderApp({ user: await createUser(), path: 'me' });
+  await waitFor(() => expect(sentRequests).toContain('PUT /me/push-token'));
+  sentRequests.length = 0;
+
+  await signOutFromMe();
+
+  await waitFor(() => expect(sentRequests).toContain('POST /auth/logout'));
+  expect(sentRequests).not.toContain('PUT /me/push-token');
+});
 
 test("the next account sees none of the previous account's orders", async () => {
   const first = await createUser();

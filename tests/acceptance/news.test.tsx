@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { completeSignIn, confirmDialog, fillField, pressControl } from '../support/interactions';
-import { failRequests } from '../support/mockServer';
+import { failRequests, interceptRequests } from '../support/mockServer';
 import {
   createApprovedComment,
   createApprovedPost,
@@ -130,6 +130,23 @@ describe('comments', () => {
 
     expect(await screen.findByText('The service is unavailable.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('What time?');
+  });
+
+  test('a comment that is saved after leaving the post leaves no draft', async () => {
+    const post = await createApprovedPost(await createUser());
+    const app = await renderApp({ user: await createUser(), path: `news/${post.id}` });
+    let releaseRequest = () => {};
+    const release = new Promise<void>((resolve) => (releaseRequest = resolve));
+    interceptRequests('post', '/news/:id/comments', () => release);
+    await fillField('Write a comment', 'What time?');
+    await pressControl('Send');
+
+    await pressControl('Back');
+    releaseRequest();
+
+    await screen.findByText(/^Submitted/);
+    await app.openLink(`news/${post.id}`);
+    expect(await screen.findByLabelText('Write a comment')).toHaveDisplayValue('');
   });
 
   test('a comment of 501 characters cannot be sent', async () => {

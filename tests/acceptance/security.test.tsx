@@ -5,6 +5,7 @@ import { createAccountStore } from '@/state/accountStore';
 
 import { createWrongCode } from '../support/accountFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
+import { pickLibraryPhotos, waitUntilUploaded } from '../support/listingInteractions';
 import { failRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { createRandomPhone, createUser, getSmsCode } from '../support/testApi';
@@ -89,6 +90,17 @@ describe('phone change', () => {
     expect(screen.getByLabelText(/Code sent to 1/)).toHaveDisplayValue(currentPhoneCode);
   });
 
+  test('a corrected number gets no code fields until its code has been sent', async () => {
+    await renderApp({ user: await createUser(), path: 'me/phone' });
+    await requestPhoneChangeCodes(createRandomPhone());
+
+    await fillField('New phone number', createRandomPhone());
+    await pressControl('Send codes');
+
+    expect(await screen.findByText(/Wait \d+ seconds/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Code sent to/)).toBeNull();
+  });
+
   test('the current number is refused as the new one', async () => {
     const user = await createUser();
     await renderApp({ user, path: 'me/phone' });
@@ -121,6 +133,18 @@ describe('deletion', () => {
 
     await screen.findByText(/Account hidden/);
     expect(await AsyncStorage.getItem('test-draft')).not.toContain('Half-written post');
+  });
+
+  test("removes the photo files of the account's drafts", async () => {
+    const app = await renderApp({ user: await createUser(), path: 'post?category=sell' });
+    await pickLibraryPhotos(app.adapters.photos, 2);
+    await waitUntilUploaded(2);
+    await app.restart('me/deletion');
+
+    await requestDeletion();
+
+    await screen.findByText(/Account hidden/);
+    expect(app.adapters.photos.files.size).toBe(0);
   });
 
   test("shows the server's refusal and stays signed in", async () => {

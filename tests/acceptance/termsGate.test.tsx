@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { HttpResponse } from 'msw';
 
 import type { NewsPost } from '@/lib/api/news';
@@ -50,6 +51,14 @@ describe('a guest', () => {
     await pressControl('Home', 'tab');
     await pressControl('News', 'tab');
     expect(await screen.findByText(post.text)).toBeOnTheScreen();
+  });
+
+  test('cannot agree with the second half of a double tap on the tab', async () => {
+    await renderApp();
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'News' }));
+
+    expect(screen.getByRole('button', { name: 'Agree' })).toBeDisabled();
   });
 
   test('returns to Home on Decline, and meets the gate again', async () => {
@@ -162,6 +171,18 @@ describe('an account', () => {
     expect(await screen.findByText(post.text)).toBeOnTheScreen();
   });
 
+  test('is not asked when it accepted a version newer than the one on this device', async () => {
+    const restoreRequests = serveTermsVersion('2020-01-01');
+    await renderApp({ path: 'sign-in' });
+    await waitForPersistedText('2020-01-01');
+    restoreRequests();
+
+    await completeSignIn((await createUser()).user.phone);
+
+    await pressControl('News', 'tab');
+    expect(await screen.findByText(post.text)).toBeOnTheScreen();
+  });
+
   test('can retry a failed save, and sees nothing until it succeeds', async () => {
     const restoreRequests = failRequests('post', '/me/terms-acceptance');
     await renderApp({ user: await createUser({ termsAccepted: false }), path: 'news' });
@@ -211,6 +232,45 @@ describe('a new version', () => {
     expect(screen.getByText('Photos are kept for less time.')).toBeOnTheScreen();
     expect(screen.queryByText(post.text, { includeHiddenElements: true })).toBeNull();
     expect(listCommunityRequests()).toEqual([]);
+  });
+
+  test('is noticed when the app resumes a day later', async () => {
+    const getRealTime = Date.now;
+    const clock = jest.spyOn(Date, 'now');
+    clock.mockImplementation(() => getRealTime() - millisecondsInDay);
+    const app = await renderApp({ path: 'news', guestAcceptedTerms: true });
+    await screen.findByText(post.text);
+    await app.setAppState('background');
+    serveTermsVersion('2099-01-01');
+    clock.mockRestore();
+
+    await app.setAppState('active');
+
+    expect(await screen.findByText(UPDATED_GATE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('stands between a notification and its post', async () => {
+    const author = await createUser();
+    await createApprovedPost(author);
+    serveTermsVersion('2099-01-01');
+    await renderApp({ user: author, path: 'inbox' });
+
+    await pressControl(/was approved/);
+
+    expect(await screen.findByText(UPDATED_GATE_TITLE)).toBeOnTheScreen();
+    expect(listCommunityRequests()).toEqual([]);
+  });
+
+  test("leaves one's own posts readable, and stands before their comments", async () => {
+    const author = await createUser();
+    const ownPost = await createApprovedPost(author);
+    serveTermsVersion('2099-01-01');
+    await renderApp({ user: author, path: 'me/news' });
+
+    fireEvent.press(await screen.findByText(ownPost.text));
+
+    expect(await screen.findByText(UPDATED_GATE_TITLE)).toBeOnTheScreen();
+    expect(sentRequests).not.toContain(`GET /news/${ownPost.id}/comments`);
   });
 
   test('replaces the text that an account tried to accept, and says why', async () => {

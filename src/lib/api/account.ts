@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { findImageFileNames } from '@/lib/draftImages';
 import { deleteAccountValues } from '@/state/accountStore';
 import { endSession, updateSessionUser, useSession } from '@/state/session';
 
@@ -105,12 +106,14 @@ export function useRequestAccountDeletion(
   accountId: string,
   onRequested: (schedule: Schemas['DeletionSchedule']) => void,
 ) {
+  const { photos } = useAdapters();
   return useMutation({
     mutationFn: () => api.post('/me/deletion-request'),
     onSuccess: (schedule) => {
       onRequested(schedule);
       endSession();
-      deleteAccountValues(accountId);
+      const deletedValues = deleteAccountValues(accountId);
+      for (const fileName of findImageFileNames(deletedValues)) photos.deletePhoto(fileName);
     },
   });
 }

@@ -14,11 +14,13 @@ import { api, type Schemas } from './client';
 import { hasErrorCode } from './errors';
 import bundledTerms from '../../../server/internal/terms/terms.json';
 
-/** Loaded at launch, and again when the server reports that it has another version. */
+const TERMS_STALE_TIME_MS = 60 * 60 * 1000;
+
+/** Loaded at launch, on a resume once stale, and when the server reports another version. */
 export const termsQuery = queryOptions({
   queryKey: ['terms'],
   queryFn: ({ signal }) => api.get('/terms', { signal }),
-  staleTime: Infinity,
+  staleTime: TERMS_STALE_TIME_MS,
   refetchOnMount: false,
   retryOnMount: false,
   meta: { persist: true, isAccountIndependent: true },

@@ -22,10 +22,11 @@ export function useCodeDelivery(request: CodeRequest, typedPhone: string) {
     request.mutate(phone, {
       onSuccess: (delivery) => markSent(phone, delivery.resendAfterSeconds),
       onError: (error) => {
+        if (!hasErrorCode(error, 'code_resend_too_soon')) return;
+        // A phone change is also refused for the current number's code; `phone` then has none.
+        if (recipient !== undefined && recipient !== phone) return;
         // The previous code is still valid, so it has to be possible to enter it.
-        if (hasErrorCode(error, 'code_resend_too_soon')) {
-          markSent(phone, error.retryAfterSeconds ?? 0);
-        }
+        markSent(phone, error.retryAfterSeconds ?? 0);
       },
     });
   }

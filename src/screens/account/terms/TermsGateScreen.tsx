@@ -16,6 +16,7 @@ import { useAcceptTerms } from '@/lib/api/terms';
 import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { LegalDocuments } from './LegalDocuments';
 import { useBackToHome } from './useBackToHome';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function TermsGateScreen() {
   const { t } = useTranslation(['account', 'common']);
@@ -23,6 +24,8 @@ export function TermsGateScreen() {
   const { terms, acceptedVersion } = useTermsAcceptance();
   const { mutate: acceptTerms, isPending, error } = useAcceptTerms();
   const returnHome = useReturnHome();
+  // The buttons appear where the tab bar was.
+  const isGuarding = useDoubleTapGuard();
   useBackToHome();
 
   const wasStale = hasErrorCode(error, 'terms_version_stale');
@@ -39,12 +42,13 @@ export function TermsGateScreen() {
         <Button
           variant="secondary"
           label={t('gate.decline')}
-          disabled={isPending}
+          disabled={isPending || isGuarding}
           onPress={returnHome}
           style={styles.decline}
         />
         <Button
           label={error && !wasStale ? t('common:actions.retry') : t('gate.agree')}
+          disabled={isGuarding}
           loading={isPending}
           onPress={() => acceptTerms(terms.version)}
           style={styles.agree}

@@ -57,18 +57,18 @@ function CommentInput({ postId, inputRef }: CommentBarProps) {
     setDraft(text ? { text, idempotencyKey: createIdempotencyKey() } : undefined);
   }
 
+  function finishDraft() {
+    setDraft(undefined);
+    showToast(t('review.submitted'));
+  }
+
   function sendComment() {
     if (!draft || !validation.success) return;
     Keyboard.dismiss();
-    creation.mutate(
-      { text: validation.data, idempotencyKey: draft.idempotencyKey },
-      {
-        onSuccess() {
-          setDraft(undefined);
-          showToast(t('review.submitted'));
-        },
-      },
-    );
+    // `mutateAsync` also deletes the draft when the user leaves before the answer.
+    creation
+      .mutateAsync({ text: validation.data, idempotencyKey: draft.idempotencyKey })
+      .then(finishDraft, () => undefined);
   }
 
   return (
