@@ -1,5 +1,6 @@
-import * as Sentry from '@sentry/react-native';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import * as Sentry from '@sentry/react-native';
 
 import { nativeCrashReporter } from '@/adapters/crashReporter';
 import { buildConfig } from '@/constants/buildConfig';
