@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/jonboulle/clockwork"
 	"github.com/pressly/goose/v3"
@@ -28,10 +29,18 @@ func OpenPool(url string, connectionCount int) (*sql.DB, error) {
 	config.ConnectTimeout = 5 * time.Second
 	// JIT compilation costs more than any statement of this server takes to run.
 	config.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(sendUUIDsAsText))
 	pool.SetMaxOpenConns(connectionCount)
 	pool.SetMaxIdleConns(connectionCount)
 	return pool, nil
+}
+
+// sendUUIDsAsText passes a uuid.UUID argument in the text form that its Value method returns.
+// By default pgx first fails to encode that text as binary, then parses and encodes it again.
+func sendUUIDsAsText(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: codec})
+	return nil
 }
 
 // NewGORM wraps pool. SQL logging is off because bound values contain personal data.

@@ -12,6 +12,7 @@ import (
 	"zhenhao/server/internal/model"
 )
 
+// detailColumns names the categories of model.IndustryCategories, so that other listings skip the product count.
 const detailColumns = `listings.id, listings.owner_id, listings.status, listings.content_version, listings.reject_reason,
 	listings.submitted_at, listings.published_at, listings.expires_at, listings.taken_down_at, listings.created_at,
 	listings.updated_at, listings.category, listings.title, listings.description, listings.contact_phone,
@@ -19,7 +20,7 @@ const detailColumns = `listings.id, listings.owner_id, listings.status, listings
 	listings.lat, listings.lng, listings.area_name,
 	users.nickname AS owner_nickname, users.avatar_url AS owner_avatar_url,
 	EXISTS (SELECT 1 FROM favorites WHERE favorites.user_id = ? AND favorites.listing_id = listings.id) AS is_favorite,
-	(SELECT count(*) FROM products WHERE products.listing_id = listings.id
+	(SELECT count(*) FROM products WHERE listings.category IN ('kidswear', 'processing') AND products.listing_id = listings.id
 		AND products.status = 'approved' AND products.taken_down_at IS NULL) AS product_count`
 
 // Detail is a whole listing as one viewer sees it.

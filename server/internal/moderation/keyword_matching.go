@@ -8,7 +8,6 @@ import (
 	"github.com/samber/lo"
 
 	"zhenhao/server/internal/input"
-	"zhenhao/server/internal/model"
 )
 
 // span is a range of byte offsets.
@@ -46,16 +45,16 @@ func foldCharacter(character rune) string {
 }
 
 // findKeywordMatches returns the first passage of each text that matches each keyword, as the author wrote it.
-func findKeywordMatches(keywords []model.RiskKeyword, texts ...string) []string {
+func findKeywordMatches(normalizedKeywords []string, texts ...string) []string {
 	matches := []string{}
 	for _, text := range texts {
 		normalized := normalizeText(text)
-		for _, keyword := range keywords {
-			first := strings.Index(normalized.value, keyword.NormalizedKeyword)
+		for _, keyword := range normalizedKeywords {
+			first := strings.Index(normalized.value, keyword)
 			if first < 0 {
 				continue
 			}
-			last := first + len(keyword.NormalizedKeyword) - 1
+			last := first + len(keyword) - 1
 			matches = append(matches, text[normalized.sourceSpans[first].start:normalized.sourceSpans[last].end])
 		}
 	}

@@ -30,6 +30,14 @@ func (s *Service) ListKeywords(ctx context.Context) ([]model.RiskKeyword, error)
 	return keywords, nil
 }
 
+func (s *Service) listNormalizedKeywords(ctx context.Context) ([]string, error) {
+	var keywords []string
+	if err := s.DB.WithContext(ctx).Model(&model.RiskKeyword{}).Order("id DESC").Pluck("normalized_keyword", &keywords).Error; err != nil {
+		return nil, fmt.Errorf("list normalized risk keywords: %w", err)
+	}
+	return keywords, nil
+}
+
 // AddKeyword stores a risk keyword. It applies at once to everything in the queue.
 func (s *Service) AddKeyword(ctx context.Context, moderatorID uuid.UUID, text string) (model.RiskKeyword, error) {
 	var validator input.Validator

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/audit"
 	"zhenhao/server/internal/database"
@@ -57,11 +58,12 @@ const queueColumns = `item.target_type, item.id, item.content_version, item.subm
 		AS has_shared_phone,
 	item.owner_id <> ? OR ? AS can_decide`
 
-// selectPending matches the queue as "item". It leaves out hidden accounts and ignores blocks, hence the guest viewer.
+// pendingCondition matches the queue as "item". It leaves out hidden accounts and ignores blocks, hence the guest viewer.
+var pendingCondition = gorm.Expr("item.status = 'pending' AND item.taken_down_at IS NULL AND ?",
+	model.BuildVisibleUserCondition("item.owner_id", model.Viewer{}))
+
 func selectPending(db *gorm.DB) *gorm.DB {
-	return db.Table("moderation_targets AS item").
-		Where("item.status = 'pending' AND item.taken_down_at IS NULL").
-		Scopes(model.ScopeVisibleOwner("item", model.Viewer{}))
+	return db.Table("moderation_targets AS item").Where(pendingCondition)
 }
 
 // QueueFilter selects pending content. Nil fields match everything.
@@ -87,7 +89,7 @@ func (s *Service) ListQueue(ctx context.Context, moderatorID uuid.UUID, filter Q
 		return page, err
 	}
 
-	keywords, err := s.ListKeywords(ctx)
+	keywords, err := s.listNormalizedKeywords(ctx)
 	if err != nil {
 		return page, err
 	}
@@ -101,15 +103,19 @@ func (s *Service) ListQueue(ctx context.Context, moderatorID uuid.UUID, filter Q
 // GetCounts counts the pending content per type and the targets with an open report.
 func (s *Service) GetCounts(ctx context.Context) (Counts, error) {
 	var counts Counts
-	err := selectPending(s.DB.WithContext(ctx)).Select(`
-		count(*) FILTER (WHERE target_type = 'listing') AS listing,
-		count(*) FILTER (WHERE target_type = 'news') AS news,
-		count(*) FILTER (WHERE target_type = 'comment') AS comment,
-		count(*) FILTER (WHERE target_type = 'product') AS product,
-		count(*) FILTER (WHERE target_type = 'profile') AS profile,
-		(SELECT count(DISTINCT target_id) FROM reports WHERE state = 'open') AS reported_targets`).Find(&counts).Error
+	err := s.DB.WithContext(ctx).Raw(`SELECT ? AS listing, ? AS news, ? AS comment, ? AS product, ? AS profile,
+		(SELECT count(DISTINCT target_id) FROM reports WHERE state = 'open') AS reported_targets`,
+		buildPendingCount(model.TargetListing), buildPendingCount(model.TargetNews), buildPendingCount(model.TargetComment),
+		buildPendingCount(model.TargetProduct), buildPendingCount(model.TargetProfile)).Find(&counts).Error
 	if err != nil {
 		return counts, fmt.Errorf("count pending content: %w", err)
 	}
 	return counts, nil
+}
+
+// buildPendingCount writes targetType, which must be a constant, as a literal. The planner then reduces the view
+// to one table's index, which takes half the time of one pass over the view with a filter per type.
+func buildPendingCount(targetType model.TargetType) clause.Expr {
+	return gorm.Expr("(SELECT count(*) FROM moderation_targets AS item WHERE item.target_type = '"+string(targetType)+"' AND ?)",
+		pendingCondition)
 }
