@@ -11,6 +11,7 @@ import (
 	"zhenhao/server/internal/audit"
 	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/order"
 )
 
 // GrantRole gives userID a role. Repeating it succeeds.
@@ -71,6 +72,9 @@ func (s *Service) RevokeRole(ctx context.Context, moderatorID, userID uuid.UUID,
 			return err
 		}
 		if err := a.updateUser(userID, map[string]any{"roles": lo.Without(user.Roles, string(role))}); err != nil {
+			return err
+		}
+		if err := order.ReleaseOrdersOfRoles(a.tx, userID, a.now, role); err != nil {
 			return err
 		}
 		if err := a.recordEntry(audit.Entry{Action: model.AuditRevokeRole, SubjectID: userID, Summary: string(role)}); err != nil {

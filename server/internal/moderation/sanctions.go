@@ -8,6 +8,7 @@ import (
 	"zhenhao/server/internal/account"
 	"zhenhao/server/internal/audit"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/order"
 )
 
 // SuspendUser hides a user's content and refuses their writes until LiftSuspension. Repeating it succeeds.
@@ -30,6 +31,9 @@ func (a action) suspendUser(userID uuid.UUID, reason string) error {
 		return errModeratorSuspension
 	}
 	if err := a.updateUser(userID, map[string]any{"suspended_at": a.now, "suspension_reason": reason}); err != nil {
+		return err
+	}
+	if err := order.ReleaseOrdersOfRoles(a.tx, userID, a.now, model.RoleRider, model.RoleMerchant); err != nil {
 		return err
 	}
 	if err := a.recordUserEntry(model.AuditSuspend, user, reason); err != nil {

@@ -14,24 +14,12 @@ import (
 // CancelForDeletedUser cancels the user's pending orders and the open orders of the user's store,
 // with refunds, and returns the orders that the user was delivering to their stores.
 func CancelForDeletedUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
-	var orderIDs []uuid.UUID
-	err := selectOrdersOfUser(tx, userID).Where("finished_at IS NULL").Order("id").Pluck("id", &orderIDs).Error
-	if err != nil {
-		return fmt.Errorf("list open orders of user %s: %w", userID, err)
-	}
-	for _, orderID := range orderIDs {
-		if _, err := changeOrder(tx, orderID, now, func(c change) error { return c.removeUser(userID) }); err != nil {
-			return err
-		}
-	}
-	return nil
+	return changeOpenOrdersOfUser(tx, userID, now, func(c change) error { return c.removeUser(userID) })
 }
 
 func (c change) removeUser(userID uuid.UUID) error {
 	isOwnPendingOrder := isSameUser(c.order.UserID, userID) && c.order.Status == model.OrderPending
 	switch {
-	case !c.order.IsOpen():
-		return nil
 	case isOwnPendingOrder || isSameUser(c.order.MerchantID, userID):
 		return c.cancel(model.CancelByAccountDeletion, nil)
 	case isSameUser(c.order.RiderID, userID):
@@ -82,8 +70,4 @@ func RedactUser(tx *gorm.DB, userID uuid.UUID) error {
 		}
 	}
 	return nil
-}
-
-func selectOrdersOfUser(tx *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return tx.Model(&model.Order{}).Where("user_id = ? OR merchant_id = ? OR rider_id = ?", userID, userID, userID)
 }

@@ -45,6 +45,29 @@ func changeOrder(tx *gorm.DB, orderID uuid.UUID, now time.Time, modify func(chan
 	return order, publishOrder(tx, orderID, previous, getAudience(order))
 }
 
+// changeOpenOrdersOfUser runs modify on each open order whose customer, merchant or rider is userID.
+func changeOpenOrdersOfUser(tx *gorm.DB, userID uuid.UUID, now time.Time, modify func(change) error) error {
+	var orderIDs []uuid.UUID
+	err := tx.Model(&model.Order{}).Where("user_id = ? OR merchant_id = ? OR rider_id = ?", userID, userID, userID).
+		Where("finished_at IS NULL").Order("id").Pluck("id", &orderIDs).Error
+	if err != nil {
+		return fmt.Errorf("list open orders of user %s: %w", userID, err)
+	}
+	for _, orderID := range orderIDs {
+		_, err := changeOrder(tx, orderID, now, func(c change) error {
+			// The order may have finished while this transaction waited for its lock.
+			if !c.order.IsOpen() {
+				return nil
+			}
+			return modify(c)
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // runChange runs changeOrder in a transaction of its own.
 func (s *Service) runChange(ctx context.Context, orderID uuid.UUID, modify func(change) error) (*model.Order, error) {
 	var order *model.Order

@@ -20,13 +20,13 @@ var (
 	errAfterSaleExpired = apperror.Conflict("after_sale_expired",
 		locale.Text{Chinese: "订单完成已超过 7 天，不能再申请售后", English: "After-sales requests close 7 days after completion."})
 	errAfterSaleNotOpen = apperror.Conflict("after_sale_not_open",
-		locale.Text{Chinese: "这个售后申请已处理或已转交平台", English: "This request was already decided or sent to a moderator."})
+		locale.Text{Chinese: "这个售后申请已处理或已转交管理员", English: "This request was already decided or sent to a moderator."})
 	errAfterSaleNotEscalatable = apperror.Conflict("after_sale_not_escalatable",
-		locale.Text{Chinese: "商家拒绝或 24 小时未处理后，可以申请一次平台介入", English: "You can ask a moderator once, after a denial or 24 hours without an answer."})
+		locale.Text{Chinese: "商家拒绝或 24 小时未处理后，可以请管理员介入一次", English: "You can ask a moderator once, after a denial or 24 hours without an answer."})
 	errNotOverdue = apperror.Conflict("order_not_overdue",
-		locale.Text{Chinese: "订单超过 3 小时未完成，才能申请平台介入", English: "You can ask a moderator once the order has been open for 3 hours."})
+		locale.Text{Chinese: "订单超过 3 小时未完成，才能请管理员介入", English: "You can ask a moderator once the order has been open for 3 hours."})
 	errAlreadyEscalated = apperror.Conflict("order_already_escalated",
-		locale.Text{Chinese: "平台已在处理这个订单", English: "A moderator already has this order."})
+		locale.Text{Chinese: "管理员已在处理这个订单", English: "A moderator already has this order."})
 	errNothingToPay = apperror.Conflict("order_not_payable",
 		locale.Text{Chinese: "这个订单不需要再在线支付", English: "This order needs no further online payment."})
 	errRiderAssigned = apperror.Conflict("order_has_rider",
@@ -58,6 +58,7 @@ var (
 	messageQuantity     = locale.Text{Chinese: "每种菜品的数量须在 1 到 %d 之间", English: "Each quantity must be from 1 to %d."}
 	messageImageCount   = locale.Text{Chinese: "最多 %d 张照片", English: "Add at most %d photos."}
 	messageRefundAmount = locale.Text{Chinese: "退款金额须在 ¥0.01 到 %s 之间", English: "The refund must be from ¥0.01 to %s."}
+	messageOrderQuota   = locale.Text{Chinese: "今天下单次数已达上限，请明天再试", English: "You have reached the daily order limit. Try again tomorrow."}
 	messageTotalChanged = locale.Text{Chinese: "价格有变动，现在合计 %s，请确认后再下单", English: "Prices changed. The total is now %s; check it and order again."}
 )
 

@@ -123,6 +123,13 @@ func (f *fixture) placeClaimedOrder() uuid.UUID {
 	return orderID
 }
 
+func (f *fixture) placePickedUpOrder() uuid.UUID {
+	orderID := f.placeClaimedOrder()
+	setStatus(f.merchant, orderID, "ready").RequireSuccess()
+	setStatus(f.rider, orderID, "delivering").RequireSuccess()
+	return orderID
+}
+
 // deliverOrder takes a pending delivery order to completion, through the rider.
 func (f *fixture) deliverOrder(orderID uuid.UUID) uuid.UUID {
 	setStatus(f.merchant, orderID, "accepted").RequireSuccess()

@@ -16,6 +16,10 @@ func maskOrder(order model.Order, parties partySet) model.Order {
 	if !parties.has(partyCustomer) && !parties.has(partyStore) && !parties.has(partyModerator) {
 		order.AfterSale, order.Refunds = nil, nil
 	}
+	// The rider's ID would lead to the full nickname that maskRider hides.
+	if !parties.has(partyStore) && !parties.has(partyAssignedRider) {
+		order.RiderID = nil
+	}
 	if !parties.has(partyModerator) {
 		order.Refunds = slices.Clone(order.Refunds)
 		for index := range order.Refunds {

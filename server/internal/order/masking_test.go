@@ -58,3 +58,9 @@ func TestBlockDoesNotAffectAnOpenOrder(t *testing.T) {
 	setStatus(f.merchant, orderID, "accepted").RequireSuccess()
 	assert.Equal(t, "老街面馆", getOrder(f.customer, orderID).Store.Name)
 }
+
+func TestCustomerDoesNotLearnTheRidersID(t *testing.T) {
+	f := newFixture(t)
+	response := f.customer.Get(buildPath(f.placeClaimedOrder(), "")).RequireSuccess()
+	assert.NotContains(t, string(response.Body), f.rider.ID.String())
+}

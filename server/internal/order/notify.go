@@ -18,8 +18,8 @@ var (
 	titleCompleted           = locale.Text{Chinese: "订单已完成", English: "Order completed"}
 	titleRiderUnassigned     = locale.Text{Chinese: "商家取消了你的配送", English: "The store unassigned you"}
 	titleRiderReleased       = locale.Text{Chinese: "骑手不再配送这一单", English: "The rider left this order"}
-	titleEscalated           = locale.Text{Chinese: "顾客已申请平台介入", English: "The customer asked for a moderator"}
-	titleEscalationDismissed = locale.Text{Chinese: "平台已核实，订单继续进行", English: "A moderator kept the order open"}
+	titleEscalated           = locale.Text{Chinese: "顾客已请管理员介入", English: "The customer asked for a moderator"}
+	titleEscalationDismissed = locale.Text{Chinese: "管理员已核实，订单继续进行", English: "A moderator kept the order open"}
 	titleAfterSaleRequested  = locale.Text{Chinese: "有新的售后申请", English: "New after-sales request"}
 	titleAfterSaleApproved   = locale.Text{Chinese: "售后已通过，退款 %s", English: "After-sales approved: %s refund"}
 	titleAfterSaleDenied     = locale.Text{Chinese: "售后申请未通过", English: "After-sales request denied"}
@@ -31,7 +31,7 @@ var (
 var cancellationTitles = map[model.CancelCause]locale.Text{
 	model.CancelByCustomer:          {Chinese: "顾客取消了订单", English: "The customer cancelled the order"},
 	model.CancelByStore:             {Chinese: "商家取消了订单", English: "The store cancelled the order"},
-	model.CancelByModerator:         {Chinese: "平台取消了订单", English: "A moderator cancelled the order"},
+	model.CancelByModerator:         {Chinese: "管理员取消了订单", English: "A moderator cancelled the order"},
 	model.CancelByPaymentTimeout:    {Chinese: "超时未支付，订单已取消", English: "Order cancelled: not paid in time"},
 	model.CancelByAcceptanceTimeout: {Chinese: "超时未接单，订单已取消", English: "Order cancelled: not accepted in time"},
 	model.CancelByAccountDeletion:   {Chinese: "账号注销，订单已取消", English: "Order cancelled: account deleted"},

@@ -26,6 +26,9 @@ func (s *Service) Place(ctx context.Context, viewer model.Viewer, cart Cart) (Vi
 		if order, err = s.buildOrder(tx, viewer, cart, now); err != nil {
 			return err
 		}
+		if err := s.orderQuota.Consume(tx, viewer.ID.String(), now); err != nil {
+			return err
+		}
 		order.ID = id
 		return s.insertOrder(change{tx: tx, now: now, order: order})
 	})

@@ -152,3 +152,9 @@ func TestPickupNumbersRestartAtMidnightInTheTown(t *testing.T) {
 	f.Clock.Advance(time.Minute)
 	assert.Equal(t, 1, getOrder(f.customer, f.placeOrder()).PickupNumber)
 }
+
+func TestOrdersBeyondTheDailyLimitAreRefused(t *testing.T) {
+	f := newFixture(t, apptest.WithVariable("ORDERS_PER_DAY", "1"))
+	f.placeOrder()
+	f.postOrder().RequireStatus(http.StatusTooManyRequests)
+}

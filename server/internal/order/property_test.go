@@ -63,7 +63,7 @@ func selectRider(s *scenario) *apptest.Client     { return s.rider }
 func selectModerator(s *scenario) *apptest.Client { return s.moderator }
 
 func selectCarrier(s *scenario) *apptest.Client {
-	return lo.Ternary(s.order.RiderID == nil, s.merchant, s.rider)
+	return lo.Ternary(s.order.Rider == nil, s.merchant, s.rider)
 }
 
 func selectArbiter(s *scenario) *apptest.Client {

@@ -29,6 +29,8 @@ const (
 
 // Config holds the operator's settings.
 type Config struct {
+	// OrdersPerDay caps the orders per customer and day, so that one account cannot flood a store's queue.
+	OrdersPerDay int `env:"ORDERS_PER_DAY" envDefault:"50"`
 	// RemindersPerDay caps the reminder SMS per merchant and day.
 	RemindersPerDay int `env:"ORDER_REMINDERS_PER_DAY" envDefault:"20"`
 }
@@ -38,6 +40,7 @@ type Service struct {
 	core.Core
 	paymentGateway payment.Gateway
 	smsGateway     sms.Gateway
+	orderQuota     quota.Counter
 	reminderQuota  quota.Counter
 }
 
@@ -47,6 +50,7 @@ func NewService(c core.Core, config Config, paymentGateway payment.Gateway, smsG
 		Core:           c,
 		paymentGateway: paymentGateway,
 		smsGateway:     smsGateway,
+		orderQuota:     quota.Counter{Name: "order", Limit: config.OrdersPerDay, Message: messageOrderQuota, Town: c.Town},
 		reminderQuota:  quota.Counter{Name: "order_reminder", Limit: config.RemindersPerDay, Town: c.Town},
 	}
 }

@@ -163,6 +163,8 @@ export const moderation = {
     grantConfirm: 'Grant',
     revokeTitle: 'Revoke the {{role}} role from {{name}}?',
     revokeMessage: 'It takes effect at once, and they are told.',
+    revokeMerchantMessage:
+      'Their store is hidden at once, and its open orders are cancelled and refunded.',
     revokeConfirm: 'Revoke',
     keep: 'Keep',
     activity: 'Activity',
@@ -349,7 +351,7 @@ export const moderation = {
     suspend: {
       title: 'Why suspend this user?',
       message:
-        'All their content is hidden at once, and they cannot post or order. It can be lifted.',
+        'All their content is hidden at once, and they cannot post or order. If they run a store, its open orders are cancelled and refunded. The suspension can be lifted.',
       presets: {
         fraud: 'Fraud',
         repeated: 'Repeated violations',

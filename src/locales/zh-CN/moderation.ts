@@ -162,6 +162,7 @@ export const moderation = {
     grantConfirm: '开通',
     revokeTitle: '取消 {{name}} 的{{role}}身份？',
     revokeMessage: '立即生效，对方会收到通知。',
+    revokeMerchantMessage: '店铺会立即隐藏，未完成的订单会取消并退款。',
     revokeConfirm: '取消身份',
     keep: '保留',
     activity: '内容与记录',
@@ -346,7 +347,8 @@ export const moderation = {
     },
     suspend: {
       title: '封禁原因',
-      message: '对方的全部内容会立即隐藏，且不能再发布或下单。之后可以解除。',
+      message:
+        '对方的全部内容会立即隐藏，且不能再发布或下单。如果是商家，未完成的订单会取消并退款。封禁之后可以解除。',
       presets: {
         fraud: '诈骗',
         repeated: '多次违规',

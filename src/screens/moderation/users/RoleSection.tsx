@@ -29,7 +29,7 @@ export function RoleSection({ user }: { user: Schemas['ManagedUser'] }) {
     if (!isGranted) {
       return confirmAction({
         title: t('user.revokeTitle', names),
-        message: t('user.revokeMessage'),
+        message: t(role === 'merchant' ? 'user.revokeMerchantMessage' : 'user.revokeMessage'),
         confirmLabel: t('user.revokeConfirm'),
         cancelLabel: t('user.keep'),
         destructive: true,
