@@ -9,6 +9,11 @@ export type Draft<Values> = {
   savedAt: string;
 };
 
+export type DraftWriter<Values> = {
+  saveDraft: (draft: Omit<Draft<Values>, 'savedAt'>) => void;
+  deleteDraft: (draftId: string) => void;
+};
+
 /** Creates a persisted, per-account list of form drafts, most recently saved first. */
 export function createDraftStore<Values>(name: string) {
   const store = createAccountStore<Draft<Values>[]>(name, []);
@@ -22,16 +27,15 @@ export function createDraftStore<Values>(name: string) {
   }
 
   /** Writes drafts without subscribing to them. */
-  function useDraftWriter() {
+  function useDraftWriter(): DraftWriter<Values> {
     const setDrafts = store.useSetValue();
     return {
-      saveDraft: (draft: Omit<Draft<Values>, 'savedAt'>) =>
+      saveDraft: (draft) =>
         setDrafts((drafts) => [
           { ...draft, savedAt: new Date().toISOString() },
           ...drafts.filter(({ id }) => id !== draft.id),
         ]),
-      deleteDraft: (draftId: string) =>
-        setDrafts((drafts) => drafts.filter(({ id }) => id !== draftId)),
+      deleteDraft: (draftId) => setDrafts((drafts) => drafts.filter(({ id }) => id !== draftId)),
     };
   }
 

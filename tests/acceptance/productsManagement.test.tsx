@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../support/interactions';
-import { pressDialogButton } from '../support/listingInteractions';
+import { confirmDialog, pressControl } from '../support/interactions';
 import { sentRequests } from '../support/mockServer';
 import {
   createApprovedProduct,
@@ -50,7 +49,7 @@ test('a closed product can be reopened', async () => {
   await createApprovedProduct(storefront);
   await renderApp({ user: storefront.manager, path: MANAGEMENT_PATH });
   await pressControl('Close');
-  await pressDialogButton('Close');
+  await confirmDialog('Close');
 
   await pressControl('Reopen');
 
@@ -65,7 +64,7 @@ test('a product is deleted only after confirmation', async () => {
 
   await pressControl('Delete');
   expect(await listOwnProducts(storefront.manager)).toHaveLength(1);
-  await pressDialogButton('Delete');
+  await confirmDialog('Delete');
 
   await waitFor(() => expect(screen.getByText('No products yet')).toBeOnTheScreen());
 });

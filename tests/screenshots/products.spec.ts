@@ -133,6 +133,6 @@ test('a new product', async ({ app }) => {
 
   await app.pressControl('返回');
   await app.setOnline(false);
-  await expect(app.getByText('继续编辑')).toBeVisible();
+  await expect(app.getByText('继续写')).toBeVisible();
   await app.capture('offline-draft');
 });

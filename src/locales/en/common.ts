@@ -80,6 +80,16 @@ export const common = {
     datePattern: 'MMM d',
     dateWithYearPattern: 'MMM d, yyyy',
   },
+  drafts: {
+    tag: 'Draft',
+    editTag: 'Unsent edit',
+    continue: 'Continue',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'What you wrote and its photos will be lost.',
+    submitAfterUpload: 'Submitting after the upload',
+    unchanged: 'Nothing has changed, so it stays published.',
+    alreadySubmitted: 'This was already submitted. Your later changes are kept as a draft.',
+  },
   contentStatus: {
     pending: 'Pending',
     approved: 'Published',

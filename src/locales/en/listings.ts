@@ -117,10 +117,7 @@ export const listings = {
     area: 'Area',
     location: 'Location',
     submit: 'Submit for review',
-    submitAfterUpload: 'Submitting after the upload',
-    unchanged: 'Nothing has changed, so the listing stays published.',
     submitted: 'Submitted. We will tell you once it is reviewed.',
-    alreadySubmitted: 'This was already submitted. Your later changes are kept as a draft.',
     draftSaved: 'Draft saved',
     offline: 'You are offline. Your draft is saved; submit it when you reconnect.',
     reviewAgain: 'After you submit, the listing is hidden until it is approved again.',
@@ -159,12 +156,7 @@ export const listings = {
   },
   drafts: {
     title: 'Drafts',
-    tag: 'Draft',
-    editTag: 'Unsent edit',
     untitled: 'Untitled',
-    continue: 'Continue',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'What you wrote and its photos will be lost.',
   },
   mine: {
     title: 'My Posts',

@@ -35,13 +35,8 @@ export const products = {
     deleteMessage: 'Its photos and description are deleted too. This cannot be undone.',
   },
   drafts: {
-    tag: 'Draft',
-    editTag: 'Unsent edit',
     untitled: 'Unnamed product',
-    continue: 'Continue',
     saved: 'Draft saved',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'What you typed and the photos you added will be lost.',
   },
   editor: {
     createTitle: 'New product',
@@ -60,8 +55,6 @@ export const products = {
     rangeReversed: 'Cannot be below the lowest price',
     submit: 'Submit for review',
     submitted: 'Submitted. It goes public once approved.',
-    alreadySubmitted:
-      'This product was already submitted. Your later changes are saved as a draft.',
     reviewAgain: 'After you submit, buyers will not see this product until it is approved again.',
     changedElsewhere:
       'This product changed after you started this draft. Submitting replaces those changes.',

@@ -80,6 +80,16 @@ export const common = {
     datePattern: 'M月d日',
     dateWithYearPattern: 'yyyy年M月d日',
   },
+  drafts: {
+    tag: '草稿',
+    editTag: '修改未提交',
+    continue: '继续写',
+    discardTitle: '放弃这份草稿？',
+    discardMessage: '写的内容和照片都会丢掉。',
+    submitAfterUpload: '照片传完就提交',
+    unchanged: '没有改动，不用重新提交',
+    alreadySubmitted: '之前已经提交了，后来的修改已存为草稿',
+  },
   contentStatus: {
     pending: '审核中',
     approved: '已发布',

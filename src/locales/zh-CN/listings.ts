@@ -116,10 +116,7 @@ export const listings = {
     area: '区域',
     location: '位置',
     submit: '提交审核',
-    submitAfterUpload: '照片传完就提交',
-    unchanged: '没有改动，不用重新提交',
     submitted: '已提交，审核后会通知你',
-    alreadySubmitted: '这条信息之前已经提交了，后来的修改已存为草稿',
     draftSaved: '草稿已保存',
     offline: '当前没有网络，草稿会自动保存，联网后再提交',
     reviewAgain: '提交后需要重新审核，通过前别人看不到。',
@@ -157,12 +154,7 @@ export const listings = {
   },
   drafts: {
     title: '草稿',
-    tag: '草稿',
-    editTag: '修改未提交',
     untitled: '还没写标题',
-    continue: '继续写',
-    discardTitle: '放弃这份草稿？',
-    discardMessage: '写的内容和照片都会丢掉。',
   },
   mine: {
     title: '我的发布',

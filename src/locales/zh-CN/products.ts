@@ -33,13 +33,8 @@ export const products = {
     deleteMessage: '照片和介绍会一起删除，无法恢复。',
   },
   drafts: {
-    tag: '草稿',
-    editTag: '修改未提交',
     untitled: '未命名产品',
-    continue: '继续编辑',
     saved: '草稿已保存',
-    discardTitle: '放弃这份草稿？',
-    discardMessage: '已填写的内容和添加的照片都不会保留。',
   },
   editor: {
     createTitle: '添加产品',
@@ -58,7 +53,6 @@ export const products = {
     rangeReversed: '不能低于最低价',
     submit: '提交审核',
     submitted: '已提交，审核通过后公开',
-    alreadySubmitted: '这个产品之前已提交成功，之后的修改已存为草稿',
     reviewAgain: '提交后需要重新审核，通过前买家看不到这个产品。',
     changedElsewhere: '保存草稿后，这个产品又被修改过。提交会覆盖那些修改。',
     offline: '网络已断开，草稿会保存在手机上。',

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useListingDrafts, type ListingDraft } from '@/state/listingDrafts';
 
-import { DraftCard } from '../components/DraftCard';
+import { ListingDraftCard } from '../components/ListingDraftCard';
 
 type CategoryStepProps = {
   onSelectCategory: (category: ListingCategory) => void;
@@ -26,7 +26,9 @@ export function CategoryStep({ onSelectCategory, onResumeDraft }: CategoryStepPr
 
   return (
     <Screen scroll title={t('editor.createTitle')} offlineMessage={t('editor.offline')}>
-      {latestDraft && <DraftCard draft={latestDraft} onOpen={() => onResumeDraft(latestDraft)} />}
+      {latestDraft && (
+        <ListingDraftCard draft={latestDraft} onOpen={() => onResumeDraft(latestDraft)} />
+      )}
       <SectionHeader title={t('editor.chooseCategory')} />
       <View style={styles.grid}>
         {LISTING_CATEGORIES.map((category) => (

@@ -27,7 +27,7 @@ type ResumeDraftNoticeProps = { currentDraft: EditorDraft; onResume: (draft: Edi
 
 /** Offers an earlier draft of the same category in a form that was opened empty. */
 export function ResumeDraftNotice({ currentDraft, onResume }: ResumeDraftNoticeProps) {
-  const { t } = useTranslation('listings');
+  const { t } = useTranslation(['listings', 'common']);
   const [wasOpenedEmpty] = useState(() => findListingDraft(currentDraft.id) === undefined);
   const earlierDraft = useListingDrafts().find(
     ({ id, editedVersion, values }) =>
@@ -43,7 +43,7 @@ export function ResumeDraftNotice({ currentDraft, onResume }: ResumeDraftNoticeP
       message={t('editor.resumeDraft', {
         title: trimText(earlierDraft.values.title) || t('drafts.untitled'),
       })}
-      action={{ label: t('drafts.continue'), onPress: () => onResume(earlierDraft) }}
+      action={{ label: t('common:drafts.continue'), onPress: () => onResume(earlierDraft) }}
     />
   );
 }

@@ -28,7 +28,7 @@ type ListingFormProps = {
 
 /** Each field subscribes to its own value, so a keystroke does not render this component. */
 export function ListingForm({ draft, editedListing, onResumeDraft }: ListingFormProps) {
-  const { t } = useTranslation('listings');
+  const { t } = useTranslation(['listings', 'common']);
   const areas = useConfig().data?.town.areas ?? [];
   const form = useForm({ resolver: zodResolver(listingFormSchema), defaultValues: draft.values });
   const { control } = form;
@@ -43,7 +43,9 @@ export function ListingForm({ draft, editedListing, onResumeDraft }: ListingForm
       offlineMessage={t('editor.offline')}
       footer={
         <EditorFooter
-          label={t(submission.isWaitingForUploads ? 'editor.submitAfterUpload' : 'editor.submit')}
+          label={t(
+            submission.isWaitingForUploads ? 'common:drafts.submitAfterUpload' : 'editor.submit',
+          )}
           editor={submission}
         />
       }

@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useListingDrafts, type ListingDraft } from '@/state/listingDrafts';
 
 import { MyListingCard } from './MyListingCard';
-import { DraftCard } from '../components/DraftCard';
+import { ListingDraftCard } from '../components/ListingDraftCard';
 
 export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
   const { t } = useTranslation('listings');
@@ -71,7 +71,7 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
           status === undefined &&
           drafts.length > 0 &&
           drafts.map((draft) => (
-            <DraftCard key={draft.id} draft={draft} onOpen={() => openDraft(draft)} />
+            <ListingDraftCard key={draft.id} draft={draft} onOpen={() => openDraft(draft)} />
           ))
         }
         empty={getEmptyState()}

@@ -25,11 +25,11 @@ type ProductFormProps = { draft: EditorDraft; entries: IndustryEntry[]; editedPr
 
 /** Each field subscribes to its own value, so a keystroke does not render this component. */
 export function ProductForm({ draft, entries, editedProduct }: ProductFormProps) {
-  const { t } = useTranslation('products');
+  const { t } = useTranslation(['products', 'common']);
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(productFormSchema), defaultValues: draft.values });
   const { control } = form;
-  const { submitForm, isSubmitting, errorMessage } = useProductSubmission(
+  const { submitForm, isWaitingForUploads, isSubmitting, errorMessage } = useProductSubmission(
     form,
     draft,
     editedProduct,
@@ -44,7 +44,7 @@ export function ProductForm({ draft, entries, editedProduct }: ProductFormProps)
         <>
           {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
           <Button
-            label={t('editor.submit')}
+            label={t(isWaitingForUploads ? 'common:drafts.submitAfterUpload' : 'editor.submit')}
             loading={isSubmitting}
             disabled={!isOnline}
             onPress={submitForm}

@@ -1,61 +1,72 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
-import { POST_COVER_SIZE, PostActions, PostSummary } from '@/components/content/PostSummary';
 import { useDeleteImageFiles } from '@/components/media/useDraftImages';
 import { confirmAction } from '@/components/overlay/confirmAction';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
-import { joinDetails, trimText } from '@/lib/text';
+import type { DraftImage } from '@/lib/draftImages';
+import { joinDetails } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
-import { useListingDraftWriter, type ListingDraft } from '@/state/listingDrafts';
+import type { Draft } from '@/state/createDraftStore';
 
-import { ListingCover } from './ListingCover';
+import { PostActions, PostSummary } from './PostSummary';
 
-export function DraftCard({ draft, onOpen }: { draft: ListingDraft; onOpen: () => void }) {
-  const { t } = useTranslation(['listings', 'common']);
+type DraftCardProps = {
+  draft: Draft<{ images: DraftImage[] }>;
+  title: string;
+  /** Precedes the time of the last save. */
+  details?: string;
+  renderCover: (url: string | undefined) => ReactElement;
+  onOpen: () => void;
+  /** Deletes the draft from its store. The card deletes its image files. */
+  onDiscard: (draftId: string) => void;
+};
+
+export function DraftCard({
+  draft,
+  title,
+  details,
+  renderCover,
+  onOpen,
+  onDiscard,
+}: DraftCardProps) {
+  const { t } = useTranslation('common');
   const { photos } = useAdapters();
-  const { deleteDraft } = useListingDraftWriter();
   const deleteImageFiles = useDeleteImageFiles();
-  const { category, title, images } = draft.values;
+  const { images } = draft.values;
   const cover = images[0];
-  const coverUrl = cover?.fileName ? photos.getPhotoUri(cover.fileName) : cover?.url;
+  const isEdit = draft.editedVersion !== undefined;
 
   async function discardDraft() {
     const isConfirmed = await confirmAction({
       title: t('drafts.discardTitle'),
       message: t('drafts.discardMessage'),
-      confirmLabel: t('common:actions.discard'),
+      confirmLabel: t('actions.discard'),
       destructive: true,
     });
     if (!isConfirmed) return;
-    deleteDraft(draft.id);
+    onDiscard(draft.id);
     deleteImageFiles(images);
   }
 
   return (
     <Card testID="draft-card" style={styles.card}>
       <PostSummary
-        cover={
-          <ListingCover size={POST_COVER_SIZE} category={category} title={title} url={coverUrl} />
-        }
-        title={trimText(title) || t('drafts.untitled')}
-        details={joinDetails(t(`common:category.${category}`), formatRelativeTime(draft.savedAt))}
-        tag={
-          <Tag
-            tone="accent"
-            label={t(draft.editedVersion === undefined ? 'drafts.tag' : 'drafts.editTag')}
-          />
-        }
+        cover={renderCover(cover?.fileName ? photos.getPhotoUri(cover.fileName) : cover?.url)}
+        title={title}
+        details={joinDetails(details, formatRelativeTime(draft.savedAt))}
+        tag={<Tag tone="accent" label={t(isEdit ? 'drafts.editTag' : 'drafts.tag')} />}
         onPress={onOpen}
       />
       <PostActions>
         <Button
           size="small"
           variant="secondary"
-          label={t('common:actions.discard')}
+          label={t('actions.discard')}
           onPress={discardDraft}
         />
         <Button size="small" variant="tinted" label={t('drafts.continue')} onPress={onOpen} />
