@@ -1,46 +1,41 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
+import { keepScreenAwake } from './keepScreenAwake';
 import type { OrderAlertAdapter } from './orderAlert';
 
-const KEEP_AWAKE_TAG = 'merchant-console';
 /** The length of the chime, including its trailing silence. */
-const VIBRATION_INTERVAL_MS = 3000;
+const RING_INTERVAL_MS = 3000;
 const VIBRATION_DURATION_MS = 800;
 
-// Each capability is optional: the queue stays usable if the audio session or the wake lock is refused.
+// If the audio mode is refused, the chime still plays unless the phone is silenced.
 function ignoreFailure(): void {}
-
-function vibrateOnce(): void {
-  Vibration.vibrate(VIBRATION_DURATION_MS);
-}
 
 export const nativeOrderAlert: OrderAlertAdapter = {
   startRinging() {
     const player = createAudioPlayer(require('../../assets/new-order.wav'));
     let isStopped = false;
     player.loop = true;
+
+    function ringOnce(): void {
+      if (isStopped) return;
+      Vibration.vibrate(VIBRATION_DURATION_MS);
+      // The system pauses the loop when another app takes the audio focus, and may not resume it.
+      if (!player.playing) player.play();
+    }
+
     // Without this mode an iPhone's silent switch mutes the chime.
-    void setAudioModeAsync({ playsInSilentMode: true })
-      .catch(ignoreFailure)
-      .then(() => {
-        if (!isStopped) player.play();
-      });
-    vibrateOnce();
-    const vibrationTimer = setInterval(vibrateOnce, VIBRATION_INTERVAL_MS);
+    void setAudioModeAsync({ playsInSilentMode: true }).catch(ignoreFailure).then(ringOnce);
+    const timer = setInterval(ringOnce, RING_INTERVAL_MS);
 
     return () => {
       isStopped = true;
-      clearInterval(vibrationTimer);
+      clearInterval(timer);
       Vibration.cancel();
       player.pause();
       player.release();
     };
   },
 
-  keepScreenAwake() {
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreFailure);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreFailure);
-  },
+  keepScreenAwake: () => keepScreenAwake('merchant-console'),
 };

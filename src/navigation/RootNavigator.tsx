@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 
 import type { Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { NewOrderAlert } from '@/screens/consoles/merchant/NewOrderAlert';
 
 import { linking } from './linking';
 import { listRoutes, stackRoutes } from './routes';
@@ -34,7 +35,17 @@ export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolea
       theme={createNavigationTheme(theme)}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <NewOrderAlert
+              isConsoleFocused={state.routes[state.index]?.name === 'MerchantConsole'}
+            />
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {listRoutes(stackRoutes).map(([name, { component, requires, options }]) => (
           <Stack.Screen

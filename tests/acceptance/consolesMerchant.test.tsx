@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceOrder, createStoreWithMenu, placeOrder } from '../support/foodFixtures';
-import { fillField, pressControl } from '../support/interactions';
-import { pressDialogButton } from '../support/listingInteractions';
+import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { failRequests } from '../support/mockServer';
 import { createNodeSocket } from '../support/nodeAdapters';
 import { claimOrder, getOrder, openAfterSale, placeDeliveryOrder } from '../support/orderFixtures';
@@ -39,6 +38,38 @@ test('a new order appears and rings until it is accepted', async () => {
 
   await pressControl('Accept 001');
   await waitFor(() => expect(orderAlert.isRinging).toBe(false));
+});
+
+describe('outside the console', () => {
+  async function receiveOrderOnFoodHome() {
+    const { shop, customer } = await createFixture();
+    const app = await renderApp({ user: shop.merchant, path: 'food' });
+    await placeOrder(customer, shop);
+    await screen.findByRole('button', { name: '1 new order waiting' });
+    return app;
+  }
+
+  test('a new order rings', async () => {
+    const app = await receiveOrderOnFoodHome();
+
+    expect(app.adapters.orderAlert.isRinging).toBe(true);
+  });
+
+  test('the alert opens the queue', async () => {
+    await receiveOrderOnFoodHome();
+
+    await pressControl('1 new order waiting');
+
+    expect(await screen.findByLabelText('Accept 001')).toBeOnTheScreen();
+  });
+
+  test('the ringing stops in the background', async () => {
+    const app = await receiveOrderOnFoodHome();
+
+    await app.setAppState('background');
+
+    expect(app.adapters.orderAlert.isRinging).toBe(false);
+  });
 });
 
 test('the screen stays awake only while the console is open', async () => {
@@ -116,7 +147,7 @@ test('completing an unpaid order names the amount to collect', async () => {
   await pressControl('Active 1', 'tab');
   await pressControl('Complete 001');
   await screen.findByText('Confirm that you collected ¥16.00 from the customer.');
-  await pressDialogButton('Complete');
+  await confirmDialog('Complete');
 
   await screen.findByText('Order 001 completed');
   expect(await getOrder(customer, id)).toMatchObject({ status: 'completed', payState: 'paid' });
@@ -131,9 +162,9 @@ test('the store unassigns the rider and delivers the order itself', async () => 
 
   await pressControl('Active 1', 'tab');
   await pressControl('Unassign 001');
-  await pressDialogButton('Unassign');
+  await confirmDialog('Unassign');
   await pressControl('Deliver myself 001');
-  await pressDialogButton('Deliver myself');
+  await confirmDialog('Deliver myself');
 
   expect(await screen.findByText('Delivered by the store')).toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { advanceOrder, createAddress, createStoreWithMenu } from '../support/foodFixtures';
-import { pressControl } from '../support/interactions';
-import { pressDialogButton } from '../support/listingInteractions';
+import { confirmDialog, pressControl } from '../support/interactions';
 import { failRequests } from '../support/mockServer';
 import { claimOrder, getOrder, placeDeliveryOrder } from '../support/orderFixtures';
 import { renderApp } from '../support/renderApp';
@@ -87,7 +86,7 @@ test('the rider releases an order after confirming', async () => {
 
   await pressControl('Mine 1', 'tab');
   await pressControl('Release 001');
-  await pressDialogButton('Release');
+  await confirmDialog('Release');
 
   await screen.findByText('No deliveries in progress');
   expect((await getOrder(customer, id)).rider).toBeUndefined();

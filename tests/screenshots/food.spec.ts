@@ -22,6 +22,14 @@ async function findSeededStore(name: string) {
   return guestApi.get('/stores/{id}', { path: { id: items.at(-1)!.id } });
 }
 
+async function stubSeededStores(app: PreviewApp) {
+  // Stores that other specs created would come first in the real list.
+  const items = await Promise.all(
+    ['老街面馆', '王记快餐', '巷口茶铺', '阿婆馄饨'].map(findSeededStore),
+  );
+  await app.stubRequests('/stores', { items, nextCursor: null });
+}
+
 async function createCustomer() {
   const customer = await createUser();
   const address = await createAddress(customer, {
@@ -53,6 +61,12 @@ async function createOrder(overrides: Partial<Schemas['OrderInput']> = {}) {
   return { ...fixture, customer, id, path: { id } };
 }
 
+/** Hides the seeded pending order, whose alert would cover the title. */
+async function openAsSeededMerchant(app: PreviewApp, path: string) {
+  await app.stubRequests('/merchant/orders', { items: [], nextCursor: null });
+  await app.open(path, { user: await createUser({ phone: MERCHANT_PHONE }) });
+}
+
 async function captureWithText(app: PreviewApp, text: string | RegExp, state: string) {
   await expect(app.getByText(text).first()).toBeVisible();
   await app.capture(state);
@@ -66,11 +80,7 @@ async function openCheckout(app: PreviewApp, user: TestUser, storeId: string, di
 }
 
 test('food home', async ({ app, page }) => {
-  // Stores that other specs created would come first in the real list.
-  const items = await Promise.all(
-    ['老街面馆', '王记快餐', '巷口茶铺', '阿婆馄饨'].map(findSeededStore),
-  );
-  await app.stubRequests('/stores', { items, nextCursor: null });
+  await stubSeededStores(app);
   await app.open('food');
   await captureWithText(app, '老街面馆', 'list');
   await page.unrouteAll();
@@ -124,6 +134,7 @@ test('taken-down store', async ({ app }) => {
 });
 
 test('food home with an order in progress', async ({ app }) => {
+  await stubSeededStores(app);
   await app.open('food', { user: await createUser({ phone: '13800000001' }) });
   await captureWithText(app, '骑手正在送来', 'open-order');
 });
@@ -287,8 +298,14 @@ test('first address', async ({ app }) => {
   await captureWithText(app, '请在地图上标出位置', 'invalid');
 });
 
+test('new-order alert outside the console', async ({ app }) => {
+  const { merchant } = await createOrder();
+  await app.open('merchant/menu', { user: merchant });
+  await captureWithText(app, '1 个新订单', 'new-order');
+});
+
 test('store settings', async ({ app }) => {
-  await app.open('merchant/store', { user: await createUser({ phone: MERCHANT_PHONE }) });
+  await openAsSeededMerchant(app, 'merchant/store');
   await captureWithText(app, '顾客看到的样子', 'edit');
   await app.getByText('每单收取一次').scrollIntoViewIfNeeded();
   await app.capture('fees');
@@ -302,7 +319,7 @@ test('merchant without a store', async ({ app }) => {
 });
 
 test('menu management', async ({ app }) => {
-  await app.open('merchant/menu', { user: await createUser({ phone: MERCHANT_PHONE }) });
+  await openAsSeededMerchant(app, 'merchant/menu');
   await captureWithText(app, '工作日套餐', 'list');
   await app.pressControl('编辑工作日套餐');
   await captureWithText(app, '菜品名称', 'edit');

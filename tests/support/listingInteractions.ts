@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl } from './interactions';
 import { SAMPLE_PHOTO_URI, type FakePhotos } from '../../dev/fakes/fakePhotos';
@@ -30,10 +30,4 @@ export async function submitSearch(query: string): Promise<void> {
   const input = await screen.findByRole('searchbox');
   fireEvent.changeText(input, query);
   fireEvent(input, 'submitEditing');
-}
-
-export async function pressDialogButton(name: string): Promise<void> {
-  fireEvent.press(
-    within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }),
-  );
 }

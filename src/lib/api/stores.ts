@@ -10,6 +10,10 @@ export type StoreDetail = Schemas['StoreDetail'];
 export type StoreFilter = Schemas['StoreFilter'];
 export type MenuItem = Schemas['MenuItem'];
 
+export function isTakingOrders({ open, takenDownAt }: StoreDetail): boolean {
+  return open && !takenDownAt;
+}
+
 export function useStores(search: { q?: string; filter?: StoreFilter }) {
   return usePagedQuery({
     queryKey: ['stores', 'list', search],

@@ -187,7 +187,7 @@ export const food = {
     navigate: 'Directions',
     placedAt: 'Placed',
     escalate: 'Ask a moderator for help',
-    escalateHint: 'This order has been open for a long time.',
+    escalateHint: 'This order has been open for more than 3 hours.',
     escalateMessage: 'A moderator will look at the order and contact the store.',
     escalated: 'A moderator is looking at this order.',
     escalationSent: 'Sent to a moderator',

@@ -106,7 +106,7 @@ export const consoles = {
     cause: {
       customer: '顾客取消',
       store: '商家取消',
-      moderator: '平台取消',
+      moderator: '管理员取消',
       paymentTimeout: '超时未支付',
       acceptanceTimeout: '超时未接单',
       accountDeleted: '账号已注销',
@@ -128,7 +128,7 @@ export const consoles = {
     denied: '已拒绝售后申请',
     denyTitle: '拒绝售后申请',
     denyMessage: {
-      decideAfterSale: '顾客会看到原因，并可以申请平台介入。',
+      decideAfterSale: '顾客会看到原因，并可以请管理员介入。',
       arbitrateAfterSale: '这是最终结果，顾客和商家都会看到原因。',
     },
     denyReasons: {
@@ -168,7 +168,7 @@ export const consoles = {
     opened: '已开始营业',
     closed: '已暂停接单',
     soldOutCount: '{{count}} 款售完',
-    takenDown: '店铺已被平台下架，顾客看不到。已有的订单仍需处理。',
+    takenDown: '店铺已被管理员下架，顾客看不到。已有的订单仍需处理。',
     emptyMenu: '菜单还是空的。点“菜单”添加菜品后，顾客才能下单。',
     tabs: {
       new: '新订单',
@@ -180,8 +180,8 @@ export const consoles = {
     showActiveOrders_one: '查看进行中的 {{count}} 单',
     showActiveOrders_other: '查看进行中的 {{count}} 单',
     acceptBy: '{{time}} 前未接单将自动取消',
-    answerBy: '{{time}} 前未处理，顾客可申请平台介入',
-    escalated: '订单长时间未完成，顾客已申请平台介入。',
+    answerBy: '{{time}} 前未处理，顾客可请管理员介入',
+    escalated: '订单长时间未完成，顾客已请管理员介入。',
     awaitingPickup: '等待骑手取餐',
     awaitingDelivery: '等待骑手送达',
     noRider: '等待骑手接单',

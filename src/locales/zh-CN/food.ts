@@ -185,7 +185,7 @@ export const food = {
     navigate: '导航',
     placedAt: '下单时间',
     escalate: '请管理员介入',
-    escalateHint: '订单很久没有完成',
+    escalateHint: '下单超过 3 小时还没有完成',
     escalateMessage: '管理员会查看订单并联系商家',
     escalated: '管理员正在处理这个订单',
     escalationSent: '已提交给管理员',

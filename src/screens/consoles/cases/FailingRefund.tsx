@@ -10,8 +10,8 @@ import type { Schemas } from '@/lib/api/client';
 import { useRetryRefund, useSettleRefund } from '@/lib/api/consoles';
 import { formatMoney } from '@/lib/money';
 
-import { ActionRow, actionStyles } from '../shared/ActionRow';
-import { useSheetSubmission } from '../shared/useSheetSubmission';
+import { ActionRow, actionStyles } from '../components/ActionRow';
+import { useSheetSubmission } from '../components/useSheetSubmission';
 
 export function FailingRefund({ refund }: { refund: Schemas['Refund'] }) {
   const { t } = useTranslation('consoles');

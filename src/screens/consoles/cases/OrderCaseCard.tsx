@@ -9,15 +9,15 @@ import type { Order } from '@/lib/api/orders';
 import { formatDateTime } from '@/lib/time';
 
 import { FailingRefund } from './FailingRefund';
-import { ActionButton } from '../shared/ActionButton';
-import { ActionRow } from '../shared/ActionRow';
-import { AfterSaleDecision } from '../shared/AfterSaleDecision';
-import { CancelButton } from '../shared/CancelButton';
-import { OrderCard } from '../shared/OrderCard';
-import { OrderTime } from '../shared/OrderTime';
-import { PaymentRow } from '../shared/PaymentRow';
-import { StageTag } from '../shared/StageTag';
-import { StoreRow } from '../shared/StoreRow';
+import { ActionButton } from '../components/ActionButton';
+import { ActionRow } from '../components/ActionRow';
+import { AfterSaleDecision } from '../components/AfterSaleDecision';
+import { CancelButton } from '../components/CancelButton';
+import { OrderCard } from '../components/OrderCard';
+import { OrderTime } from '../components/OrderTime';
+import { PaymentRow } from '../components/PaymentRow';
+import { StageTag } from '../components/StageTag';
+import { StoreRow } from '../components/StoreRow';
 
 export function OrderCaseCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');

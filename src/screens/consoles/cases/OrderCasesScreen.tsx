@@ -4,7 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useOrderCases } from '@/lib/api/consoles';
 
 import { OrderCaseCard } from './OrderCaseCard';
-import { OrderQueue } from '../shared/OrderQueue';
+import { OrderQueue } from '../components/OrderQueue';
 
 export function OrderCasesScreen() {
   const { t } = useTranslation('consoles');

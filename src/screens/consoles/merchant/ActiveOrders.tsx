@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import type { Order } from '@/lib/api/orders';
 
 import { MerchantOrderCard } from './MerchantOrderCard';
-import { OrderQueue } from '../shared/OrderQueue';
+import { OrderQueue } from '../components/OrderQueue';
 
 const STAGES = ['all', 'accepted', 'ready', 'delivering'] as const;
 

@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/Text';
 import type { Order } from '@/lib/api/orders';
 import { formatDateTime } from '@/lib/time';
 
-import { AfterSaleDecision } from '../shared/AfterSaleDecision';
-import { OrderCard } from '../shared/OrderCard';
-import { OrderTime } from '../shared/OrderTime';
-import { PaymentRow } from '../shared/PaymentRow';
+import { AfterSaleDecision } from '../components/AfterSaleDecision';
+import { OrderCard } from '../components/OrderCard';
+import { OrderTime } from '../components/OrderTime';
+import { PaymentRow } from '../components/PaymentRow';
 
 export function AfterSaleCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');

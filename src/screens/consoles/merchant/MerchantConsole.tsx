@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '@/adapters/AdaptersContext';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,15 +18,15 @@ import { AfterSaleCard } from './AfterSaleCard';
 import { MerchantOrderCard } from './MerchantOrderCard';
 import { MerchantToday } from './MerchantToday';
 import { StoreBar } from './StoreBar';
-import { useOrderAlert } from './useOrderAlert';
-import { actionStyles } from '../shared/ActionRow';
-import { OrderQueue } from '../shared/OrderQueue';
+import { actionStyles } from '../components/ActionRow';
+import { OrderQueue } from '../components/OrderQueue';
 
 type Tab = 'new' | 'active' | 'afterSales' | 'today';
 
 export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
   const { t } = useTranslation('consoles');
   const navigation = useNavigation();
+  const { orderAlert } = useAdapters();
   const [tab, setTab] = useState<Tab>('new');
   const queue = useMerchantQueue('open');
   const afterSales = useMerchantQueue('openAfterSale');
@@ -35,7 +36,8 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
   );
   const newCount = newOrders?.length ?? 0;
   const activeCount = activeOrders?.length ?? 0;
-  useOrderAlert(newCount > 0);
+
+  useEffect(() => orderAlert.keepScreenAwake(), [orderAlert]);
 
   return (
     <Screen

@@ -8,7 +8,7 @@ import { useMyStore } from '@/lib/api/stores';
 import type { ScreenProps } from '@/navigation/types';
 
 import { MerchantConsole } from './MerchantConsole';
-import { OrderCardSkeleton } from '../shared/OrderCardSkeleton';
+import { OrderCardSkeleton } from '../components/OrderCardSkeleton';
 
 export function MerchantConsoleScreen({ navigation }: ScreenProps<'MerchantConsole'>) {
   const { t } = useTranslation('consoles');

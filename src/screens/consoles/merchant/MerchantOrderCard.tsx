@@ -10,16 +10,16 @@ import { spacing } from '@/constants/theme';
 import type { Order } from '@/lib/api/orders';
 import { formatClockTime } from '@/lib/time';
 
-import { ActionButton } from '../shared/ActionButton';
-import { ActionRow } from '../shared/ActionRow';
-import { CancelButton } from '../shared/CancelButton';
-import { CONTACT_IMAGE_SIZE, ContactRow } from '../shared/ContactRow';
-import { CustomerRow } from '../shared/CustomerRow';
-import { OrderCard } from '../shared/OrderCard';
-import { OrderTime } from '../shared/OrderTime';
-import { PaymentRow } from '../shared/PaymentRow';
-import { StageTag } from '../shared/StageTag';
-import { WaitingLabel } from '../shared/WaitingLabel';
+import { ActionButton } from '../components/ActionButton';
+import { ActionRow } from '../components/ActionRow';
+import { CancelButton } from '../components/CancelButton';
+import { CONTACT_IMAGE_SIZE, ContactRow } from '../components/ContactRow';
+import { CustomerRow } from '../components/CustomerRow';
+import { OrderCard } from '../components/OrderCard';
+import { OrderTime } from '../components/OrderTime';
+import { PaymentRow } from '../components/PaymentRow';
+import { StageTag } from '../components/StageTag';
+import { WaitingLabel } from '../components/WaitingLabel';
 
 export function MerchantOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');

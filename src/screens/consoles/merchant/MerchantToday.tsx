@@ -4,8 +4,8 @@ import { useMerchantSummary } from '@/lib/api/consoles';
 import type { Order } from '@/lib/api/orders';
 import { joinDetails } from '@/lib/text';
 
-import { TodayList } from '../shared/TodayList';
-import { CashTotals, TotalsCard } from '../shared/TotalsCard';
+import { TodayList } from '../components/TodayList';
+import { CashTotals, TotalsCard } from '../components/TotalsCard';
 
 export function MerchantToday() {
   const { t } = useTranslation('consoles');

@@ -9,7 +9,7 @@ import { useRiderQueue } from '@/lib/api/consoles';
 
 import { RiderOrderCard } from './RiderOrderCard';
 import { RiderToday } from './RiderToday';
-import { OrderQueue } from '../shared/OrderQueue';
+import { OrderQueue } from '../components/OrderQueue';
 
 type Tab = 'available' | 'assigned' | 'today';
 

@@ -7,15 +7,15 @@ import { Price } from '@/components/ui/Price';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/lib/api/orders';
 
-import { ActionButton } from '../shared/ActionButton';
-import { ActionRow } from '../shared/ActionRow';
-import { CustomerRow } from '../shared/CustomerRow';
-import { ItemSummary } from '../shared/ItemSummary';
-import { OrderCard } from '../shared/OrderCard';
-import { PaymentRow } from '../shared/PaymentRow';
-import { StageTag } from '../shared/StageTag';
-import { StoreRow } from '../shared/StoreRow';
-import { WaitingLabel } from '../shared/WaitingLabel';
+import { ActionButton } from '../components/ActionButton';
+import { ActionRow } from '../components/ActionRow';
+import { CustomerRow } from '../components/CustomerRow';
+import { ItemSummary } from '../components/ItemSummary';
+import { OrderCard } from '../components/OrderCard';
+import { PaymentRow } from '../components/PaymentRow';
+import { StageTag } from '../components/StageTag';
+import { StoreRow } from '../components/StoreRow';
+import { WaitingLabel } from '../components/WaitingLabel';
 
 export function RiderOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation('consoles');

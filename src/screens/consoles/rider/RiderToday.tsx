@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRiderSummary } from '@/lib/api/consoles';
 
-import { TodayList } from '../shared/TodayList';
-import { CashTotals, TotalsCard } from '../shared/TotalsCard';
+import { TodayList } from '../components/TodayList';
+import { CashTotals, TotalsCard } from '../components/TotalsCard';
 
 export function RiderToday() {
   const { t } = useTranslation('consoles');

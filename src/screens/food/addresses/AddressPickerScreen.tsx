@@ -4,8 +4,8 @@ import { useAddresses, type Address } from '@/lib/api/addresses';
 import type { ScreenProps } from '@/navigation/types';
 import { updateCart, useCart } from '@/state/carts';
 
-import { resolveAddress } from '../checkout/checkoutChoices';
 import { AddressList } from './AddressList';
+import { resolveAddress } from '../checkout/checkoutChoices';
 
 /** Chooses the delivery address for the cart of one store. */
 export function AddressPickerScreen({ route, navigation }: ScreenProps<'AddressPicker'>) {

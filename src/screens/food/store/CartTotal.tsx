@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Store, StoreDetail } from '@/lib/api/stores';
+import { isTakingOrders, type Store, type StoreDetail } from '@/lib/api/stores';
 import { countCartItems, type PricedCart } from '@/lib/cart';
 import { formatMoney } from '@/lib/money';
 
@@ -37,7 +37,7 @@ export function CartTotal({ store, cart, onPressCart, onCheckout }: CartTotalPro
   const isOnline = useIsOnline();
   const itemCount = countCartItems(cart.lines);
   const isEmpty = itemCount === 0;
-  const takesOrders = store.open && !store.takenDownAt;
+  const takesOrders = isTakingOrders(store);
   const hint = getCartHint(store, cart, t);
   return (
     <View style={styles.bar}>

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
-import type { StoreDetail } from '@/lib/api/stores';
+import { isTakingOrders, type StoreDetail } from '@/lib/api/stores';
 import { formatMoney } from '@/lib/money';
 
 import { StoreSummary } from '../StoreSummary';
@@ -26,7 +26,10 @@ export function StoreHeader({ store }: { store: StoreDetail }) {
   return (
     <>
       <Card style={styles.card}>
-        <StoreSummary store={store} facts={[store.hoursText, ...packagingFacts]} />
+        <StoreSummary
+          store={{ ...store, open: isTakingOrders(store) }}
+          facts={[store.hoursText, ...packagingFacts]}
+        />
         <Divider style={styles.divider} />
         <View style={styles.row}>
           <Touchable
