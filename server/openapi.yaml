@@ -3335,7 +3335,7 @@ components:
         paymentFailed: {type: boolean, description: The order awaits payment and the last attempt failed}
         status: {$ref: '#/components/schemas/OrderStatus'}
         pickupNumber: {type: integer, description: Counts from 1 for each store and day}
-        riderId: {type: string, format: uuid}
+        riderId: {type: string, format: uuid, description: The store and the assigned rider only}
         rider: {$ref: '#/components/schemas/OrderContact'}
         selfDelivered: {type: boolean, description: The store delivers without a rider}
         cancelCause: {$ref: '#/components/schemas/OrderCancelCause'}
