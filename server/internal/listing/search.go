@@ -79,10 +79,12 @@ func (s search) findIndexedMatches() ([]Summary, error) {
 	return matches, err
 }
 
+// selectMatches passes the patterns through a subquery. The planner's estimate is then the same for all terms,
+// so PostgreSQL reuses one plan; planning takes longer than the search for a rare term.
 func (s search) selectMatches(source *gorm.DB) *gorm.DB {
 	patterns := model.StringArray(lo.Map(s.terms, func(term string, _ int) string { return input.BuildContainsPattern(term) }))
 	return source.Select(matchColumns).
-		Where("listings.search_text LIKE ALL (?::text[])", patterns).
+		Where("listings.search_text LIKE ALL ((SELECT ?::text[])::text[])", patterns).
 		Where(model.BuildPublicCondition(table, s.viewer))
 }
 

@@ -106,12 +106,12 @@ func (s *Service) getStoredNow() time.Time {
 
 func findOrder(db *gorm.DB, orderID uuid.UUID) (*model.Order, error) {
 	var order model.Order
-	if err := db.Scopes(preloadRelations).Take(&order, "id = ?", orderID).Error; err != nil {
+	if err := db.Preload("AfterSale").Scopes(preloadRefunds).Take(&order, "id = ?", orderID).Error; err != nil {
 		return nil, database.ReplaceNotFound(err, errOrderNotFound)
 	}
 	return &order, nil
 }
 
-func preloadRelations(db *gorm.DB) *gorm.DB {
-	return db.Preload("AfterSale").Preload("Refunds", func(db *gorm.DB) *gorm.DB { return db.Order("created_at, id") })
+func preloadRefunds(db *gorm.DB) *gorm.DB {
+	return db.Preload("Refunds", func(db *gorm.DB) *gorm.DB { return db.Order("created_at, id") })
 }

@@ -28,7 +28,7 @@ const (
 // ListForCustomer returns the viewer's own orders, newest first.
 func (s *Service) ListForCustomer(ctx context.Context, viewer model.Viewer, cursor *string) (database.Page[View], error) {
 	page, err := database.FindPage(s.selectOrders(ctx).Where("user_id = ?", viewer.ID),
-		database.Order{TimeColumn: "created_at", IDColumn: "id"}, cursor,
+		database.Order{TimeColumn: "orders.created_at", IDColumn: "orders.id"}, cursor,
 		func(order model.Order) database.Cursor { return database.Cursor{Time: order.CreatedAt, ID: order.ID} })
 	if err != nil {
 		return database.Page[View]{}, err
@@ -43,7 +43,7 @@ func (s *Service) ListForMerchant(ctx context.Context, viewer model.Viewer, filt
 	case FilterOpen:
 		return s.findQueue(ctx, viewer, query.Where("finished_at IS NULL"))
 	case FilterOpenAfterSale:
-		return s.findQueue(ctx, viewer, query.Where("id IN (SELECT order_id FROM after_sales WHERE state = 'open')"))
+		return s.findQueue(ctx, viewer, query.Where("orders.id IN (SELECT order_id FROM after_sales WHERE state = 'open')"))
 	default:
 		return s.findFinished(ctx, viewer, query, cursor)
 	}
@@ -64,19 +64,19 @@ func (s *Service) ListForRider(ctx context.Context, viewer model.Viewer, filter 
 
 // ListCases returns the orders that await a moderator.
 func (s *Service) ListCases(ctx context.Context, viewer model.Viewer) (database.Page[View], error) {
-	return s.findQueue(ctx, viewer, s.selectOrders(ctx).Where(`id IN (
+	return s.findQueue(ctx, viewer, s.selectOrders(ctx).Where(`orders.id IN (
 		SELECT id FROM orders WHERE escalated_at IS NOT NULL
 		UNION SELECT order_id FROM after_sales WHERE state = 'escalated'
 		UNION SELECT order_id FROM refunds WHERE state = 'pending' AND failing)`))
 }
 
 func (s *Service) selectOrders(ctx context.Context) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&model.Order{}).Scopes(preloadRelations)
+	return s.DB.WithContext(ctx).Model(&model.Order{}).Joins("AfterSale").Scopes(preloadRefunds)
 }
 
 func (s *Service) findQueue(ctx context.Context, viewer model.Viewer, query *gorm.DB) (database.Page[View], error) {
 	var orders []model.Order
-	if err := query.Order("received_at, id").Clauses(database.ConstantLimit(maxQueueLength)).Find(&orders).Error; err != nil {
+	if err := query.Order("received_at, orders.id").Clauses(database.ConstantLimit(maxQueueLength)).Find(&orders).Error; err != nil {
 		return database.Page[View]{}, fmt.Errorf("find order queue: %w", err)
 	}
 	return s.buildPage(ctx, viewer, database.Page[model.Order]{Items: orders})
@@ -84,7 +84,7 @@ func (s *Service) findQueue(ctx context.Context, viewer model.Viewer, query *gor
 
 func (s *Service) findFinished(ctx context.Context, viewer model.Viewer, query *gorm.DB, cursor *string) (database.Page[View], error) {
 	page, err := database.FindPage(query.Where("finished_at IS NOT NULL"),
-		database.Order{TimeColumn: "finished_at", IDColumn: "id"}, cursor,
+		database.Order{TimeColumn: "finished_at", IDColumn: "orders.id"}, cursor,
 		func(order model.Order) database.Cursor { return database.Cursor{Time: *order.FinishedAt, ID: order.ID} })
 	if err != nil {
 		return database.Page[View]{}, err

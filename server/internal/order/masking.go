@@ -29,14 +29,14 @@ func maskOrder(order model.Order, parties partySet) model.Order {
 	return order
 }
 
-func maskRider(user model.User, order *model.Order, parties partySet) *Rider {
+func maskRider(rider Contact, order *model.Order, parties partySet) *Rider {
 	switch {
 	case parties.has(partyStore) && order.IsOpen():
-		return &Rider{Name: user.Nickname, Phone: &user.Phone}
+		return &Rider{Name: rider.Name, Phone: rider.Phone}
 	case parties.has(partyStore) || parties.has(partyAssignedRider):
-		return &Rider{Name: user.Nickname}
+		return &Rider{Name: rider.Name}
 	default:
-		firstCharacter, _ := utf8.DecodeRuneInString(user.Nickname)
+		firstCharacter, _ := utf8.DecodeRuneInString(rider.Name)
 		return &Rider{Name: string(firstCharacter) + "**"}
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"math"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/database"
@@ -72,10 +73,11 @@ func (q *Quote) loadItems(db *gorm.DB, lines []Line) error {
 	for index, line := range lines {
 		itemIDs[index] = line.ItemID
 	}
-	menuItems, err := findByIDs(db, itemIDs, func(item model.MenuItem) uuid.UUID { return item.ID })
-	if err != nil {
+	var rows []model.MenuItem
+	if err := db.Find(&rows, "id IN ?", itemIDs).Error; err != nil {
 		return fmt.Errorf("find menu items: %w", err)
 	}
+	menuItems := lo.KeyBy(rows, func(item model.MenuItem) uuid.UUID { return item.ID })
 	for _, line := range lines {
 		item, exists := menuItems[line.ItemID]
 		switch {

@@ -2,11 +2,9 @@ package order
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"zhenhao/server/internal/model"
 )
@@ -15,7 +13,7 @@ import (
 type View struct {
 	model.Order
 	// Store has the store's current contact data. It is zero once the store is deleted.
-	Store   model.Store
+	Store   Contact
 	Rider   *Rider
 	Actions []Action
 
@@ -52,22 +50,10 @@ func (s *Service) buildView(ctx context.Context, viewer model.Viewer, order *mod
 }
 
 func (s *Service) buildViews(ctx context.Context, viewer model.Viewer, orders []model.Order) ([]View, error) {
-	var storeIDs, riderIDs []*uuid.UUID
-	for _, order := range orders {
-		storeIDs, riderIDs = append(storeIDs, order.StoreID), append(riderIDs, order.RiderID)
-	}
-	db := s.DB.WithContext(ctx)
-	stores, err := findByIDs(db.Select("id, image_url, phone, address_text, lat, lng"), collectIDs(storeIDs...),
-		func(store model.Store) uuid.UUID { return store.ID })
+	contacts, err := findContacts(s.DB.WithContext(ctx), orders)
 	if err != nil {
-		return nil, fmt.Errorf("find stores of orders: %w", err)
+		return nil, err
 	}
-	riders, err := findByIDs(db.Select("id, nickname, phone"), collectIDs(riderIDs...),
-		func(user model.User) uuid.UUID { return user.ID })
-	if err != nil {
-		return nil, fmt.Errorf("find riders of orders: %w", err)
-	}
-
 	now := s.Clock.Now()
 	views := make([]View, len(orders))
 	for index, order := range orders {
@@ -75,29 +61,14 @@ func (s *Service) buildViews(ctx context.Context, viewer model.Viewer, orders []
 		view := View{Order: maskOrder(order, parties), Actions: listActions(&order, parties, now)}
 		view.setDeadlines()
 		if order.StoreID != nil {
-			view.Store = stores[*order.StoreID]
+			view.Store = contacts[*order.StoreID]
 		}
 		if order.RiderID != nil {
-			view.Rider = maskRider(riders[*order.RiderID], &order, parties)
+			view.Rider = maskRider(contacts[*order.RiderID], &order, parties)
 		}
 		views[index] = view
 	}
 	return views, nil
-}
-
-func findByIDs[Row any](db *gorm.DB, ids []uuid.UUID, getID func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
-	rowsByID := make(map[uuid.UUID]Row, len(ids))
-	if len(ids) == 0 {
-		return rowsByID, nil
-	}
-	var rows []Row
-	if err := db.Where("id IN ?", ids).Find(&rows).Error; err != nil {
-		return nil, err
-	}
-	for _, row := range rows {
-		rowsByID[getID(row)] = row
-	}
-	return rowsByID, nil
 }
 
 func (v *View) setDeadlines() {
