@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 
 import { previewAdapters } from './previewAdapters';
 import { showSentCodes } from './sentCodeBanner';
+import { applySwitchThumbColor } from './switchStyle';
 
 const apiUrl =
   window.testApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`;
@@ -16,6 +17,7 @@ window.previewControls = {
   setLanguage: (language) => updatePreferences({ language }),
 };
 
+applySwitchThumbColor();
 if (!window.testApiUrl) showSentCodes(apiUrl);
 
 registerRootComponent(() => <App apiUrl={apiUrl} adapters={previewAdapters} />);
