@@ -18,6 +18,8 @@ var (
 		locale.Text{Chinese: "请先阅读并同意用户协议和隐私政策", English: "Please accept the user agreement and privacy policy first."})
 	errRouteNotFound = apperror.NotFound("route_not_found",
 		locale.Text{Chinese: "找不到这项功能，请更新应用", English: "This feature was not found. Please update the app."})
+	errMalformedID = apperror.NotFound("not_found",
+		locale.Text{Chinese: "这条内容不存在", English: "This item does not exist."})
 	errBodyTooLarge = apperror.TooLarge("body_too_large",
 		locale.Text{Chinese: "提交的内容太长了", English: "The submitted content is too long."})
 	errUploadTooLarge = apperror.TooLarge("upload_too_large",

@@ -38,6 +38,10 @@ func TestInvalidQueryValueIsNamed(t *testing.T) {
 	apptest.NewServer(t).NewGuest().Get("/listings?category=cars").RequireInvalidField("category")
 }
 
+func TestMalformedPathIDIsNotFound(t *testing.T) {
+	apptest.NewServer(t).NewGuest().Get("/listings/0198c3f2").RequireError(http.StatusNotFound, "not_found")
+}
+
 func TestMissingBodyFieldIsNamed(t *testing.T) {
 	apptest.NewServer(t).NewUser().Post("/listings", apptest.JSON{"category": "sell"}).RequireInvalidField("title")
 }

@@ -38,6 +38,10 @@ func validateRequest(ctx context.Context, c *gin.Context, requested operation) e
 	for _, parameter := range c.Params {
 		pathParameters[parameter.Key] = parameter.Value
 	}
+	// A truncated link names no resource, and the app shows its removed state for a 404.
+	if id, hasID := pathParameters["id"]; hasID && uuid.Validate(id) != nil {
+		return errMalformedID
+	}
 	err = openapi3filter.ValidateRequest(ctx, &openapi3filter.RequestValidationInput{
 		Request: c.Request, PathParams: pathParameters, QueryParams: query, Route: requested.route,
 		Options: &openapi3filter.Options{
