@@ -12,7 +12,7 @@ import { claimOrder, getOrder, openAfterSale, placeDeliveryOrder } from '../supp
 import { createUser } from '../support/testApi';
 
 const EMPTY_LIST = { items: [], nextCursor: null };
-const STORE = { name: '老街面馆', addressText: '利济路 126 号' };
+const STORE = { name: '利济面馆', addressText: '利济路 126 号' };
 
 test.describe.configure({ timeout: 240_000 });
 
