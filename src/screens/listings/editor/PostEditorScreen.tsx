@@ -2,11 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout/Screen';
-import { QueryFallback } from '@/components/query/QueryFallback';
-import { getUsableData } from '@/components/query/queryState';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SkeletonRows } from '@/components/ui/Skeleton';
+import { EditableContent } from '@/components/content/EditableContent';
 import { parseCategory, type ListingCategory } from '@/constants/categories';
 import { createIdempotencyKey } from '@/lib/api/idempotency';
 import { useListing } from '@/lib/api/listings';
@@ -59,39 +55,27 @@ function NewListingEditor({
 }
 
 function ExistingListingEditor({ listingId }: { listingId: string }) {
-  const { t } = useTranslation(['listings', 'common']);
+  const { t } = useTranslation('listings');
   const listingQuery = useListing(listingId);
-  const listing = getUsableData(listingQuery);
-  const accountId = useSession((session) => session.user?.id);
-
-  if (!listing) {
-    return (
-      <Screen scroll title={t('editor.editTitle')}>
-        <QueryFallback
-          query={listingQuery}
-          skeleton={<SkeletonRows imageSize={0} />}
-          removedTitle={t('detail.removed')}
-        />
-      </Screen>
-    );
-  }
-  if (listing.ownerId !== accountId || listing.takenDownAt) {
-    return (
-      <Screen scroll title={t('editor.editTitle')}>
-        <EmptyState
-          icon="lock-closed"
-          hue="indigo"
-          title={t('editor.notEditable')}
-          message={t(listing.takenDownAt ? 'status.takenDown' : 'editor.notOwner')}
-        />
-      </Screen>
-    );
-  }
-  const draft = findListingDraft(listingId) ?? {
-    id: listingId,
-    editedVersion: listing.contentVersion,
-    values: convertListingToValues(listing),
-  };
-  // An untouched form restarts from a newer version of the listing; a saved draft keeps its own.
-  return <ListingForm key={draft.editedVersion} draft={draft} editedListing={listing} />;
+  return (
+    <EditableContent
+      query={listingQuery}
+      texts={{
+        title: t('editor.editTitle'),
+        removed: t('detail.removed'),
+        notEditable: t('editor.notEditable'),
+        takenDown: t('status.takenDown'),
+        notOwner: t('editor.notOwner'),
+      }}
+      renderForm={(listing) => {
+        const draft = findListingDraft(listingId) ?? {
+          id: listingId,
+          editedVersion: listing.contentVersion,
+          values: convertListingToValues(listing),
+        };
+        // An untouched form restarts from a newer version of the listing; a saved draft keeps its own.
+        return <ListingForm key={draft.editedVersion} draft={draft} editedListing={listing} />;
+      }}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditableContent } from '@/components/content/EditableContent';
 import { Screen } from '@/components/layout/Screen';
 import { QueryFallback } from '@/components/query/QueryFallback';
 import { getUsableData } from '@/components/query/queryState';
@@ -12,7 +13,6 @@ import { useMyIndustryEntries, useProduct } from '@/lib/api/products';
 import { convertProductToValues, createEmptyValues } from '@/lib/productForm';
 import type { ScreenProps } from '@/navigation/types';
 import { findProductDraft } from '@/state/productDrafts';
-import { useSession } from '@/state/session';
 
 import { ProductForm } from './ProductForm';
 
@@ -62,44 +62,32 @@ function NewProductEditor({ initialDraftId }: { initialDraftId?: string }) {
 function ExistingProductEditor({ productId }: { productId: string }) {
   const { t } = useTranslation('products');
   const productQuery = useProduct(productId);
-  const product = getUsableData(productQuery);
-  const accountId = useSession((session) => session.user?.id);
-
-  if (!product) {
-    return (
-      <Screen scroll title={t('editor.editTitle')}>
-        <QueryFallback
-          query={productQuery}
-          skeleton={<SkeletonRows imageSize={0} />}
-          removedTitle={t('detail.removed')}
-        />
-      </Screen>
-    );
-  }
-  if (product.ownerId !== accountId || product.takenDownAt) {
-    return (
-      <Screen scroll title={t('editor.editTitle')}>
-        <EmptyState
-          icon="lock-closed"
-          hue="indigo"
-          title={t('editor.notEditable')}
-          message={t(product.takenDownAt ? 'status.takenDown' : 'editor.notOwner')}
-        />
-      </Screen>
-    );
-  }
-  const draft = findProductDraft(productId) ?? {
-    id: productId,
-    editedVersion: product.contentVersion,
-    values: convertProductToValues(product),
-  };
-  // An untouched form restarts from a newer version of the product; a saved draft keeps its own.
   return (
-    <ProductForm
-      key={draft.editedVersion}
-      draft={draft}
-      entries={[product.entry]}
-      editedProduct={product}
+    <EditableContent
+      query={productQuery}
+      texts={{
+        title: t('editor.editTitle'),
+        removed: t('detail.removed'),
+        notEditable: t('editor.notEditable'),
+        takenDown: t('status.takenDown'),
+        notOwner: t('editor.notOwner'),
+      }}
+      renderForm={(product) => {
+        const draft = findProductDraft(productId) ?? {
+          id: productId,
+          editedVersion: product.contentVersion,
+          values: convertProductToValues(product),
+        };
+        // An untouched form restarts from a newer version of the product; a saved draft keeps its own.
+        return (
+          <ProductForm
+            key={draft.editedVersion}
+            draft={draft}
+            entries={[product.entry]}
+            editedProduct={product}
+          />
+        );
+      }}
     />
   );
 }
