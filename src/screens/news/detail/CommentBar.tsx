@@ -14,7 +14,6 @@ import { getErrorMessage } from '@/lib/api/errors';
 import { createIdempotencyKey } from '@/lib/api/idempotency';
 import { countCharacters } from '@/lib/text';
 import { useCommentDraft } from '@/state/newsDrafts';
-import { useSession } from '@/state/session';
 
 import { commentTextSchema, MAX_COMMENT_LENGTH } from '../newsRules';
 
@@ -22,12 +21,11 @@ import { commentTextSchema, MAX_COMMENT_LENGTH } from '../newsRules';
 const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH - 50;
 const MAX_VISIBLE_LINES = 4;
 
-type CommentBarProps = { postId: string; inputRef: Ref<TextInput> };
+type CommentInputProps = { postId: string; inputRef: Ref<TextInput> };
 
-export function CommentBar(props: CommentBarProps) {
+export function CommentBar({ isSignedIn, ...props }: CommentInputProps & { isSignedIn: boolean }) {
   const { t } = useTranslation('news');
   const navigation = useNavigation();
-  const isSignedIn = useSession((session) => session.user !== null);
   if (isSignedIn) return <CommentInput {...props} />;
   return (
     <Button
@@ -39,7 +37,7 @@ export function CommentBar(props: CommentBarProps) {
   );
 }
 
-function CommentInput({ postId, inputRef }: CommentBarProps) {
+function CommentInput({ postId, inputRef }: CommentInputProps) {
   const { t } = useTranslation(['news', 'common']);
   const { colors, isDark } = useTheme();
   const styles = useStyles();

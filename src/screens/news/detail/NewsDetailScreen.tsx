@@ -11,6 +11,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useComments } from '@/lib/api/comments';
 import { useNewsPost } from '@/lib/api/news';
 import type { ScreenProps } from '@/navigation/types';
+import { useSession } from '@/state/session';
 
 import { isPublic } from '../newsRules';
 import { CommentBar } from './CommentBar';
@@ -23,6 +24,8 @@ export function NewsDetailScreen({ route, navigation }: ScreenProps<'NewsDetail'
   const { postId } = route.params;
   const postQuery = useNewsPost(postId);
   const commentsQuery = useComments(postId);
+  // Read with the post, which a sign-in reloads, so that the input appears once instead of flashing first.
+  const isSignedIn = useSession((session) => session.user !== null);
   const inputRef = useRef<TextInput>(null);
   const loadedPost = getUsableData(postQuery);
   const acceptsComments = loadedPost !== undefined && isPublic(loadedPost);
@@ -31,7 +34,11 @@ export function NewsDetailScreen({ route, navigation }: ScreenProps<'NewsDetail'
     <Screen
       avoidKeyboard
       title={t('detail.title')}
-      footer={acceptsComments && <CommentBar postId={postId} inputRef={inputRef} />}
+      footer={
+        acceptsComments && (
+          <CommentBar isSignedIn={isSignedIn} postId={postId} inputRef={inputRef} />
+        )
+      }
     >
       <QueryView
         inset
