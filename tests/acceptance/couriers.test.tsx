@@ -28,9 +28,15 @@ async function openDirectory(locationState: Partial<FakeLocationState>) {
   return { app, tag };
 }
 
+function getCellIndex(element: ReturnType<typeof screen.getByText>): number {
+  return element.props.index ?? getCellIndex(element.parent!);
+}
+
+/** FlashList positions its recycled cells by index, so their order in the tree is arbitrary. */
 function listRowNames(): string[] {
   return screen
     .queryAllByText(/^(中通|安能) [0-9a-f]{8}$/)
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map(({ props }) => props.children.slice(0, 2));
 }
 
