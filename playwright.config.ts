@@ -14,6 +14,13 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
+function createScreenshotProject(name: string, locale: string) {
+  const deviceScaleFactor = Number(process.env.SCREENSHOT_SCALE ?? 1);
+  // Chromium applies `text-size-adjust`, which emulates a large system font, only with `isMobile`.
+  const use = { locale, deviceScaleFactor, isMobile: true };
+  return { name, testDir: 'tests/screenshots', testMatch: '*.spec.ts', use };
+}
+
 export default defineConfig({
   globalSetup: './tests/support/browser/globalSetup.ts',
   outputDir: 'artifacts/playwright',
@@ -32,17 +39,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser', use: { locale: 'en-US' } },
+    createScreenshotProject('screenshots-chinese', 'zh-CN'),
+    createScreenshotProject('screenshots-english', 'en-US'),
     {
-      name: 'screenshots',
-      testDir: 'tests/screenshots',
-      testMatch: '*.spec.ts',
-      use: { locale: 'zh-CN', deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
-    },
-    {
-      name: 'screenshot-coverage',
+      name: 'screenshots-coverage',
       testDir: 'tests/screenshots',
       testMatch: 'coverage.check.ts',
-      dependencies: ['screenshots'],
+      dependencies: ['screenshots-chinese', 'screenshots-english'],
     },
   ],
 });

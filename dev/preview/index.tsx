@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 
 import { App } from '@/App';
 import { stackRoutes, tabRoutes } from '@/navigation/routes';
-import { updatePreferences } from '@/state/preferences';
 import { registerRootComponent } from 'expo';
 
 import { previewAdapters } from './previewAdapters';
@@ -12,10 +11,7 @@ import { applySwitchThumbColor } from './switchStyle';
 const apiUrl =
   window.testApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`;
 
-window.previewControls = {
-  screenNames: Object.keys({ ...tabRoutes, ...stackRoutes }),
-  setLanguage: (language) => updatePreferences({ language }),
-};
+window.screenNames = Object.keys({ ...tabRoutes, ...stackRoutes });
 
 applySwitchThumbColor();
 if (!window.testApiUrl) showSentCodes(apiUrl);

@@ -6,7 +6,7 @@ import { SCREENSHOT_DIRECTORY } from '../support/browser/screenshots';
 
 test('every registered screen has a screenshot', async ({ app, page }) => {
   await app.open();
-  const screenNames = await page.evaluate(() => window.previewControls.screenNames);
+  const screenNames = await page.evaluate(() => window.screenNames);
   const files = readdirSync(SCREENSHOT_DIRECTORY, { recursive: true, encoding: 'utf8' });
   const capturedNames = new Set(files.map((file) => path.basename(file).split('-')[0]));
 

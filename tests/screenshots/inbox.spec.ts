@@ -1,5 +1,6 @@
 import { decideProfileChange } from '../support/accountFixtures';
 import { expect, test } from '../support/browser/fixtures';
+import { t } from '../support/browser/language';
 import {
   createApprovedListing,
   createPendingListing,
@@ -18,8 +19,7 @@ test('messages', async ({ app }) => {
   await decideListing(job, '请写明工作地点和工资。');
 
   await app.open('inbox', { user });
-  await expect(app.getByText('全部已读')).toBeVisible();
-  await app.capture('messages');
+  await app.captureWithText(t('inbox:markAllRead'), 'messages');
 
   await app.setOnline(false);
   await app.capture('offline');
@@ -27,8 +27,7 @@ test('messages', async ({ app }) => {
 
 test('empty', async ({ app }) => {
   await app.open('inbox', { user: await createUser() });
-  await expect(app.getByText('还没有消息')).toBeVisible();
-  await app.capture('empty');
+  await app.captureWithText(t('inbox:emptyTitle'), 'empty');
 });
 
 test('loading', async ({ app, page }) => {
@@ -41,6 +40,6 @@ test('loading', async ({ app, page }) => {
 test('error', async ({ app }) => {
   await app.failRequests('/me/notifications');
   await app.open('inbox', { user: await createUser() });
-  await expect(app.getByRole('button', '重试')).toBeVisible();
+  await expect(app.getByRole('button', t('common:actions.retry'))).toBeVisible();
   await app.capture('error');
 });

@@ -10,7 +10,7 @@ import getPort from 'get-port';
 
 const SERVER_DIRECTORY = path.resolve('server');
 const SERVER_BINARY = path.join(SERVER_DIRECTORY, 'bin/dev');
-const LOG_PATH = path.resolve('artifacts/test-server.log');
+const LOG_DIRECTORY = path.resolve('artifacts/test-servers');
 const STARTUP_TIMEOUT_MS = 180_000;
 
 /** A database of its own, on the PostgreSQL server that DATABASE_URL names. */
@@ -20,14 +20,22 @@ function createDatabaseUrl(): string {
   return url.href;
 }
 
-async function waitUntilReady(apiUrl: string, hasExited: () => boolean): Promise<void> {
+async function waitUntilReady(apiUrl: string, logPath: string, hasExited: () => boolean) {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!hasExited() && Date.now() < deadline) {
     const response = await fetch(`${apiUrl}/readyz`).catch(() => null);
     if (response?.ok) return;
     await sleep(100);
   }
-  throw new Error(`${apiUrl} did not become ready:\n${readFileSync(LOG_PATH, 'utf8')}`);
+  throw new Error(`${apiUrl} did not become ready:\n${readFileSync(logPath, 'utf8')}`);
+}
+
+/** Builds the binary that `startTestServer` runs, and removes the previous run's logs. */
+export function buildTestServer(): void {
+  // `go run` does not forward SIGTERM, on which the server drops its database.
+  execFileSync('go', ['build', '-o', SERVER_BINARY, './dev'], { cwd: SERVER_DIRECTORY });
+  rmSync(LOG_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(LOG_DIRECTORY, { recursive: true });
 }
 
 /**
@@ -37,17 +45,16 @@ async function waitUntilReady(apiUrl: string, hasExited: () => boolean): Promise
 export async function startTestServer(): Promise<() => Promise<void>> {
   if (process.env.TEST_API_URL) return async () => {};
 
-  // `go run` does not forward SIGTERM, on which the server drops its database.
-  execFileSync('go', ['build', '-o', SERVER_BINARY, './dev'], { cwd: SERVER_DIRECTORY });
   const port = await getPort();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'zhenhao-test-'));
-  mkdirSync(path.dirname(LOG_PATH), { recursive: true });
-  const logFile = openSync(LOG_PATH, 'w');
+  const logPath = path.join(LOG_DIRECTORY, `${port}.log`);
+  const logFile = openSync(logPath, 'w');
   const server = spawn(SERVER_BINARY, {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', logFile, logFile],
     env: {
       ...process.env,
+      HOST: '127.0.0.1',
       PORT: String(port),
       DATABASE_URL: createDatabaseUrl(),
       DATA_DIRECTORY: dataDirectory,
@@ -59,7 +66,7 @@ export async function startTestServer(): Promise<() => Promise<void>> {
   process.once('exit', () => server.kill('SIGTERM'));
 
   const apiUrl = `http://127.0.0.1:${port}`;
-  await waitUntilReady(apiUrl, () => server.exitCode !== null);
+  await waitUntilReady(apiUrl, logPath, () => server.exitCode !== null);
   process.env.TEST_API_URL = apiUrl;
 
   return async () => {

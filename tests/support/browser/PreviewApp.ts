@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import type { Locator, Page, TestInfo } from '@playwright/test';
+import { expect, type Locator, type Page, type TestInfo } from '@playwright/test';
 
 import { createStoredState, SESSION_TOKEN_KEY, type DeviceOptions } from '../storedState';
 import { getTestApiUrl } from '../testApi';
+import { selectText } from './language';
 import { captureVariants } from './screenshots';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -11,20 +12,17 @@ type Role = Parameters<Page['getByRole']>[0];
 // An iPhone's status bar and home indicator.
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+const UNAVAILABLE_MESSAGE = {
+  'zh-CN': '服务暂时不可用，请稍后重试',
+  en: 'The service is unavailable for now. Please try again shortly.',
+};
+
 /** Drives the browser preview. Its locators skip covered screens, which stay in the DOM. */
 export class PreviewApp {
-  private readonly serverMessages: string[] = [];
-
   constructor(
     readonly page: Page,
     private readonly testInfo: TestInfo,
-  ) {
-    page.on('response', async (response) => {
-      if (response.status() < 400) return;
-      const body: { message?: string } = await response.json().catch(() => ({}));
-      if (body.message) this.serverMessages.push(body.message);
-    });
-  }
+  ) {}
 
   /** Launches the app on a fresh device at a deep link's path, such as "me" or "" for Home. */
   async open(linkPath = '', options: DeviceOptions = {}): Promise<void> {
@@ -72,7 +70,7 @@ export class PreviewApp {
   }
 
   /** For the error state. */
-  failRequests(apiPath: string, status = 503, message = '服务暂时不可用，请稍后再试') {
+  failRequests(apiPath: string, status = 503, message = selectText(UNAVAILABLE_MESSAGE)) {
     return this.stubRequests(apiPath, { code: 'unavailable', message }, status);
   }
 
@@ -86,7 +84,13 @@ export class PreviewApp {
     const area = path.basename(this.testInfo.file).split('.')[0];
     // React Navigation sets the document's title to the focused route's name.
     const name = `${area}/${await this.page.title()}-${state}`;
-    await captureVariants(this.page, name, this.serverMessages);
+    await captureVariants(this.page, name);
+  }
+
+  /** Waits until `text` is visible, then captures the screen. */
+  async captureWithText(text: string | RegExp, state: string): Promise<void> {
+    await expect(this.getByText(text).first()).toBeVisible();
+    await this.capture(state);
   }
 
   private matchApiPath(apiPath: string): string {

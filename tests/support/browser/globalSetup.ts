@@ -6,7 +6,7 @@ import path from 'node:path';
 import getPort from 'get-port';
 import sirv from 'sirv';
 
-import { startTestServer } from '../testServer';
+import { buildTestServer } from '../testServer';
 
 const EXPORT_DIRECTORY = path.resolve('artifacts/preview');
 
@@ -17,19 +17,16 @@ function exportPreview(): void {
   });
 }
 
-/** Exports and serves the preview, starts the server, and returns the teardown. */
+/** Exports and serves the preview, builds the server, and returns the teardown. */
 export default async function setUpBrowserTests() {
   execFileSync('node', ['dev/scripts/composePictures.mjs']);
   if (!process.env.REUSE_PREVIEW_EXPORT) exportPreview();
-  const stopTestServer = await startTestServer();
+  buildTestServer();
 
   const port = await getPort();
   const previewServer = createServer(sirv(EXPORT_DIRECTORY, { single: true }));
   await once(previewServer.listen(port, '127.0.0.1'), 'listening');
   process.env.TEST_PREVIEW_URL = `http://127.0.0.1:${port}`;
 
-  return async () => {
-    previewServer.close();
-    await stopTestServer();
-  };
+  return () => void previewServer.close();
 }
