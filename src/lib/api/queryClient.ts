@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { accountQueryKey } from './account';
 import { ApiError, hasErrorCode } from './errors';
@@ -21,6 +21,9 @@ declare module '@tanstack/react-query' {
 }
 
 const STALE_TIME_MS = 15_000;
+
+// The default, a timer, would let a frame show the previous account's data under the new session.
+notifyManager.setScheduler(queueMicrotask);
 
 /** A refusal (4xx) would repeat, and a timeout has already taken 15 s. */
 function shouldRetry(failureCount: number, error: Error): boolean {
