@@ -17,6 +17,8 @@ const {
   DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/zhenhao_dev',
 } = process.env;
 
+const isLoopbackOnly = ['127.0.0.1', 'localhost', '::1'].includes(HOST);
+
 function exitWithMessage(message: string): never {
   console.error(message);
   process.exit(1);
@@ -62,7 +64,7 @@ async function printUrlsWhenReady(): Promise<void> {
   await sleep(3000);
   console.log(`
   Browser preview  http://localhost:${PREVIEW_PORT}
-  Phone            exp://${getLanAddress()}:${METRO_PORT}
+  Phone            exp://${isLoopbackOnly ? 'localhost' : getLanAddress()}:${METRO_PORT}
   API              http://localhost:${PORT}
 
   Test logins (the code appears in the preview and in this log)
@@ -87,10 +89,14 @@ async function startDevelopment(): Promise<void> {
   const { result } = concurrently(
     [
       { name: 'server', command: 'go -C server run ./dev', env: { HOST, PORT, DATABASE_URL } },
-      { name: 'phone', command: `expo start --port ${METRO_PORT}`, env: expoEnvironment },
+      {
+        name: 'phone',
+        command: `expo start --host ${isLoopbackOnly ? 'localhost' : 'lan'} --port ${METRO_PORT}`,
+        env: expoEnvironment,
+      },
       {
         name: 'preview',
-        command: `expo start --port ${PREVIEW_PORT} dev/preview`,
+        command: `expo start --host localhost --port ${PREVIEW_PORT} dev/preview`,
         env: expoEnvironment,
       },
     ],
