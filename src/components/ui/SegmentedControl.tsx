@@ -59,7 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 38,
     justifyContent: 'center',
     padding: spacing.xs,
