@@ -92,7 +92,6 @@ func serve(ctx context.Context, config app.Config, devOptions options) error {
 	defer redisClient.Close()
 
 	address := net.JoinHostPort(devOptions.Host, devOptions.Port)
-	logger.Info("development server ready", "address", address)
 	return instance.Serve(ctx, redisClient, map[string]http.Handler{address: newRouter(instance, fakes)})
 }
 

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"strings"
 	"time"
 
 	"github.com/jonboulle/clockwork"
@@ -29,7 +30,9 @@ func buildDependencies(s settings) (app.Dependencies, error) {
 	newGatewayClient := func(prefix string, config webhook.Config) *webhook.Client {
 		client, err := webhook.NewClient(config)
 		if err != nil {
-			problems = append(problems, fmt.Errorf("%s_%w", prefix, err))
+			for line := range strings.SplitSeq(err.Error(), "\n") {
+				problems = append(problems, fmt.Errorf("%s_%s", prefix, line))
+			}
 		}
 		return client
 	}

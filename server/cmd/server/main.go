@@ -97,7 +97,6 @@ func serve(ctx context.Context, variables map[string]string) error {
 	}
 	defer instance.Close()
 
-	instance.Logger.Info("serving", "address", settings.ListenAddress, "metrics_address", settings.MetricsAddress)
 	return instance.Serve(ctx, redisClient, map[string]http.Handler{
 		settings.ListenAddress:  instance.Handler,
 		settings.MetricsAddress: promhttp.HandlerFor(instance.Metrics, promhttp.HandlerOpts{}),

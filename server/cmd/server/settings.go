@@ -4,6 +4,8 @@ import (
 	"errors"
 	"log/slog"
 
+	"github.com/samber/lo"
+
 	"zhenhao/server/internal/aiprovider"
 	"zhenhao/server/internal/app"
 	"zhenhao/server/internal/mailer"
@@ -29,30 +31,21 @@ type settings struct {
 }
 
 // loadSettings parses and checks variables, and builds the clients that they describe. It opens no connection.
+// The error names every missing or invalid variable.
 func loadSettings(variables map[string]string) (settings, app.Dependencies, error) {
-	parsed, err := app.ParseEnvironment[settings](variables)
-	if err != nil {
-		return settings{}, app.Dependencies{}, err
-	}
-	dependencies, err := buildDependencies(parsed)
-	return parsed, dependencies, errors.Join(parsed.validate(), err)
+	parsed, parseError := app.ParseEnvironment[settings](variables)
+	dependencies, dependencyError := buildDependencies(parsed)
+	return parsed, dependencies, errors.Join(parseError, parsed.validate(), dependencyError)
 }
 
 func (s settings) validate() error {
-	problems := []error{s.App.Validate()}
-	check := func(isValid bool, message string) {
-		if !isValid {
-			problems = append(problems, errors.New(message))
-		}
-	}
-	check(s.ListenAddress != s.MetricsAddress, "METRICS_ADDRESS must differ from LISTEN_ADDRESS")
-	if s.Chat.BaseURL != "" {
-		check(s.Chat.Model != "", "AI_CHAT_MODEL is required with AI_CHAT_BASE_URL")
-		check(s.App.Assistant.ProviderName != "", "AI_PROVIDER_NAME is required with AI_CHAT_BASE_URL")
-	}
-	if s.Transcription.BaseURL != "" {
-		check(s.Transcription.Model != "", "AI_TRANSCRIPTION_MODEL is required with AI_TRANSCRIPTION_BASE_URL")
-		check(s.Chat.BaseURL != "", "AI_CHAT_BASE_URL is required with AI_TRANSCRIPTION_BASE_URL")
-	}
-	return errors.Join(problems...)
+	hasChat, hasTranscription := s.Chat.BaseURL != "", s.Transcription.BaseURL != ""
+	return errors.Join(
+		s.App.Validate(),
+		lo.Validate(s.ListenAddress != s.MetricsAddress, "METRICS_ADDRESS must differ from LISTEN_ADDRESS"),
+		lo.Validate(!hasChat || s.Chat.Model != "", "AI_CHAT_MODEL is required with AI_CHAT_BASE_URL"),
+		lo.Validate(!hasChat || s.App.Assistant.ProviderName != "", "AI_PROVIDER_NAME is required with AI_CHAT_BASE_URL"),
+		lo.Validate(!hasTranscription || s.Transcription.Model != "", "AI_TRANSCRIPTION_MODEL is required with AI_TRANSCRIPTION_BASE_URL"),
+		lo.Validate(!hasTranscription || hasChat, "AI_CHAT_BASE_URL is required with AI_TRANSCRIPTION_BASE_URL"),
+	)
 }

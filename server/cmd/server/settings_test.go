@@ -4,9 +4,11 @@ import (
 	"bytes"
 	"maps"
 	"os"
+	"strings"
 	"testing"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -53,17 +55,18 @@ func TestMissingVariableIsNamed(t *testing.T) {
 
 func TestInvalidVariableIsNamed(t *testing.T) {
 	for name, value := range map[string]string{
-		"APP_SECRET":           "short",
-		"TOWN_LAT":             "120.25",
-		"TOWN_LNG":             "east",
-		"TOWN_TIME_ZONE":       "Asia/Zhili",
-		"MAP_DATUM":            "bd09",
-		"DATABASE_CONNECTIONS": "many",
-		"LOG_LEVEL":            "loud",
-		"SMS_GATEWAY_SECRET":   "not base64",
-		"PAYMENT_GATEWAY_URL":  "pay.example.com",
-		"AI_CHAT_BASE_URL":     "http://127.0.0.1:7001",
-		"METRICS_ADDRESS":      "127.0.0.1:8080",
+		"APP_SECRET":                   "short",
+		"TOWN_LAT":                     "120.25",
+		"TOWN_LNG":                     "east",
+		"TOWN_TIME_ZONE":               "Asia/Zhili",
+		"MAP_DATUM":                    "bd09",
+		"DATABASE_CONNECTIONS":         "many",
+		"LOG_LEVEL":                    "loud",
+		"SMS_GATEWAY_SECRET":           "not base64",
+		"PAYMENT_GATEWAY_URL":          "pay.example.com",
+		"AI_CHAT_BASE_URL":             "http://127.0.0.1:7001",
+		"MEDIA_MAX_CONCURRENT_DECODES": "0",
+		"METRICS_ADDRESS":              "127.0.0.1:8080",
 	} {
 		t.Run(name, func(t *testing.T) {
 			variables := maps.Clone(requiredVariables)
@@ -74,6 +77,26 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 			assert.ErrorContains(t, err, name)
 		})
 	}
+}
+
+func TestOneErrorNamesEachFaultyVariableOnce(t *testing.T) {
+	faultyVariables := map[string]string{
+		"TOWN_LNG":             "east",
+		"DATABASE_CONNECTIONS": "many",
+		"REDIS_URL":            "",
+		"APP_SECRET":           "",
+		"MAP_DATUM":            "bd09",
+		"SMS_GATEWAY_URL":      "sms.example.com",
+		"SMS_GATEWAY_SECRET":   "not base64",
+		"MAIL_FROM":            "sender",
+		"MAIL_TO":              "recipient",
+	}
+
+	_, _, err := loadSettings(lo.Assign(requiredVariables, faultyVariables, map[string]string{"SMTP_HOST": "127.0.0.1"}))
+
+	require.Error(t, err)
+	namedVariables := lo.Map(strings.Split(err.Error(), "\n"), func(line string, _ int) string { return strings.Fields(line)[0] })
+	assert.ElementsMatch(t, lo.Keys(faultyVariables), namedVariables)
 }
 
 func TestEveryVariableIsDocumented(t *testing.T) {

@@ -2,11 +2,10 @@ package app
 
 import (
 	"errors"
-	"fmt"
 	"math"
 	_ "time/tzdata" // TOWN_TIME_ZONE must resolve on hosts without a zone database.
 
-	"github.com/caarlos0/env/v11"
+	"github.com/samber/lo"
 
 	"zhenhao/server/internal/account"
 	"zhenhao/server/internal/address"
@@ -29,7 +28,7 @@ const minSecretLength = 32
 type Config struct {
 	DatabaseURL             string   `env:"DATABASE_URL,notEmpty"`
 	DatabaseConnectionCount int      `env:"DATABASE_CONNECTIONS" envDefault:"20"`
-	Secret                  string   `env:"APP_SECRET,notEmpty"`
+	Secret                  string   `env:"APP_SECRET"`
 	TrustedProxies          []string `env:"TRUSTED_PROXIES"`
 
 	Town            core.Town
@@ -52,34 +51,14 @@ type Config struct {
 	Store      foodstore.Config
 }
 
-// ParseEnvironment fills the env-tagged struct T from variables. Each error names its variable.
-func ParseEnvironment[T any](variables map[string]string) (T, error) {
-	config, err := env.ParseAsWithOptions[T](env.Options{Environment: variables})
-	if !errors.Is(err, env.ParseError{}) {
-		return config, err
-	}
-	// The library reports a malformed value by its Go field name, so each variable is parsed alone to find it.
-	for name, value := range variables {
-		_, err := env.ParseAsWithOptions[T](env.Options{Environment: map[string]string{name: value}})
-		if parseError, ok := errors.AsType[env.ParseError](err); ok {
-			return config, fmt.Errorf("%s is not valid: %w", name, parseError.Err)
-		}
-	}
-	return config, err
-}
-
 // Validate reports every setting that is out of range.
 func (c Config) Validate() error {
-	var problems []error
-	check := func(isValid bool, message string) {
-		if !isValid {
-			problems = append(problems, errors.New(message))
-		}
-	}
-	check(len(c.Secret) >= minSecretLength, fmt.Sprintf("APP_SECRET must have at least %d characters", minSecretLength))
-	check(c.DatabaseConnectionCount >= 2, "DATABASE_CONNECTIONS must be at least 2")
-	check(math.Abs(c.Town.Lat) <= 90, "TOWN_LAT must be between -90 and 90")
-	check(math.Abs(c.Town.Lng) <= 180, "TOWN_LNG must be between -180 and 180")
-	check(c.MapDatum.Valid(), "MAP_DATUM must be gcj02 or wgs84")
-	return errors.Join(problems...)
+	return errors.Join(
+		lo.Validate(len(c.Secret) >= minSecretLength, "APP_SECRET must have at least %d characters", minSecretLength),
+		lo.Validate(c.DatabaseConnectionCount >= 2, "DATABASE_CONNECTIONS must be at least 2"),
+		lo.Validate(math.Abs(c.Town.Lat) <= 90, "TOWN_LAT must be between -90 and 90"),
+		lo.Validate(math.Abs(c.Town.Lng) <= 180, "TOWN_LNG must be between -180 and 180"),
+		lo.Validate(c.MapDatum.Valid(), "MAP_DATUM must be gcj02 or wgs84"),
+		lo.Validate(c.Media.MaxConcurrentDecodes >= 1, "MEDIA_MAX_CONCURRENT_DECODES must be at least 1"),
+	)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"net"
 	"net/http"
 	"time"
 
@@ -30,24 +31,27 @@ func NewRedisClient(url string) (*redis.Client, error) {
 }
 
 // Serve runs the handlers, keyed by listen address, along with the event listener and the job workers.
+// Nothing starts unless every address can be bound.
 // When ctx is cancelled it stops accepting connections and waits for the requests in progress.
 func (a *App) Serve(ctx context.Context, redisClient *redis.Client, handlers map[string]http.Handler) error {
+	listeners := map[string]net.Listener{}
+	for address := range handlers {
+		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+		if err != nil {
+			return err
+		}
+		defer listener.Close()
+		listeners[address] = listener
+	}
+
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.ForwardEvents(ctx) })
 	group.Go(func() error { return a.Jobs.Run(ctx, redisClient) })
-	for address, handler := range handlers {
-		server := &http.Server{
-			Addr:              address,
-			Handler:           handler,
-			ReadHeaderTimeout: headerTimeout,
-			// ReadTimeout also bounds the bodies that a refused request leaves unread; httpapi extends it for uploads.
-			ReadTimeout:    2 * headerTimeout,
-			WriteTimeout:   responseTimeout,
-			IdleTimeout:    idleTimeout,
-			MaxHeaderBytes: maxHeaderBytes,
-		}
+	for address, listener := range listeners {
+		a.Logger.Info("serving", "address", listener.Addr().String())
+		server := newHTTPServer(handlers[address])
 		group.Go(func() error {
-			if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
+			if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 				return err
 			}
 			return nil
@@ -60,4 +64,16 @@ func (a *App) Serve(ctx context.Context, redisClient *redis.Client, handlers map
 		})
 	}
 	return group.Wait()
+}
+
+func newHTTPServer(handler http.Handler) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: headerTimeout,
+		// ReadTimeout also bounds the bodies that a refused request leaves unread; httpapi extends it for uploads.
+		ReadTimeout:    2 * headerTimeout,
+		WriteTimeout:   responseTimeout,
+		IdleTimeout:    idleTimeout,
+		MaxHeaderBytes: maxHeaderBytes,
+	}
 }

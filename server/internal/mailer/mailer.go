@@ -7,6 +7,7 @@ import (
 	"fmt"
 	netmail "net/mail"
 
+	"github.com/samber/lo"
 	"github.com/wneessen/go-mail"
 )
 
@@ -40,18 +41,17 @@ type SMTPMailer struct {
 
 // NewSMTPMailer validates config and returns its mailer. It connects on each Send.
 func NewSMTPMailer(config Config) (*SMTPMailer, error) {
-	for name, address := range map[string]string{"MAIL_FROM": config.From, "MAIL_TO": config.To} {
-		if _, err := netmail.ParseAddress(address); err != nil {
-			return nil, fmt.Errorf("%s must be an email address: %w", name, err)
-		}
-	}
 	tlsOption, isKnown := map[string]mail.Option{
 		"starttls": mail.WithTLSPolicy(mail.TLSMandatory),
 		"implicit": mail.WithSSL(),
 		"none":     mail.WithTLSPolicy(mail.NoTLS),
 	}[config.TLS]
-	if !isKnown {
-		return nil, errors.New("SMTP_TLS must be starttls, implicit or none")
+	if err := errors.Join(
+		validateAddress("MAIL_FROM", config.From),
+		validateAddress("MAIL_TO", config.To),
+		lo.Validate(isKnown, "SMTP_TLS must be starttls, implicit or none"),
+	); err != nil {
+		return nil, err
 	}
 	options := []mail.Option{tlsOption, mail.WithPort(config.Port)}
 	if config.Username != "" {
@@ -63,6 +63,13 @@ func NewSMTPMailer(config Config) (*SMTPMailer, error) {
 		return nil, fmt.Errorf("configure SMTP_HOST and SMTP_PORT: %w", err)
 	}
 	return &SMTPMailer{client: client, config: config}, nil
+}
+
+func validateAddress(variableName, address string) error {
+	if _, err := netmail.ParseAddress(address); err != nil {
+		return fmt.Errorf("%s must be an email address: %w", variableName, err)
+	}
+	return nil
 }
 
 // Send implements Mailer.

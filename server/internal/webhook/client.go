@@ -13,6 +13,7 @@ import (
 	"strconv"
 	"time"
 
+	"github.com/samber/lo"
 	standardwebhooks "github.com/standard-webhooks/standard-webhooks/libraries/go"
 )
 
@@ -36,15 +37,17 @@ type Client struct {
 	httpClient *http.Client
 }
 
-// NewClient validates config and returns its client.
+// NewClient validates config and returns its client. Each line of the error starts with URL or SECRET.
 func NewClient(config Config) (*Client, error) {
 	baseURL, err := url.Parse(config.URL)
-	if err != nil || baseURL.Host == "" || (baseURL.Scheme != "http" && baseURL.Scheme != "https") {
-		return nil, errors.New("URL must be an absolute http or https URL")
-	}
+	isURLValid := err == nil && baseURL.Host != "" && (baseURL.Scheme == "http" || baseURL.Scheme == "https")
 	signer, err := standardwebhooks.NewWebhook(config.Secret)
-	if err != nil || config.Secret == "" {
-		return nil, errors.New("SECRET must be a non-empty base64 value")
+	isSecretValid := err == nil && config.Secret != ""
+	if err := errors.Join(
+		lo.Validate(isURLValid, "URL must be an absolute http or https URL"),
+		lo.Validate(isSecretValid, "SECRET must be a non-empty base64 value"),
+	); err != nil {
+		return nil, err
 	}
 	return &Client{baseURL: baseURL, signer: signer, httpClient: &http.Client{Timeout: requestTimeout}}, nil
 }
