@@ -77,7 +77,7 @@ func (s *seeder) createOrder(ctx context.Context, sample orderSample, dishes []m
 		}
 		cart.Mode, cart.AddressID = model.ModeDelivery, &addressID
 	}
-	placed, err := s.Services.Orders.Place(ctx, customer, cart)
+	placed, err := s.Services.Orders.PlaceOrder(ctx, customer, cart)
 	if err != nil {
 		return err
 	}
@@ -117,7 +117,7 @@ func (s *seeder) advanceOrder(ctx context.Context, orderID uuid.UUID, sample ord
 	for _, status := range statuses[:slices.Index(statuses, sample.status)+1] {
 		if status == model.OrderDelivering && sample.hasRider {
 			actor = s.rider
-			if _, err := orders.Claim(ctx, actor, orderID); err != nil {
+			if _, err := orders.ClaimOrder(ctx, actor, orderID); err != nil {
 				return err
 			}
 		}

@@ -6,15 +6,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/model"
 	"zhenhao/server/internal/realtime"
 	"zhenhao/server/internal/terms"
 )
-
-// lockForUpdate excludes other updates of a row without blocking inserts that reference it.
-var lockForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Account is a user as shown to that user.
 type Account struct {

@@ -19,32 +19,6 @@ const GracePeriodDays = 15
 
 const gracePeriod = GracePeriodDays * 24 * time.Hour
 
-// OpenOrder is an unfinished order that a deletion request would affect.
-type OpenOrder struct {
-	ID        uuid.UUID
-	StoreName string
-	TotalFen  int64
-	// Party is customer, merchant or rider.
-	Party string
-	// Effect is what order.CancelForDeletedUser would do: cancel, returnToStore or proceed.
-	Effect    string
-	CreatedAt time.Time
-}
-
-// ListOpenOrders returns the unfinished orders in which userID has a part, oldest first.
-func (s *Service) ListOpenOrders(ctx context.Context, userID uuid.UUID) ([]OpenOrder, error) {
-	var openOrders []OpenOrder
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT id, store_name, total_fen, created_at,
-			CASE WHEN merchant_id = @user THEN 'merchant' WHEN user_id = @user THEN 'customer' ELSE 'rider' END AS party,
-			CASE WHEN merchant_id = @user OR (user_id = @user AND status = 'pending') THEN 'cancel'
-				WHEN rider_id = @user THEN 'returnToStore' ELSE 'proceed' END AS effect
-		FROM orders
-		WHERE finished_at IS NULL AND (user_id = @user OR merchant_id = @user OR rider_id = @user)
-		ORDER BY created_at, id`, map[string]any{"user": userID}).Find(&openOrders).Error
-	return openOrders, err
-}
-
 // RequestDeletion hides the account at once, ends its sessions, settles its open orders and returns the time of the purge.
 // The visibility scope hides the account's content, so no content row changes until the purge.
 func (s *Service) RequestDeletion(ctx context.Context, viewer model.Viewer) (time.Time, error) {

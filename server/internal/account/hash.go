@@ -4,12 +4,10 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
-	"net/netip"
 	"strings"
-)
 
-// ipv6SubscriberPrefixBits is the prefix that one IPv6 subscriber controls entirely.
-const ipv6SubscriberPrefixBits = 64
+	"zhenhao/server/internal/quota"
+)
 
 // hashValues returns a keyed hash. An unkeyed hash of a phone number or a code could be reversed by enumeration.
 func (s *Service) hashValues(values ...string) string {
@@ -25,8 +23,5 @@ func (s *Service) hashCode(purpose codePurpose, phone, code string) string {
 }
 
 func (s *Service) hashClientIP(clientIP string) string {
-	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
-		clientIP = netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
-	}
-	return s.hashValues("ip", clientIP)
+	return s.hashValues("ip", quota.GetSubscriberNetwork(clientIP))
 }

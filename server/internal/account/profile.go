@@ -80,7 +80,7 @@ func setPublicProfile(tx *gorm.DB, userID uuid.UUID, nickname string, avatarURL 
 	if err != nil {
 		return fmt.Errorf("update profile of user %s: %w", userID, err)
 	}
-	if err := setAvatarReference(tx, userID, model.TargetUser, userID, avatarURL); err != nil {
+	if err := media.SetOptionalReference(tx, userID, model.TargetUser, userID, avatarField, avatarURL); err != nil {
 		return err
 	}
 	return publishAccountChange(tx, userID)
@@ -95,10 +95,10 @@ func saveProfileChange(tx *gorm.DB, change model.ProfileChange) error {
 	if err := tx.Clauses(upsert, clause.Returning{}).Create(&change).Error; err != nil {
 		return fmt.Errorf("save profile change: %w", err)
 	}
-	if err := setAvatarReference(tx, change.OwnerID, model.TargetProfile, change.ID, change.AvatarURL); err != nil {
+	if err := media.SetOptionalReference(tx, change.OwnerID, model.TargetProfile, change.ID, avatarField, change.AvatarURL); err != nil {
 		return err
 	}
-	return publishQueueChange(tx, change.ID)
+	return realtime.PublishToModerators(tx, change.ID)
 }
 
 func deleteProfileChange(tx *gorm.DB, userID uuid.UUID) error {
@@ -110,19 +110,7 @@ func deleteProfileChange(tx *gorm.DB, userID uuid.UUID) error {
 	if err := media.DeleteReferences(tx, model.TargetProfile, change.ID); err != nil {
 		return err
 	}
-	return publishQueueChange(tx, change.ID)
-}
-
-func setAvatarReference(tx *gorm.DB, ownerID uuid.UUID, targetType model.TargetType, targetID uuid.UUID, avatarURL *string) error {
-	var urls []string
-	if avatarURL != nil {
-		urls = []string{*avatarURL}
-	}
-	return media.SetReferences(tx, ownerID, targetType, targetID, avatarField, urls)
-}
-
-func publishQueueChange(tx *gorm.DB, id uuid.UUID) error {
-	return realtime.Publish(tx, realtime.Event{Topic: realtime.TopicModeration, ID: id}, realtime.Audience{Role: model.RoleModerator})
+	return realtime.PublishToModerators(tx, change.ID)
 }
 
 // isControlCharacter also matches the characters that reverse the direction of the surrounding text.

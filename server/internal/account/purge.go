@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/audit"
+	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/jobs"
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
@@ -24,7 +25,7 @@ func (s *Service) purgeUser(ctx context.Context, userID uuid.UUID) error {
 	now := s.Clock.Now()
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		var user model.User
-		result := tx.Clauses(lockForUpdate).Find(&user, "id = ? AND deletion_requested_at <= ?", userID, now.Add(-gracePeriod))
+		result := tx.Clauses(database.ForNoKeyUpdate).Find(&user, "id = ? AND deletion_requested_at <= ?", userID, now.Add(-gracePeriod))
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/model"
 )
@@ -69,7 +70,7 @@ func (s *Service) SignIn(ctx context.Context, typedPhone, typedCode string) (Sig
 // findOrCreateUser locks an existing user, so that a sign-in and a purge cannot interleave.
 func (s *Service) findOrCreateUser(tx *gorm.DB, phone string, now time.Time) (model.User, error) {
 	var user model.User
-	err := tx.Clauses(lockForUpdate).Take(&user, "phone = ?", phone).Error
+	err := tx.Clauses(database.ForNoKeyUpdate).Take(&user, "phone = ?", phone).Error
 	if !errors.Is(err, gorm.ErrRecordNotFound) {
 		return user, err
 	}

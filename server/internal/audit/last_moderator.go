@@ -6,9 +6,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/apperror"
+	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/locale"
 	"zhenhao/server/internal/model"
 )
@@ -22,7 +22,7 @@ var errLastModerator = apperror.Conflict("last_moderator", locale.Text{
 // It locks every moderator until tx ends, so that two who leave together cannot both succeed.
 func RequireRemainingModerator(tx *gorm.DB, leavingUserID uuid.UUID) error {
 	var moderatorIDs []uuid.UUID
-	err := tx.Model(&model.User{}).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+	err := tx.Model(&model.User{}).Clauses(database.ForNoKeyUpdate).
 		Where(activeModeratorCondition).Order("id").Pluck("id", &moderatorIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock moderators: %w", err)

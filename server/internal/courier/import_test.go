@@ -119,7 +119,7 @@ func TestImportConvertsTheStatedDatum(t *testing.T) {
 	for datum, coordinates := range map[string]string{"gcj02": "30.860458,120.255124", "bd09": "30.866715,120.261576"} {
 		point := previewFile(moderator, "?datum="+datum, header+"顺丰,快递,利济路,,,"+coordinates).Rows[0].Point
 
-		assert.Less(t, geo.DistanceMeters(expected, geo.Point{Lat: point.Lat, Lng: point.Lng}), 1.0, datum)
+		assert.Less(t, geo.MeasureDistanceMeters(expected, geo.Point{Lat: point.Lat, Lng: point.Lng}), 1.0, datum)
 	}
 }
 

@@ -46,7 +46,7 @@ func (s *Service) cleanPoint(validator *input.Validator, point PointInput) Point
 }
 
 func (s *Service) isNearTown(position geo.Point) bool {
-	distanceKM := geo.DistanceMeters(geo.Point{Lat: s.Town.Lat, Lng: s.Town.Lng}, position) / 1000
+	distanceKM := geo.MeasureDistanceMeters(geo.Point{Lat: s.Town.Lat, Lng: s.Town.Lng}, position) / 1000
 	// The haversine formula is periodic, so an angle that is out of range could appear near.
 	return math.Abs(position.Lat) <= 90 && math.Abs(position.Lng) <= 180 && distanceKM <= float64(s.config.MaxDistanceKM)
 }

@@ -110,5 +110,5 @@ func loadItem(db *gorm.DB, id uuid.UUID) (model.MenuItem, error) {
 }
 
 func setItemImage(tx *gorm.DB, owner model.Viewer, item model.MenuItem) error {
-	return media.SetReferences(tx, owner.ID, model.TargetMenuItem, item.ID, "imageUrl", listURLs(item.ImageURL))
+	return media.SetOptionalReference(tx, owner.ID, model.TargetMenuItem, item.ID, "imageUrl", item.ImageURL)
 }

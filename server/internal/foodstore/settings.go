@@ -5,9 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/idempotency"
@@ -89,7 +87,7 @@ func (s *Service) editStore(
 // lockOwnStore serialises all edits of a store and its menu.
 func lockOwnStore(tx *gorm.DB, viewer model.Viewer, id uuid.UUID) (model.Store, error) {
 	var store model.Store
-	if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&store, "id = ?", id).Error; err != nil {
+	if err := tx.Clauses(database.ForNoKeyUpdate).Take(&store, "id = ?", id).Error; err != nil {
 		return model.Store{}, database.ReplaceNotFound(err, errStoreNotFound)
 	}
 	if store.OwnerID != viewer.ID {
@@ -99,14 +97,10 @@ func lockOwnStore(tx *gorm.DB, viewer model.Viewer, id uuid.UUID) (model.Store, 
 }
 
 func setStoreImages(tx *gorm.DB, store model.Store) error {
-	if err := media.SetReferences(tx, store.OwnerID, model.TargetStore, store.ID, "imageUrl", listURLs(store.ImageURL)); err != nil {
+	if err := media.SetOptionalReference(tx, store.OwnerID, model.TargetStore, store.ID, "imageUrl", store.ImageURL); err != nil {
 		return err
 	}
-	return media.SetReferences(tx, store.OwnerID, model.TargetStore, store.ID, "licenseImageUrl", listURLs(store.LicenseImageURL))
-}
-
-func listURLs(url *string) []string {
-	return lo.Compact([]string{lo.FromPtr(url)})
+	return media.SetOptionalReference(tx, store.OwnerID, model.TargetStore, store.ID, "licenseImageUrl", store.LicenseImageURL)
 }
 
 // publishStoreChange keeps the owner's other devices current.

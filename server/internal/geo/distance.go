@@ -12,8 +12,8 @@ type Point struct {
 	Lng float64
 }
 
-// DistanceMeters returns the great-circle distance by the haversine formula.
-func DistanceMeters(from, to Point) float64 {
+// MeasureDistanceMeters returns the great-circle distance by the haversine formula.
+func MeasureDistanceMeters(from, to Point) float64 {
 	latSine := math.Sin(toRadians(to.Lat-from.Lat) / 2)
 	lngSine := math.Sin(toRadians(to.Lng-from.Lng) / 2)
 	haversine := latSine*latSine + math.Cos(toRadians(from.Lat))*math.Cos(toRadians(to.Lat))*lngSine*lngSine

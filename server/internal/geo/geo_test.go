@@ -9,11 +9,11 @@ import (
 )
 
 // The figure is from the documentation of the Python package "haversine".
-func TestDistanceMetersMatchesPublishedLyonParisDistance(t *testing.T) {
+func TestDistanceMatchesPublishedLyonParisDistance(t *testing.T) {
 	lyon := geo.Point{Lat: 45.7597, Lng: 4.8422}
 	paris := geo.Point{Lat: 48.8567, Lng: 2.3508}
 
-	assert.InDelta(t, 392_217.26, geo.DistanceMeters(lyon, paris), 0.1)
+	assert.InDelta(t, 392_217.26, geo.MeasureDistanceMeters(lyon, paris), 0.1)
 }
 
 // The inputs are the output of gcoord, which the app uses, so both sides agree.
@@ -35,7 +35,7 @@ func TestConvertToWGS84InvertsGcoord(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			actual := geo.ConvertToWGS84(testCase.input, testCase.datum)
 
-			assert.Less(t, geo.DistanceMeters(testCase.expected, actual), 0.2)
+			assert.Less(t, geo.MeasureDistanceMeters(testCase.expected, actual), 0.2)
 		})
 	}
 }

@@ -8,6 +8,7 @@ import (
 
 	"zhenhao/server/internal/account"
 	"zhenhao/server/internal/openapi"
+	"zhenhao/server/internal/order"
 	"zhenhao/server/internal/terms"
 )
 
@@ -93,8 +94,8 @@ func (s *Server) ExportAccountData(
 func (s *Server) GetDeletionPreview(
 	ctx context.Context, _ openapi.GetDeletionPreviewRequestObject,
 ) (openapi.GetDeletionPreviewResponseObject, error) {
-	openOrders, err := s.Accounts.ListOpenOrders(ctx, getViewer(ctx).ID)
-	items := lo.Map(openOrders, func(open account.OpenOrder, _ int) openapi.DeletionOpenOrder {
+	openOrders, err := s.Orders.PreviewAccountDeletion(ctx, getViewer(ctx).ID)
+	items := lo.Map(openOrders, func(open order.DeletionPreview, _ int) openapi.DeletionOpenOrder {
 		return openapi.DeletionOpenOrder{
 			ID:        open.ID,
 			StoreName: open.StoreName,

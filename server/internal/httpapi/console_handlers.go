@@ -11,7 +11,7 @@ import (
 
 // ListMerchantOrders implements openapi.StrictServerInterface.
 func (s *Server) ListMerchantOrders(ctx context.Context, request openapi.ListMerchantOrdersRequestObject) (openapi.ListMerchantOrdersResponseObject, error) {
-	page, err := s.Orders.ListForMerchant(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
+	page, err := s.Orders.ListMerchantOrders(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}
@@ -20,7 +20,7 @@ func (s *Server) ListMerchantOrders(ctx context.Context, request openapi.ListMer
 
 // ListRiderOrders implements openapi.StrictServerInterface.
 func (s *Server) ListRiderOrders(ctx context.Context, request openapi.ListRiderOrdersRequestObject) (openapi.ListRiderOrdersResponseObject, error) {
-	page, err := s.Orders.ListForRider(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
+	page, err := s.Orders.ListRiderOrders(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}

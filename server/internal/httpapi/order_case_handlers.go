@@ -8,7 +8,7 @@ import (
 
 // EscalateOrder implements openapi.StrictServerInterface.
 func (s *Server) EscalateOrder(ctx context.Context, request openapi.EscalateOrderRequestObject) (openapi.EscalateOrderResponseObject, error) {
-	view, err := s.Orders.Escalate(ctx, getViewer(ctx), request.ID)
+	view, err := s.Orders.EscalateOrder(ctx, getViewer(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}

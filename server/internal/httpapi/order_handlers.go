@@ -19,7 +19,7 @@ func (s *Server) QuoteOrder(ctx context.Context, request openapi.QuoteOrderReque
 
 // CreateOrder implements openapi.StrictServerInterface.
 func (s *Server) CreateOrder(ctx context.Context, request openapi.CreateOrderRequestObject) (openapi.CreateOrderResponseObject, error) {
-	view, err := s.Orders.Place(ctx, getViewer(ctx), convertOrderInput(request.Body))
+	view, err := s.Orders.PlaceOrder(ctx, getViewer(ctx), convertOrderInput(request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -28,7 +28,7 @@ func (s *Server) CreateOrder(ctx context.Context, request openapi.CreateOrderReq
 
 // ListMyOrders implements openapi.StrictServerInterface.
 func (s *Server) ListMyOrders(ctx context.Context, request openapi.ListMyOrdersRequestObject) (openapi.ListMyOrdersResponseObject, error) {
-	page, err := s.Orders.ListForCustomer(ctx, getViewer(ctx), request.Params.Cursor)
+	page, err := s.Orders.ListCustomerOrders(ctx, getViewer(ctx), request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}
@@ -37,7 +37,7 @@ func (s *Server) ListMyOrders(ctx context.Context, request openapi.ListMyOrdersR
 
 // GetOrder implements openapi.StrictServerInterface.
 func (s *Server) GetOrder(ctx context.Context, request openapi.GetOrderRequestObject) (openapi.GetOrderResponseObject, error) {
-	view, err := s.Orders.Get(ctx, getViewer(ctx), request.ID)
+	view, err := s.Orders.GetOrder(ctx, getViewer(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}
@@ -55,7 +55,7 @@ func (s *Server) UpdateOrderStatus(ctx context.Context, request openapi.UpdateOr
 
 // ClaimOrder implements openapi.StrictServerInterface.
 func (s *Server) ClaimOrder(ctx context.Context, request openapi.ClaimOrderRequestObject) (openapi.ClaimOrderResponseObject, error) {
-	view, err := s.Orders.Claim(ctx, getViewer(ctx), request.ID)
+	view, err := s.Orders.ClaimOrder(ctx, getViewer(ctx), request.ID)
 	if err != nil {
 		return nil, err
 	}

@@ -20,7 +20,6 @@ const (
 	attemptTimeout = 45 * time.Second
 	attemptLease   = time.Minute
 	minRetryDelay  = 10 * time.Second
-	maxRetryDelay  = time.Hour
 )
 
 // Executor moves job rows through their states: due, leased, then deleted or due again.
@@ -82,7 +81,7 @@ func (e *Executor) runJob(ctx context.Context, due job) error {
 		return claim.Error
 	}
 	if err := e.callHandler(ctx, due); err != nil {
-		retryAt := e.Clock.Now().Add(getRetryDelay(due.AttemptCount))
+		retryAt := e.Clock.Now().Add(GetRetryDelay(minRetryDelay, due.AttemptCount))
 		return errors.Join(
 			fmt.Errorf("job %s for subject %s, attempt %d: %w", due.Kind, due.SubjectID, due.AttemptCount+1, err),
 			db.Exec(`UPDATE jobs SET run_at = ? WHERE id = ?`, retryAt, due.ID).Error)
@@ -101,12 +100,6 @@ func (e *Executor) callHandler(ctx context.Context, due job) error {
 	ctx, cancel := context.WithTimeout(ctx, attemptTimeout)
 	defer cancel()
 	return handler(ctx, due.SubjectID)
-}
-
-// getRetryDelay doubles the delay with each earlier failure, up to maxRetryDelay.
-func getRetryDelay(earlierAttemptCount int) time.Duration {
-	const maxDoublingCount = 10
-	return min(minRetryDelay<<min(earlierAttemptCount, maxDoublingCount), maxRetryDelay)
 }
 
 // CountRetryingJobs returns the number of unfinished jobs that have been attempted more than once.

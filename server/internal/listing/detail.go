@@ -65,16 +65,9 @@ func (s *Service) ListOwnListings(
 	return page, counts, err
 }
 
-// ScopeReadable matches the listings that viewer may open: public ones, and their own in any state.
-func ScopeReadable(viewer model.Viewer) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		return db.Where("listings.owner_id = ? OR (?)", viewer.ID, model.BuildPublicCondition(table, viewer))
-	}
-}
-
 func (s *Service) findDetail(ctx context.Context, viewer model.Viewer, id uuid.UUID) (Detail, error) {
 	var detail Detail
-	result := selectDetails(s.DB.WithContext(ctx), viewer).Scopes(ScopeReadable(viewer)).Where("listings.id = ?", id).Find(&detail)
+	result := selectDetails(s.DB.WithContext(ctx), viewer).Scopes(model.ScopeReadable(table, viewer)).Where("listings.id = ?", id).Find(&detail)
 	if result.Error == nil && result.RowsAffected == 0 {
 		return Detail{}, ErrNotFound
 	}

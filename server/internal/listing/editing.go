@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/idempotency"
@@ -39,7 +38,7 @@ func (s *Service) CreateListing(ctx context.Context, viewer model.Viewer, submit
 				return err
 			}
 		}
-		return PublishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Detail{}, err
@@ -77,7 +76,7 @@ func (s *Service) UpdateListing(
 		if err := setImageReferences(tx, edited); err != nil {
 			return err
 		}
-		return PublishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 }
 
@@ -94,7 +93,7 @@ func (s *Service) DeleteListing(ctx context.Context, viewer model.Viewer, id uui
 		if err := media.DeleteReferences(tx, model.TargetListing, id); err != nil {
 			return err
 		}
-		if err := PublishQueueChange(tx, id); err != nil {
+		if err := realtime.PublishToModerators(tx, id); err != nil {
 			return err
 		}
 		return realtime.PublishToUser(tx, realtime.TopicListing, id, viewer.ID)
@@ -127,13 +126,8 @@ func (s *Service) changeListing(
 // LockListing reads a listing, without its search text, and locks the row until tx ends.
 func LockListing(tx *gorm.DB, id uuid.UUID) (model.Listing, error) {
 	var listing model.Listing
-	err := tx.Omit("search_text").Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&listing, "id = ?", id).Error
+	err := tx.Omit("search_text").Clauses(database.ForNoKeyUpdate).Take(&listing, "id = ?", id).Error
 	return listing, database.ReplaceNotFound(err, ErrNotFound)
-}
-
-// PublishQueueChange tells the moderators' apps that the content with id entered or left the queue.
-func PublishQueueChange(tx *gorm.DB, id uuid.UUID) error {
-	return realtime.Publish(tx, realtime.Event{Topic: realtime.TopicModeration, ID: id}, realtime.Audience{Role: model.RoleModerator})
 }
 
 func setImageReferences(tx *gorm.DB, listing model.Listing) error {

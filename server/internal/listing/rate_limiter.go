@@ -1,7 +1,6 @@
 package listing
 
 import (
-	"net/netip"
 	"time"
 
 	lru "github.com/hashicorp/golang-lru/v2"
@@ -9,13 +8,10 @@ import (
 	"golang.org/x/time/rate"
 
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/quota"
 )
 
-const (
-	maxTrackedClientCount = 50_000
-	// subscriberPrefixLength is the size of the IPv6 network that one subscriber controls.
-	subscriberPrefixLength = 64
-)
+const maxTrackedClientCount = 50_000
 
 // rateLimiter keeps a token bucket per client in memory, so that reading a listing writes nothing to the database.
 type rateLimiter struct {
@@ -51,8 +47,5 @@ func getClientKey(viewer model.Viewer, clientIP string) string {
 	if !viewer.IsGuest() {
 		return viewer.ID.String()
 	}
-	if address, err := netip.ParseAddr(clientIP); err == nil && address.Unmap().Is6() {
-		return netip.PrefixFrom(address, subscriberPrefixLength).Masked().String()
-	}
-	return clientIP
+	return quota.GetSubscriberNetwork(clientIP)
 }

@@ -38,6 +38,15 @@ func SetReferences(tx *gorm.DB, ownerID uuid.UUID, targetType model.TargetType, 
 	return tx.Create(&references).Error
 }
 
+// SetOptionalReference is SetReferences for a field that holds one image or, if url is nil, none.
+func SetOptionalReference(tx *gorm.DB, ownerID uuid.UUID, targetType model.TargetType, targetID uuid.UUID, field string, url *string) error {
+	var urls []string
+	if url != nil {
+		urls = []string{*url}
+	}
+	return SetReferences(tx, ownerID, targetType, targetID, field, urls)
+}
+
 // DeleteReferences releases the images of every field of a target.
 func DeleteReferences(tx *gorm.DB, targetType model.TargetType, targetID uuid.UUID) error {
 	return tx.Where("target_type = ? AND target_id = ?", targetType, targetID).Delete(&model.MediaReference{}).Error

@@ -28,9 +28,14 @@ const excerptLength = 40
 
 // GetExcerpt returns the title, or else the start of the text.
 func (s ContentSnapshot) GetExcerpt() string {
-	characters := []rune(lo.FromPtr(lo.CoalesceOrEmpty(s.Title, s.Text)))
+	return BuildExcerpt(lo.FromPtr(lo.CoalesceOrEmpty(s.Title, s.Text)))
+}
+
+// BuildExcerpt returns the start of text, for a notification or an audit entry.
+func BuildExcerpt(text string) string {
+	characters := []rune(text)
 	if len(characters) <= excerptLength {
-		return string(characters)
+		return text
 	}
 	return string(characters[:excerptLength]) + "…"
 }

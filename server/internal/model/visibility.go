@@ -35,3 +35,10 @@ func ScopeVisibleOwner(table string, viewer Viewer) func(*gorm.DB) *gorm.DB {
 func ScopePublic(table string, viewer Viewer) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB { return db.Where(BuildPublicCondition(table, viewer)) }
 }
+
+// ScopeReadable matches the rows of a moderated table that viewer may open: public ones, and their own in any state.
+func ScopeReadable(table string, viewer Viewer) func(*gorm.DB) *gorm.DB {
+	return func(db *gorm.DB) *gorm.DB {
+		return db.Where("("+table+".owner_id = ? OR (?))", viewer.ID, BuildPublicCondition(table, viewer))
+	}
+}

@@ -1,15 +1,12 @@
 package moderation_test
 
 import (
-	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"zhenhao/server/internal/apptest"
 	"zhenhao/server/internal/database"
@@ -169,12 +166,6 @@ func TestQueueOmitsSuspendedAuthors(t *testing.T) {
 func TestQueueRequestRunsFourStatementsIncludingAuthentication(t *testing.T) {
 	f := newFixture(t)
 	f.submitEveryType()
-	var statementCount atomic.Int32
-	countStatement := func(*gorm.DB) { statementCount.Add(1) }
-	require.NoError(t, f.DB.Callback().Query().Register("test:count", countStatement))
-	require.NoError(t, f.DB.Callback().Row().Register("test:count", countStatement))
 
-	f.getQueue("")
-
-	assert.EqualValues(t, 4, statementCount.Load())
+	assert.Equal(t, 4, f.CountQueries(func() { f.getQueue("") }))
 }

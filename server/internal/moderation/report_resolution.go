@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/audit"
+	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
 )
@@ -64,7 +65,7 @@ func (s *Service) ResolveReports(ctx context.Context, moderatorID uuid.UUID, res
 // lockOpenReports returns the oldest open report of the target.
 func (a action) lockOpenReports(resolution Resolution) (model.Report, error) {
 	var reports []model.Report
-	err := a.tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
+	err := a.tx.Clauses(database.ForUpdate).
 		Where("state = 'open' AND target_type = ? AND target_id = ?", resolution.TargetType, resolution.TargetID).
 		Order("created_at, id").Find(&reports).Error
 	switch {

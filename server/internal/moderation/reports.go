@@ -11,6 +11,7 @@ import (
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
 	"zhenhao/server/internal/quota"
+	"zhenhao/server/internal/realtime"
 )
 
 // CreateReport stores a report with a snapshot of the target, which a later edit or deletion does not change.
@@ -56,7 +57,7 @@ func (s *Service) storeReport(tx *gorm.DB, report model.Report) error {
 	if err != nil {
 		return err
 	}
-	return publishModerationChange(tx)
+	return realtime.PublishToModerators(tx, uuid.Nil)
 }
 
 // findPublicTarget ignores blocks, so that a user can report someone whom they have just blocked.

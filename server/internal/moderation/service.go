@@ -13,7 +13,6 @@ import (
 	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/jobs"
 	"zhenhao/server/internal/mailer"
-	"zhenhao/server/internal/model"
 	"zhenhao/server/internal/realtime"
 )
 
@@ -64,17 +63,13 @@ func (s *Service) runAction(ctx context.Context, moderatorID uuid.UUID, perform 
 		if err := perform(action{tx: tx, moderatorID: moderatorID, now: s.Clock.Now()}); err != nil {
 			return err
 		}
-		return publishModerationChange(tx)
+		return realtime.PublishToModerators(tx, uuid.Nil)
 	})
 }
 
 func (a action) recordEntry(entry audit.Entry) error {
 	entry.ModeratorID = a.moderatorID
 	return audit.Record(a.tx, a.now, entry)
-}
-
-func publishModerationChange(tx *gorm.DB) error {
-	return realtime.Publish(tx, realtime.Event{Topic: realtime.TopicModeration}, realtime.Audience{Role: model.RoleModerator})
 }
 
 func cleanReason(reason string) (string, error) {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/account"
 	"zhenhao/server/internal/audit"
@@ -56,7 +55,7 @@ func findTarget(db *gorm.DB, targetType model.TargetType, id uuid.UUID) (model.M
 // It refuses the moderator's own content while another moderator exists.
 func (a action) lockTarget(targetType model.TargetType, id uuid.UUID) (model.ModerationTarget, error) {
 	var lockedIDs []uuid.UUID
-	err := a.tx.Table(targetKinds[targetType].table).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+	err := a.tx.Table(targetKinds[targetType].table).Clauses(database.ForNoKeyUpdate).
 		Where("id = ?", id).Pluck("id", &lockedIDs).Error
 	if err != nil {
 		return model.ModerationTarget{}, fmt.Errorf("lock %s %s: %w", targetType, id, err)

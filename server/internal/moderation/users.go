@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/input"
@@ -71,7 +70,7 @@ func (s *Service) runUserAction(ctx context.Context, moderatorID, userID uuid.UU
 // lockUser returns a user whom nobody else can change until the action commits.
 func (a action) lockUser(id uuid.UUID) (model.User, error) {
 	var user model.User
-	err := a.tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", id).Error
+	err := a.tx.Clauses(database.ForNoKeyUpdate).Take(&user, "id = ?", id).Error
 	return user, database.ReplaceNotFound(err, errUserNotFound)
 }
 

@@ -6,11 +6,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/idempotency"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/realtime"
 )
 
 // Comment is a comment with its author's profile.
@@ -23,7 +23,7 @@ type Comment struct {
 func (s *Service) ListComments(
 	ctx context.Context, viewer model.Viewer, postID uuid.UUID, cursor *string,
 ) (database.Page[Comment], error) {
-	if _, err := postsTable.findContent(s.DB.WithContext(ctx).Scopes(postsTable.scopeReadable(viewer)), postID); err != nil {
+	if _, err := postsTable.findContent(s.DB.WithContext(ctx).Scopes(model.ScopeReadable(postsTable.name, viewer)), postID); err != nil {
 		return database.Page[Comment]{}, err
 	}
 	query := s.selectComments(ctx, viewer).Where("comments.post_id = ?", postID)
@@ -42,7 +42,7 @@ func (s *Service) CreateComment(ctx context.Context, viewer model.Viewer, postID
 	now := s.Clock.Now()
 	id, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, id uuid.UUID) error {
 		// The lock keeps the post from being deleted before the insert.
-		publicPosts := tx.Scopes(model.ScopePublic(postsTable.name, viewer)).Clauses(clause.Locking{Strength: "KEY SHARE"})
+		publicPosts := tx.Scopes(model.ScopePublic(postsTable.name, viewer)).Clauses(database.ForKeyShare)
 		if _, err := postsTable.findContent(publicPosts, postID); err != nil {
 			return err
 		}
@@ -53,7 +53,7 @@ func (s *Service) CreateComment(ctx context.Context, viewer model.Viewer, postID
 		if err := tx.Create(&comment).Error; err != nil {
 			return fmt.Errorf("insert comment on post %s: %w", postID, err)
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Comment{}, err
@@ -78,7 +78,7 @@ func (s *Service) UpdateComment(
 		if err := tx.Model(&model.Comment{}).Where("id = ?", id).Updates(columns).Error; err != nil {
 			return fmt.Errorf("update comment %s: %w", id, err)
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Comment{}, err
@@ -95,7 +95,7 @@ func (s *Service) DeleteComment(ctx context.Context, viewer model.Viewer, id uui
 		if err := tx.Delete(&model.Comment{}, "id = ?", id).Error; err != nil {
 			return fmt.Errorf("delete comment %s: %w", id, err)
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 }
 
@@ -111,5 +111,5 @@ func (s *Service) selectComments(ctx context.Context, viewer model.Viewer) *gorm
 	return s.DB.WithContext(ctx).Table(commentsTable.name).
 		Joins("JOIN users ON users.id = comments.owner_id").
 		Select("comments.*, " + authorColumns).
-		Scopes(commentsTable.scopeReadable(viewer))
+		Scopes(model.ScopeReadable(commentsTable.name, viewer))
 }

@@ -5,11 +5,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/model"
-	"zhenhao/server/internal/realtime"
 )
 
 // A contentTable holds the access rules that posts and comments share.
@@ -23,13 +21,6 @@ var (
 	commentsTable = contentTable{name: "comments", errNotFound: errCommentNotFound}
 )
 
-// scopeReadable matches public rows, and the rows of viewer in any state.
-func (t contentTable) scopeReadable(viewer model.Viewer) func(*gorm.DB) *gorm.DB {
-	return func(db *gorm.DB) *gorm.DB {
-		return db.Where("("+t.name+".owner_id = ? OR (?))", viewer.ID, model.BuildPublicCondition(t.name, viewer))
-	}
-}
-
 // findContent returns the row with id if query matches it.
 func (t contentTable) findContent(query *gorm.DB, id uuid.UUID) (model.Content, error) {
 	var content model.Content
@@ -41,7 +32,7 @@ func (t contentTable) findContent(query *gorm.DB, id uuid.UUID) (model.Content, 
 
 // lockOwnContent locks a row of viewer until tx ends.
 func (t contentTable) lockOwnContent(tx *gorm.DB, viewer model.Viewer, id uuid.UUID) (model.Content, error) {
-	content, err := t.findContent(tx.Scopes(t.scopeReadable(viewer)).Clauses(clause.Locking{Strength: "UPDATE"}), id)
+	content, err := t.findContent(tx.Scopes(model.ScopeReadable(t.name, viewer)).Clauses(database.ForUpdate), id)
 	if err == nil && content.OwnerID != viewer.ID {
 		return model.Content{}, errNotAuthor
 	}
@@ -60,9 +51,4 @@ func (t contentTable) lockEditableContent(tx *gorm.DB, viewer model.Viewer, id u
 		return errVersionConflict
 	}
 	return nil
-}
-
-// publishQueueChange makes the moderators' apps refetch the queue.
-func publishQueueChange(tx *gorm.DB, id uuid.UUID) error {
-	return realtime.Publish(tx, realtime.Event{Topic: realtime.TopicModeration, ID: id}, realtime.Audience{Role: model.RoleModerator})
 }

@@ -26,7 +26,7 @@ func (s *Service) ToggleLike(ctx context.Context, viewer model.Viewer, postID uu
 	now := s.Clock.Now()
 	_, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, _ uuid.UUID) error {
 		// The lock serialises the toggles of one post.
-		publicPosts := tx.Scopes(model.ScopePublic(postsTable.name, viewer)).Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
+		publicPosts := tx.Scopes(model.ScopePublic(postsTable.name, viewer)).Clauses(database.ForNoKeyUpdate)
 		if _, err := postsTable.findContent(publicPosts, postID); err != nil {
 			return err
 		}

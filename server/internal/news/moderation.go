@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/locale"
@@ -50,10 +49,9 @@ func notifyPostAuthor(tx *gorm.DB, commentID uuid.UUID, now time.Time) error {
 	if err := realtime.PublishToUser(tx, realtime.TopicNews, post.ID, post.OwnerID); err != nil {
 		return err
 	}
-	const excerptLength = 40
 	return notification.Send(tx, now, notification.Message{
 		UserID: post.OwnerID, ActorID: comment.OwnerID,
-		Title: messageNewComment, Body: locale.Verbatim(lo.Ellipsis(post.Text, excerptLength)),
+		Title: messageNewComment, Body: locale.Verbatim(model.BuildExcerpt(post.Text)),
 		TargetType: model.TargetNews, TargetID: post.ID,
 	})
 }

@@ -41,7 +41,7 @@ func (s *Service) ListOwnPosts(ctx context.Context, viewer model.Viewer, cursor 
 // GetPost returns a public post, or a post of viewer in any state.
 func (s *Service) GetPost(ctx context.Context, viewer model.Viewer, id uuid.UUID) (Post, error) {
 	var post Post
-	err := s.selectPosts(ctx, viewer).Scopes(postsTable.scopeReadable(viewer)).Take(&post, "news_posts.id = ?", id).Error
+	err := s.selectPosts(ctx, viewer).Scopes(model.ScopeReadable(postsTable.name, viewer)).Take(&post, "news_posts.id = ?", id).Error
 	if err != nil {
 		return Post{}, database.ReplaceNotFound(fmt.Errorf("load post %s: %w", id, err), errPostNotFound)
 	}

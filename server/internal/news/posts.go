@@ -11,6 +11,7 @@ import (
 	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/realtime"
 )
 
 // PostInput is what an author writes.
@@ -37,7 +38,7 @@ func (s *Service) CreatePost(ctx context.Context, viewer model.Viewer, submitted
 		if err := media.SetReferences(tx, viewer.ID, model.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
 			return err
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Post{}, err
@@ -66,7 +67,7 @@ func (s *Service) UpdatePost(
 		if err := media.SetReferences(tx, viewer.ID, model.TargetNews, id, "imageUrls", submitted.ImageURLs); err != nil {
 			return err
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Post{}, err
@@ -86,7 +87,7 @@ func (s *Service) DeletePost(ctx context.Context, viewer model.Viewer, id uuid.U
 		if err := media.DeleteReferences(tx, model.TargetNews, id); err != nil {
 			return err
 		}
-		return publishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 }
 

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/jobs"
@@ -31,14 +32,12 @@ func Send(tx *gorm.DB, now time.Time, message Message) error {
 	row := model.Notification{
 		ID:         model.NewID(),
 		UserID:     message.UserID,
+		ActorID:    lo.EmptyableToPtr(message.ActorID),
 		Title:      model.JSON[locale.Text]{Data: message.Title},
 		Body:       model.JSON[locale.Text]{Data: message.Body},
 		TargetType: message.TargetType,
 		TargetID:   message.TargetID,
 		CreatedAt:  now,
-	}
-	if message.ActorID != uuid.Nil {
-		row.ActorID = &message.ActorID
 	}
 	if err := tx.Create(&row).Error; err != nil {
 		return fmt.Errorf("store notification: %w", err)

@@ -1,31 +1,82 @@
 package order
 
 import (
+	"context"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
 )
 
+// DeletionEffect is what the deletion of a party's account does to an open order.
+type DeletionEffect string
+
+// The deletion effects.
+const (
+	EffectCancel        DeletionEffect = "cancel"
+	EffectReturnToStore DeletionEffect = "returnToStore"
+	EffectProceed       DeletionEffect = "proceed"
+)
+
+// DeletionPreview is an open order with what CancelForDeletedUser would do to it.
+type DeletionPreview struct {
+	model.Order
+	// Party is customer, merchant or rider.
+	Party  string
+	Effect DeletionEffect
+}
+
+// PreviewAccountDeletion returns the open orders in which userID has a part, oldest first.
+func (s *Service) PreviewAccountDeletion(ctx context.Context, userID uuid.UUID) ([]DeletionPreview, error) {
+	var orders []model.Order
+	if err := selectOpenOrdersOfUser(s.DB.WithContext(ctx), userID).Order("created_at, id").Find(&orders).Error; err != nil {
+		return nil, fmt.Errorf("list open orders of user %s: %w", userID, err)
+	}
+	return lo.Map(orders, func(order model.Order, _ int) DeletionPreview {
+		return DeletionPreview{Order: order, Party: getPartyName(&order, userID), Effect: getDeletionEffect(&order, userID)}
+	}), nil
+}
+
 // CancelForDeletedUser cancels the user's pending orders and the open orders of the user's store,
 // with refunds, and returns the orders that the user was delivering to their stores.
 func CancelForDeletedUser(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
-	return changeOpenOrdersOfUser(tx, userID, now, func(c change) error { return c.removeUser(userID) })
+	return changeOpenOrdersOfUser(tx, userID, now, func(c change) error {
+		switch getDeletionEffect(c.order, userID) {
+		case EffectCancel:
+			return c.cancel(model.CancelByAccountDeletion, nil)
+		case EffectReturnToStore:
+			return c.returnToStore()
+		default:
+			return nil
+		}
+	})
 }
 
-func (c change) removeUser(userID uuid.UUID) error {
-	isOwnPendingOrder := isSameUser(c.order.UserID, userID) && c.order.Status == model.OrderPending
+func getDeletionEffect(order *model.Order, userID uuid.UUID) DeletionEffect {
+	isOwnPendingOrder := isSameUser(order.UserID, userID) && order.Status == model.OrderPending
 	switch {
-	case isOwnPendingOrder || isSameUser(c.order.MerchantID, userID):
-		return c.cancel(model.CancelByAccountDeletion, nil)
-	case isSameUser(c.order.RiderID, userID):
-		return c.returnToStore()
+	case isOwnPendingOrder || isSameUser(order.MerchantID, userID):
+		return EffectCancel
+	case isSameUser(order.RiderID, userID):
+		return EffectReturnToStore
 	default:
-		return nil
+		return EffectProceed
+	}
+}
+
+func getPartyName(order *model.Order, userID uuid.UUID) string {
+	switch {
+	case isSameUser(order.MerchantID, userID):
+		return "merchant"
+	case isSameUser(order.UserID, userID):
+		return "customer"
+	default:
+		return "rider"
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/apperror"
@@ -56,7 +57,7 @@ func (s *Service) RequestAfterSale(
 	if err != nil {
 		return View{}, err
 	}
-	return s.Get(ctx, viewer, orderID)
+	return s.GetOrder(ctx, viewer, orderID)
 }
 
 func (c change) openAfterSale(viewer model.Viewer, afterSale *model.AfterSale) error {
@@ -117,10 +118,7 @@ func (c change) applyDecision(decision Decision) (locale.Text, error) {
 		afterSale.State = model.AfterSaleDenied
 		return titleAfterSaleDenied, nil
 	}
-	refundFen := c.order.TotalFen
-	if decision.RefundFen != nil {
-		refundFen = *decision.RefundFen
-	}
+	refundFen := lo.FromPtrOr(decision.RefundFen, c.order.TotalFen)
 	if refundFen < 1 || refundFen > c.order.TotalFen {
 		return locale.Text{}, apperror.Invalid("refundFen", messageRefundAmount.Format(formatFen(c.order.TotalFen)))
 	}

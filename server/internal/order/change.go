@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/model"
@@ -31,7 +30,7 @@ type change struct {
 // changeOrder locks the order, runs modify, saves the result and publishes it to everyone
 // who could see the order before or after.
 func changeOrder(tx *gorm.DB, orderID uuid.UUID, now time.Time, modify func(change) error) (*model.Order, error) {
-	order, err := findOrder(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), orderID)
+	order, err := findOrder(tx.Clauses(database.ForUpdate), orderID)
 	if err != nil {
 		return nil, err
 	}
@@ -45,12 +44,16 @@ func changeOrder(tx *gorm.DB, orderID uuid.UUID, now time.Time, modify func(chan
 	return order, publishOrder(tx, orderID, previous, getAudience(order))
 }
 
-// changeOpenOrdersOfUser runs modify on each open order whose customer, merchant or rider is userID.
+// selectOpenOrdersOfUser matches the open orders whose customer, merchant or rider is userID.
+func selectOpenOrdersOfUser(db *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return db.Model(&model.Order{}).Where("user_id = ? OR merchant_id = ? OR rider_id = ?", userID, userID, userID).
+		Where("finished_at IS NULL")
+}
+
+// changeOpenOrdersOfUser runs modify on each order that selectOpenOrdersOfUser matches.
 func changeOpenOrdersOfUser(tx *gorm.DB, userID uuid.UUID, now time.Time, modify func(change) error) error {
 	var orderIDs []uuid.UUID
-	err := tx.Model(&model.Order{}).Where("user_id = ? OR merchant_id = ? OR rider_id = ?", userID, userID, userID).
-		Where("finished_at IS NULL").Order("id").Pluck("id", &orderIDs).Error
-	if err != nil {
+	if err := selectOpenOrdersOfUser(tx, userID).Order("id").Pluck("id", &orderIDs).Error; err != nil {
 		return fmt.Errorf("list open orders of user %s: %w", userID, err)
 	}
 	for _, orderID := range orderIDs {

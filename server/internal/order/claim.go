@@ -8,8 +8,8 @@ import (
 	"zhenhao/server/internal/model"
 )
 
-// Claim assigns a delivery order to the viewer. Repeating one's own claim succeeds.
-func (s *Service) Claim(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
+// ClaimOrder assigns a delivery order to the viewer. Repeating one's own claim succeeds.
+func (s *Service) ClaimOrder(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
 	order, err := s.runChange(ctx, orderID, func(c change) error {
 		if isSameUser(c.order.RiderID, viewer.ID) && hasRiderBeforePickup(c.order) {
 			return nil

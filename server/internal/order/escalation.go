@@ -4,13 +4,14 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"zhenhao/server/internal/audit"
 	"zhenhao/server/internal/model"
 )
 
-// Escalate sends an overdue order to the moderators.
-func (s *Service) Escalate(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
+// EscalateOrder sends an overdue order to the moderators.
+func (s *Service) EscalateOrder(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
 	return s.runAction(ctx, viewer, orderID, []Action{ActionEscalate}, func(c change, _ Action) error {
 		c.order.EscalatedAt = &c.now
 		return c.notifyStore(titleEscalated)
@@ -33,18 +34,13 @@ func (c change) recordModeration(viewer model.Viewer, action model.AuditAction, 
 	if err := audit.RequireImpartial(c.tx, viewer.ID, getPartyIDs(c.order)...); err != nil {
 		return err
 	}
-	entry := audit.Entry{
+	return audit.Record(c.tx, c.now, audit.Entry{
 		ModeratorID: viewer.ID,
 		Action:      action,
+		SubjectID:   lo.FromPtr(c.order.UserID),
 		TargetType:  model.TargetOrder,
 		TargetID:    c.order.ID,
-		Summary:     c.order.StoreName + " #" + formatPickupNumber(c.order),
-	}
-	if c.order.UserID != nil {
-		entry.SubjectID = *c.order.UserID
-	}
-	if reason != nil {
-		entry.Reason = *reason
-	}
-	return audit.Record(c.tx, c.now, entry)
+		Summary:     formatOrderLabel(c.order),
+		Reason:      lo.FromPtr(reason),
+	})
 }

@@ -25,8 +25,8 @@ const (
 	FilterFinished      Filter = "finished"
 )
 
-// ListForCustomer returns the viewer's own orders, newest first.
-func (s *Service) ListForCustomer(ctx context.Context, viewer model.Viewer, cursor *string) (database.Page[View], error) {
+// ListCustomerOrders returns the viewer's own orders, newest first.
+func (s *Service) ListCustomerOrders(ctx context.Context, viewer model.Viewer, cursor *string) (database.Page[View], error) {
 	page, err := database.FindPage(s.selectOrders(ctx).Where("user_id = ?", viewer.ID),
 		database.Order{TimeColumn: "orders.created_at", IDColumn: "orders.id"}, cursor,
 		func(order model.Order) database.Cursor { return database.Cursor{Time: order.CreatedAt, ID: order.ID} })
@@ -36,8 +36,8 @@ func (s *Service) ListForCustomer(ctx context.Context, viewer model.Viewer, curs
 	return s.buildPage(ctx, viewer, page)
 }
 
-// ListForMerchant returns orders that have reached the viewer's store.
-func (s *Service) ListForMerchant(ctx context.Context, viewer model.Viewer, filter Filter, cursor *string) (database.Page[View], error) {
+// ListMerchantOrders returns orders that have reached the viewer's store.
+func (s *Service) ListMerchantOrders(ctx context.Context, viewer model.Viewer, filter Filter, cursor *string) (database.Page[View], error) {
 	query := s.selectOrders(ctx).Where("merchant_id = ? AND received_at IS NOT NULL", viewer.ID)
 	switch filter {
 	case FilterOpen:
@@ -49,8 +49,8 @@ func (s *Service) ListForMerchant(ctx context.Context, viewer model.Viewer, filt
 	}
 }
 
-// ListForRider returns orders that the viewer can claim or has claimed.
-func (s *Service) ListForRider(ctx context.Context, viewer model.Viewer, filter Filter, cursor *string) (database.Page[View], error) {
+// ListRiderOrders returns orders that the viewer can claim or has claimed.
+func (s *Service) ListRiderOrders(ctx context.Context, viewer model.Viewer, filter Filter, cursor *string) (database.Page[View], error) {
 	query := s.selectOrders(ctx)
 	switch filter {
 	case FilterAvailable:

@@ -1,8 +1,6 @@
 package order
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
 
 	"zhenhao/server/internal/locale"
@@ -64,12 +62,4 @@ func (c change) notifyUser(userID *uuid.UUID, targetType model.TargetType, title
 		TargetType: targetType,
 		TargetID:   c.order.ID,
 	})
-}
-
-func formatPickupNumber(order *model.Order) string {
-	return fmt.Sprintf("%03d", order.PickupNumber)
-}
-
-func formatFen(fen int64) string {
-	return fmt.Sprintf("¥%d.%02d", fen/100, fen%100)
 }

@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"zhenhao/server/internal/model"
 )
@@ -58,11 +59,5 @@ func getPartyIDs(order *model.Order) []uuid.UUID {
 }
 
 func collectIDs(optionalIDs ...*uuid.UUID) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, id := range optionalIDs {
-		if id != nil && !slices.Contains(ids, *id) {
-			ids = append(ids, *id)
-		}
-	}
-	return ids
+	return lo.Uniq(lo.FromSlicePtr(lo.Compact(optionalIDs)))
 }

@@ -35,7 +35,7 @@ func (s *Service) StartPayment(ctx context.Context, viewer model.Viewer, orderID
 		PaymentID:   attempt.ID,
 		OrderID:     orderID,
 		AmountFen:   attempt.AmountFen,
-		Description: order.StoreName + " #" + formatPickupNumber(order),
+		Description: formatOrderLabel(order),
 		ExpiresAt:   order.CreatedAt.Add(paymentTimeout),
 	})
 	if err != nil {

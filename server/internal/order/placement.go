@@ -14,8 +14,8 @@ import (
 	"zhenhao/server/internal/model"
 )
 
-// Place prices the cart and stores it as a pending order.
-func (s *Service) Place(ctx context.Context, viewer model.Viewer, cart Cart) (View, error) {
+// PlaceOrder prices the cart and stores it as a pending order.
+func (s *Service) PlaceOrder(ctx context.Context, viewer model.Viewer, cart Cart) (View, error) {
 	cart, err := cleanCart(cart)
 	if err != nil {
 		return View{}, err
@@ -36,7 +36,7 @@ func (s *Service) Place(ctx context.Context, viewer model.Viewer, cart Cart) (Vi
 		return View{}, err
 	}
 	if isRepeatedRequest := order == nil; isRepeatedRequest {
-		return s.Get(ctx, viewer, orderID)
+		return s.GetOrder(ctx, viewer, orderID)
 	}
 	return s.buildView(ctx, viewer, order)
 }

@@ -69,10 +69,7 @@ func (s *Service) buildQuote(db *gorm.DB, viewer model.Viewer, cart Cart) (Quote
 }
 
 func (q *Quote) loadItems(db *gorm.DB, lines []Line) error {
-	itemIDs := make([]uuid.UUID, len(lines))
-	for index, line := range lines {
-		itemIDs[index] = line.ItemID
-	}
+	itemIDs := lo.Map(lines, func(line Line, _ int) uuid.UUID { return line.ItemID })
 	var rows []model.MenuItem
 	if err := db.Find(&rows, "id IN ?", itemIDs).Error; err != nil {
 		return fmt.Errorf("find menu items: %w", err)
@@ -112,7 +109,7 @@ func (q *Quote) measureDistance() (meters float64, ok bool) {
 	if q.address == nil || q.address.Lat == nil || q.Store.Lat == nil {
 		return 0, false
 	}
-	return geo.DistanceMeters(geo.Point{Lat: *q.Store.Lat, Lng: *q.Store.Lng}, geo.Point{Lat: *q.address.Lat, Lng: *q.address.Lng}), true
+	return geo.MeasureDistanceMeters(geo.Point{Lat: *q.Store.Lat, Lng: *q.Store.Lng}, geo.Point{Lat: *q.address.Lat, Lng: *q.address.Lng}), true
 }
 
 func (q *Quote) getRoundedDistance() *int {

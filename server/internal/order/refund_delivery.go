@@ -18,7 +18,6 @@ const (
 	confirmationTimeout = 24 * time.Hour
 
 	minRefundRetryDelay = time.Minute
-	maxRefundRetryDelay = time.Hour
 )
 
 var (
@@ -78,7 +77,7 @@ func (s *Service) recordRefundResult(ctx context.Context, refund model.Refund, i
 			return c.completeRefund(refund, model.RefundSucceeded)
 		}
 		if failure == nil {
-			return jobs.Schedule(c.tx, refundJob, refund.ID, c.now.Add(maxRefundRetryDelay))
+			return jobs.Schedule(c.tx, refundJob, refund.ID, c.now.Add(jobs.MaxRetryDelay))
 		}
 		s.Logger.WarnContext(ctx, "refund attempt failed", "refund_id", refund.ID, "error", failure)
 		return c.recordRefundFailure(refund, failure)
@@ -86,8 +85,7 @@ func (s *Service) recordRefundResult(ctx context.Context, refund model.Refund, i
 }
 
 func (c change) recordRefundFailure(refund *model.Refund, failure error) error {
-	const maxDoublingCount = 10
-	retryDelay := min(minRefundRetryDelay<<min(refund.AttemptCount, maxDoublingCount), maxRefundRetryDelay)
+	retryDelay := jobs.GetRetryDelay(minRefundRetryDelay, refund.AttemptCount)
 	refund.AttemptCount++
 	refund.LastError = new(failure.Error())
 	refund.Failing = refund.Failing || refund.AttemptCount >= failingAttemptCount || errors.Is(failure, errUnconfirmed)

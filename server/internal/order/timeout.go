@@ -12,15 +12,15 @@ import (
 )
 
 func (s *Service) cancelUnpaidOrder(ctx context.Context, orderID uuid.UUID) error {
-	return s.cancelIf(ctx, orderID, isAwaitingPayment, model.CancelByPaymentTimeout)
+	return s.cancelExpiredOrder(ctx, orderID, isAwaitingPayment, model.CancelByPaymentTimeout)
 }
 
 func (s *Service) cancelUnacceptedOrder(ctx context.Context, orderID uuid.UUID) error {
-	return s.cancelIf(ctx, orderID, isAwaitingAcceptance, model.CancelByAcceptanceTimeout)
+	return s.cancelExpiredOrder(ctx, orderID, isAwaitingAcceptance, model.CancelByAcceptanceTimeout)
 }
 
-func (s *Service) cancelIf(ctx context.Context, orderID uuid.UUID, isExpired func(*model.Order) bool, cause model.CancelCause) error {
-	// Most orders have moved on when their timeout fires; the unlocked check spares them a write and an event.
+func (s *Service) cancelExpiredOrder(ctx context.Context, orderID uuid.UUID, isExpired func(*model.Order) bool, cause model.CancelCause) error {
+	// Most orders have left the status when their timeout fires; the unlocked check avoids a write and an event.
 	order, err := findOrder(s.DB.WithContext(ctx), orderID)
 	if err != nil || !isExpired(order) {
 		return err
@@ -34,7 +34,7 @@ func (s *Service) cancelIf(ctx context.Context, orderID uuid.UUID, isExpired fun
 	return err
 }
 
-// sendReminder texts the merchant once about an order that still awaits acceptance.
+// sendReminder sends the merchant one SMS about an order that still awaits acceptance.
 func (s *Service) sendReminder(ctx context.Context, orderID uuid.UUID) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	order, err := findOrder(db, orderID)

@@ -29,8 +29,8 @@ type Rider struct {
 	Phone *string
 }
 
-// Get returns the order if the viewer is one of its parties.
-func (s *Service) Get(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
+// GetOrder returns the order if the viewer is one of its parties.
+func (s *Service) GetOrder(ctx context.Context, viewer model.Viewer, orderID uuid.UUID) (View, error) {
 	order, err := findOrder(s.DB.WithContext(ctx), orderID)
 	if err != nil {
 		return View{}, err

@@ -14,6 +14,7 @@ import (
 	"zhenhao/server/internal/listing"
 	"zhenhao/server/internal/media"
 	"zhenhao/server/internal/model"
+	"zhenhao/server/internal/realtime"
 )
 
 const (
@@ -53,7 +54,7 @@ func (s *Service) CreateProduct(ctx context.Context, viewer model.Viewer, submit
 		if err := media.SetReferences(tx, viewer.ID, model.TargetProduct, id, "imageUrls", product.ImageURLs); err != nil {
 			return err
 		}
-		return listing.PublishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Detail{}, err
@@ -90,7 +91,7 @@ func (s *Service) UpdateProduct(
 		if err := media.SetReferences(tx, viewer.ID, model.TargetProduct, id, "imageUrls", edited.ImageURLs); err != nil {
 			return err
 		}
-		return listing.PublishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 	if err != nil {
 		return Detail{}, err
@@ -107,7 +108,7 @@ func (s *Service) DeleteProduct(ctx context.Context, viewer model.Viewer, id uui
 		if err := media.DeleteReferences(tx, model.TargetProduct, id); err != nil {
 			return err
 		}
-		return listing.PublishQueueChange(tx, id)
+		return realtime.PublishToModerators(tx, id)
 	})
 }
 

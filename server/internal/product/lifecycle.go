@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zhenhao/server/internal/database"
 	"zhenhao/server/internal/listing"
@@ -79,6 +78,6 @@ func (s *Service) changeProduct(
 
 func lockProduct(tx *gorm.DB, id uuid.UUID) (model.Product, error) {
 	var product model.Product
-	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Take(&product, "id = ?", id).Error
+	err := tx.Clauses(database.ForUpdate).Take(&product, "id = ?", id).Error
 	return product, database.ReplaceNotFound(err, errNotFound)
 }

@@ -58,7 +58,7 @@ func (s *Service) ListEntryProducts(
 	ctx context.Context, viewer model.Viewer, listingID uuid.UUID, cursor *string,
 ) (database.Page[Summary], error) {
 	db := s.DB.WithContext(ctx)
-	err := db.Select("id").Scopes(listing.ScopeReadable(viewer)).Take(&model.Listing{}, "id = ?", listingID).Error
+	err := db.Select("id").Scopes(model.ScopeReadable("listings", viewer)).Take(&model.Listing{}, "id = ?", listingID).Error
 	if err != nil {
 		return database.Page[Summary]{}, database.ReplaceNotFound(err, listing.ErrNotFound)
 	}

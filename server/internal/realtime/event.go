@@ -66,3 +66,9 @@ func Publish(tx *gorm.DB, event Event, audience Audience) error {
 func PublishToUser(tx *gorm.DB, topic Topic, id, userID uuid.UUID) error {
 	return Publish(tx, Event{Topic: topic, ID: id}, Audience{UserIDs: []uuid.UUID{userID}})
 }
+
+// PublishToModerators makes the moderators' apps refetch their lists when tx commits.
+// id names the content that entered or left the queue, and is zero for any other change.
+func PublishToModerators(tx *gorm.DB, id uuid.UUID) error {
+	return Publish(tx, Event{Topic: TopicModeration, ID: id}, Audience{Role: model.RoleModerator})
+}

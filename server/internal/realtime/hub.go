@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
+	"maps"
 	"sync"
 	"time"
 
@@ -89,13 +90,9 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 	recipients := socketSet{}
 	h.mutex.RLock()
 	for _, userID := range received.Audience.UserIDs {
-		for recipient := range h.byUser[userID] {
-			recipients[recipient] = struct{}{}
-		}
+		maps.Copy(recipients, h.byUser[userID])
 	}
-	for recipient := range h.byRole[received.Audience.Role] {
-		recipients[recipient] = struct{}{}
-	}
+	maps.Copy(recipients, h.byRole[received.Audience.Role])
 	h.mutex.RUnlock()
 	for recipient := range recipients {
 		recipient.enqueueEvent(received.Event)
@@ -114,7 +111,7 @@ func (h *Hub) CountSockets() int {
 	return socketCount
 }
 
-// subscribe files subscriber under viewer's ID and current roles. It returns false when the user has too many sockets.
+// subscribe indexes subscriber by viewer's ID and current roles. It returns false when the user has too many sockets.
 func (h *Hub) subscribe(subscriber *socket, viewer model.Viewer) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
