@@ -3,13 +3,19 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell starts a page faster than the full browser.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH, else a Chromium on PATH, else undefined for Playwright's own build. */
 function findChromium(): string | undefined {
   const directories = String(process.env.PATH).split(path.delimiter);
-  const candidates = directories.flatMap((directory) =>
-    CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+  const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
   );
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
