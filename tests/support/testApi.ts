@@ -64,7 +64,7 @@ function createTestApi(token?: string): TestApi {
 export const guestApi = createTestApi();
 
 export function createRandomPhone(): string {
-  return `15${randomInt(100_000_000, 1_000_000_000)}`;
+  return String(randomInt(14_000_000_000, 20_000_000_000));
 }
 
 /** Creates a signed-in user without SMS. */

@@ -19,6 +19,8 @@ type ListRowProps = {
   showChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
+  /** Tells screen readers that this row is the chosen one. */
+  selected?: boolean;
   testID?: string;
 };
 
@@ -33,6 +35,7 @@ export function ListRow({
   showChevron = onPress !== undefined,
   destructive = false,
   disabled = false,
+  selected,
   testID,
 }: ListRowProps) {
   const style = [styles.row, disabled && styles.disabled];
@@ -65,7 +68,13 @@ export function ListRow({
     );
   }
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={style} testID={testID}>
+    <Touchable
+      aria-selected={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={style}
+      testID={testID}
+    >
       {content}
     </Touchable>
   );
