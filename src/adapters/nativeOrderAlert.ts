@@ -1,6 +1,7 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 
+import { applyAudioMode } from './audioMode';
 import { keepScreenAwake } from './keepScreenAwake';
 import type { OrderAlertAdapter } from './orderAlert';
 
@@ -13,7 +14,10 @@ function ignoreFailure(): void {}
 
 export const nativeOrderAlert: OrderAlertAdapter = {
   startRinging() {
-    const player = createAudioPlayer(require('../../assets/new-order.wav'));
+    const player = createAudioPlayer(require('../../assets/new-order.wav'), {
+      // By default iOS deactivates the audio session on pause(), which ends a recording too.
+      keepAudioSessionActive: true,
+    });
     let isStopped = false;
     player.loop = true;
 
@@ -24,8 +28,7 @@ export const nativeOrderAlert: OrderAlertAdapter = {
       if (!player.playing) player.play();
     }
 
-    // Without this mode an iPhone's silent switch mutes the chime.
-    void setAudioModeAsync({ playsInSilentMode: true }).catch(ignoreFailure).then(ringOnce);
+    void applyAudioMode().catch(ignoreFailure).then(ringOnce);
     const timer = setInterval(ringOnce, RING_INTERVAL_MS);
 
     return () => {

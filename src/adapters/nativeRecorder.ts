@@ -3,13 +3,13 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
   type AudioRecorder,
   type RecordingOptions,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { setRecordingAllowed } from './audioMode';
 import { keepScreenAwake } from './keepScreenAwake';
 import type { RecorderAdapter } from './recorder';
 import type { LocalFile } from './upload';
@@ -29,8 +29,7 @@ const SPEECH_OPTIONS: RecordingOptions = {
 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.release();
-  // While recording is allowed, iOS plays other sounds through the earpiece.
-  await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+  await setRecordingAllowed(false);
 }
 
 async function stopRecorder(recorder: AudioRecorder): Promise<LocalFile> {
@@ -54,7 +53,7 @@ export const nativeRecorder: RecorderAdapter = {
   },
 
   async startRecording() {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await setRecordingAllowed(true);
     const recorder = new AudioModule.AudioRecorder(SPEECH_OPTIONS);
     try {
       await recorder.prepareToRecordAsync();

@@ -1,7 +1,8 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
+import { setRecordingAllowed } from '@/adapters/audioMode';
 import { nativeOrderAlert } from '@/adapters/nativeOrderAlert';
 
 const mockPlayer = {
@@ -13,7 +14,7 @@ const mockPlayer = {
 };
 
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => mockPlayer,
+  createAudioPlayer: jest.fn(() => mockPlayer),
   setAudioModeAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-keep-awake', () => ({
@@ -27,7 +28,8 @@ async function startRinging() {
   return stopRinging;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await setRecordingAllowed(false);
   jest.useFakeTimers();
   jest.clearAllMocks();
   jest.spyOn(Vibration, 'vibrate').mockImplementation();
@@ -49,7 +51,29 @@ test('the chime plays in a loop', async () => {
 test('the silent switch does not mute the chime', async () => {
   await startRinging();
 
-  expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true });
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    allowsRecording: false,
+    playsInSilentMode: true,
+  });
+});
+
+test('an alert that starts during a recording keeps recording allowed', async () => {
+  await setRecordingAllowed(true);
+
+  await startRinging();
+
+  expect(setAudioModeAsync).toHaveBeenNthCalledWith(2, {
+    allowsRecording: true,
+    playsInSilentMode: true,
+  });
+});
+
+test('the player leaves the audio session active for a recording', async () => {
+  await startRinging();
+
+  expect(jest.mocked(createAudioPlayer).mock.lastCall?.[1]).toEqual({
+    keepAudioSessionActive: true,
+  });
 });
 
 test('the chime plays when the audio mode is refused', async () => {
