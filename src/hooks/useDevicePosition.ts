@@ -4,7 +4,7 @@ import { useAdapters } from '@/adapters/AdaptersContext';
 import type { LocationAdapter, LocationPermission } from '@/adapters/location';
 import type { Coordinates } from '@/lib/geo/coordinates';
 
-export type PositionFailure = Exclude<LocationPermission, 'granted'> | 'unavailable';
+type PositionFailure = Exclude<LocationPermission, 'granted'> | 'unavailable';
 
 export type PositionResult =
   | { position: Coordinates; failure?: undefined }
@@ -32,7 +32,8 @@ export function useDevicePosition() {
     networkMode: 'always',
     // A failure is always stale, so that a change in the system settings applies on return.
     staleTime: ({ state }) => (state.data?.position ? POSITION_STALE_TIME_MS : 0),
-    gcTime: POSITION_STALE_TIME_MS,
+    // No position is kept once no screen shows it.
+    gcTime: 0,
   });
 }
 

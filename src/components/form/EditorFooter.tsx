@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 type EditorFooterProps = {
@@ -9,6 +10,7 @@ type EditorFooterProps = {
 
 export function EditorFooter({ label, editor }: EditorFooterProps) {
   const isOnline = useIsOnline();
+  useAnnouncement(editor.errorMessage);
   return (
     <>
       {editor.errorMessage ? <Notice tone="danger" message={editor.errorMessage} /> : null}

@@ -4,6 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { joinDetails } from '@/lib/text';
 
 export type FieldLayoutProps = {
   label?: string;
@@ -29,6 +31,7 @@ export function FieldLayout({
   ref,
 }: FieldLayoutProps) {
   const { t } = useTranslation('common');
+  useAnnouncement(error && joinDetails(label, error));
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {label ? (

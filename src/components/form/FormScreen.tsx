@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -11,7 +11,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { spacing } from '@/constants/theme';
 
-import { ScrollToFieldContext } from './useFormField';
+import { FieldScrollerContext, useFieldScrolling } from './useFieldScrolling';
 
 type FormScreenProps = Pick<
   ScreenProps,
@@ -25,16 +25,9 @@ type FormScreenProps = Pick<
 /** A scrolling form that keeps the focused field above the keyboard and scrolls to the first invalid field. */
 export function FormScreen({ children, footer, ...screenProps }: FormScreenProps) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollViewRef, contentRef, fieldScroller } =
+    useFieldScrolling<KeyboardAwareScrollViewRef>();
   const [footerHeight, setFooterHeight] = useState(0);
-
-  const scrollToField = useCallback((field: View) => {
-    if (!contentRef.current) return;
-    field.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - spacing.lg) }),
-    );
-  }, []);
 
   return (
     <Screen {...screenProps}>
@@ -45,7 +38,7 @@ export function FormScreen({ children, footer, ...screenProps }: FormScreenProps
         style={styles.scrollView}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+          <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView

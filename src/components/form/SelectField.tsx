@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { OptionSheet, type SheetOption } from '@/components/overlay/OptionSheet';
 import { Card } from '@/components/ui/Card';
@@ -38,11 +37,6 @@ export function SelectField<Values extends FieldValues, Output>({
   );
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldLayout ref={containerRef} error={error}>
       <Card padded={false}>
@@ -50,7 +44,7 @@ export function SelectField<Values extends FieldValues, Output>({
           title={optional ? t('form.optionalLabel', { label }) : label}
           icon={icon}
           value={options.find((option) => option.value === value)?.label ?? t('form.select')}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
       </Card>
       <OptionSheet<string>

@@ -6,7 +6,7 @@ import { useFormField, type FormFieldProps } from './useFormField';
 type TextFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output, string> &
   Omit<
     TextInputFieldProps,
-    'value' | 'onChangeText' | 'onBlur' | 'error' | 'containerRef' | 'inputRef'
+    'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'error' | 'containerRef' | 'inputRef'
   >;
 
 /** Holds text exactly as typed. The form's schema trims and converts it on submit. */

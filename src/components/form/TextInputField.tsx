@@ -63,6 +63,7 @@ export function TextInputField({
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textMuted}
           {...inputProps}

@@ -1,4 +1,4 @@
-import { createContext, use, useImperativeHandle, useRef } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import {
   useController,
   type Control,
@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 
-export const ScrollToFieldContext = createContext<((field: View) => void) | null>(null);
+import { FieldScrollerContext } from './useFieldScrolling';
 
 /** `name` must refer to a field of type `Value`. */
 export type FormFieldProps<Values extends FieldValues, Output, Value> = {
@@ -25,14 +25,14 @@ export function useFormField<Values extends FieldValues, Output, Value>(
   name: FieldPathByValue<Values, Value>,
 ) {
   const { field, fieldState } = useController({ control, name });
-  const scrollToField = use(ScrollToFieldContext);
+  const fieldScroller = use(FieldScrollerContext);
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const { ref, value, onChange, onBlur } = field;
 
   useImperativeHandle(ref, () => ({
     focus() {
-      if (containerRef.current) scrollToField?.(containerRef.current);
+      fieldScroller?.scrollToField(containerRef.current);
       inputRef.current?.focus();
     },
   }));
@@ -40,7 +40,11 @@ export function useFormField<Values extends FieldValues, Output, Value>(
   return {
     value: value as Value,
     onChange,
-    onBlur,
+    onFocus: () => fieldScroller?.setFocusedField(containerRef.current),
+    onBlur() {
+      fieldScroller?.setFocusedField(null);
+      onBlur();
+    },
     error: fieldState.error?.message,
     containerRef,
     inputRef,

@@ -4,14 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { PositionFailure } from '@/hooks/useDevicePosition';
-
-type LocateRowProps = { isLocating: boolean; failure?: PositionFailure; onPress: () => void };
+import { useRequestPosition } from '@/hooks/useDevicePosition';
+import type { Coordinates } from '@/lib/geo/coordinates';
 
 /** The "use my location" button, below the reason for the permission or the last failure. */
-export function LocateRow({ isLocating, failure, onPress }: LocateRowProps) {
+export function LocateRow({ onLocated }: { onLocated: (position: Coordinates) => void }) {
   const { t } = useTranslation(['map', 'common']);
-  const settingsAction = { label: t('common:actions.openSettings'), onPress: Linking.openSettings };
+  const request = useRequestPosition();
+  const failure = request.isError ? 'unavailable' : request.data?.failure;
+
+  function requestPosition() {
+    request.mutate(undefined, { onSuccess: ({ position }) => position && onLocated(position) });
+  }
+
+  // The refusal may no longer hold when the user returns.
+  function openSettings() {
+    request.reset();
+    void Linking.openSettings();
+  }
+
+  const settingsAction = { label: t('common:actions.openSettings'), onPress: openSettings };
   return (
     <>
       {failure ? (
@@ -28,8 +40,8 @@ export function LocateRow({ isLocating, failure, onPress }: LocateRowProps) {
         variant="tinted"
         icon="locate"
         label={t('picker.useMyLocation')}
-        loading={isLocating}
-        onPress={onPress}
+        loading={request.isPending}
+        onPress={requestPosition}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldLayout } from '@/components/form/FieldLayout';
 import { Card } from '@/components/ui/Card';
@@ -36,11 +36,7 @@ export function LocationField({
   const hasMap = useMapAvailability();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const prompt = hasMap ? t('field.chooseOnMap') : t('field.locate');
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
+  const openPicker = () => setIsPickerOpen(true);
 
   function confirmLocation(coordinates: Coordinates) {
     setIsPickerOpen(false);

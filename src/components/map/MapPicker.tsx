@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
+import { ModalWindow } from '@/components/overlay/ModalWindow';
 import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/theme';
-import { useRequestPosition } from '@/hooks/useDevicePosition';
 import { useMapAvailability } from '@/hooks/useMapAvailability';
 import { useConfig } from '@/lib/api/config';
 import { formatCoordinates, type Coordinates } from '@/lib/geo/coordinates';
@@ -29,42 +29,27 @@ export function MapPicker({ initialValue, onConfirm, onClose }: MapPickerProps) 
   const { t } = useTranslation('map');
   const configQuery = useConfig();
   const hasMap = useMapAvailability();
-  const positionRequest = useRequestPosition();
   const [chosenPin, setChosenPin] = useState(initialValue);
   const [center, setCenter] = useState(initialValue);
   const [fixCount, setFixCount] = useState(0);
   const town = configQuery.data?.town;
   const pin = chosenPin ?? (hasMap && town ? { lat: town.lat, lng: town.lng } : null);
 
-  function movePinToPosition() {
-    positionRequest.mutate(undefined, {
-      onSuccess: ({ position }) => {
-        if (!position) return;
-        setChosenPin(position);
-        setCenter(position);
-        setFixCount((count) => count + 1);
-      },
-    });
+  function movePinToPosition(position: Coordinates) {
+    setChosenPin(position);
+    setCenter(position);
+    setFixCount((count) => count + 1);
   }
 
   const footer = (
     <>
-      <LocateRow
-        isLocating={positionRequest.isPending}
-        failure={positionRequest.isError ? 'unavailable' : positionRequest.data?.failure}
-        onPress={movePinToPosition}
-      />
+      <LocateRow onLocated={movePinToPosition} />
       <Button label={t('picker.confirm')} disabled={!pin} onPress={() => pin && onConfirm(pin)} />
     </>
   );
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ModalWindow animationType="slide" onClose={onClose}>
       <Screen
         title={t('picker.title')}
         onBack={onClose}
@@ -99,7 +84,7 @@ export function MapPicker({ initialValue, onConfirm, onClose }: MapPickerProps) 
           <EmptyState icon="map" title={t('picker.noMap')} message={t('picker.noMapMessage')} />
         )}
       </Screen>
-    </Modal>
+    </ModalWindow>
   );
 }
 

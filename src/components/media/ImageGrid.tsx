@@ -15,7 +15,8 @@ function getColumnCount(imageCount: number): number {
 
 type ImageGridProps = {
   urls: readonly string[];
-  /** By default it depends on the number of images. */ columnCount?: number;
+  /** By default it depends on the number of images. */
+  columnCount?: number;
 };
 
 /** Thumbnails that open the zoomable viewer. Renders nothing without images. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { FieldLayout } from '@/components/form/FieldLayout';
 import { useFormField, type FormFieldProps } from '@/components/form/useFormField';
@@ -59,11 +59,7 @@ export function ImageUploadGrid<Values extends FieldValues, Output>({
   const { pickPhotos, isProcessing } = usePhotoPicker(addImage, name);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const isSingle = maxCount === 1;
-
-  function openSourceSheet() {
-    Keyboard.dismiss();
-    setIsSourceSheetOpen(true);
-  }
+  const openSourceSheet = () => setIsSourceSheetOpen(true);
 
   function getTileActions(image: DraftImage, index: number): TileAction[] {
     const actions: (TileAction | false)[] = [
@@ -167,7 +163,7 @@ function AddTile({
       ) : (
         <Icon name="camera-outline" size={26} color="textMuted" />
       )}
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
         {t('upload.add')}
       </Text>
     </Touchable>

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery } from 'react-native-zoom-toolkit';
 
+import { ModalWindow } from '@/components/overlay/ModalWindow';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -45,13 +46,7 @@ export function ImageViewer({ urls, initialIndex, onClose }: ImageViewerProps) {
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow transparent animationType="fade" onClose={onClose}>
       <GestureHandlerRootView testID="image-viewer" style={styles.viewer}>
         <StatusBar style="light" />
         <Gallery
@@ -70,7 +65,7 @@ export function ImageViewer({ urls, initialIndex, onClose }: ImageViewerProps) {
           </Text>
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

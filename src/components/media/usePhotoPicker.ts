@@ -38,8 +38,9 @@ export function usePhotoPicker(onPhotoPicked: (uri: string) => void, fieldName =
         confirmLabel: t('common:actions.continue'),
       });
       if (!isConfirmed) return false;
-      if (await photos.requestCameraPermission()) return true;
     }
+    // Android also reports a dismissed prompt and "Ask every time" as denied, yet prompts again.
+    if (await photos.requestCameraPermission()) return true;
     const opensSettings = await confirmAction({
       title: t('picker.cameraDeniedTitle'),
       message: t('picker.cameraDenied'),

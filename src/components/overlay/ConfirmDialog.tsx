@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { resolveConfirmation, useConfirmationStore } from './confirmAction';
+import { ModalWindow } from './ModalWindow';
 
 /** Renders the request made by `confirmAction`. */
 export function ConfirmDialog() {
@@ -29,6 +30,8 @@ export function ConfirmDialog() {
       <View
         role="alertdialog"
         testID="confirm-dialog"
+        // A flattened view would not receive the escape gesture from its children.
+        collapsable={false}
         onAccessibilityEscape={cancel}
         style={styles.dialog}
       >
@@ -55,12 +58,12 @@ export function ConfirmDialog() {
     </View>
   );
 
-  // iOS cannot present a Modal from the root while a sheet or a modal screen is open.
+  // iOS cannot present a Modal from the root while another one is open.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={cancel}>
+    <ModalWindow transparent onClose={cancel}>
       {dialog}
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,17 +1,23 @@
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { TextInputField } from '@/components/form/TextInputField';
+import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createTextSchema } from '@/lib/fieldSchemas';
 
 import { Sheet } from './Sheet';
 
-type ReasonFormProps = {
+type ReasonSheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
   message?: string;
   /** Pressing a preset copies it into the text field, where it can be edited. */
   presets: readonly string[];
@@ -25,22 +31,7 @@ type ReasonFormProps = {
   error?: string;
 };
 
-type ReasonSheetProps = ReasonFormProps & {
-  visible: boolean;
-  onClose: () => void;
-  onClosed?: () => void;
-  title: string;
-};
-
-export function ReasonSheet({ visible, onClose, onClosed, title, ...formProps }: ReasonSheetProps) {
-  return (
-    <Sheet visible={visible} onClose={onClose} onClosed={onClosed} title={title}>
-      <ReasonForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function ReasonForm({
+export function ReasonSheet({
   message,
   presets,
   submitLabel,
@@ -49,40 +40,19 @@ function ReasonForm({
   destructive,
   loading,
   error,
-}: ReasonFormProps) {
+  ...sheetProps
+}: ReasonSheetProps) {
   const { t } = useTranslation('common');
   const isOnline = useIsOnline();
-  const [reason, setReason] = useState('');
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const result = createTextSchema({ min: 1, max: maxLength }).safeParse(reason);
+  useAnnouncement(error);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(z.object({ reason: createTextSchema({ min: 1, max: maxLength }) })),
+    defaultValues: { reason: '' },
+  });
+  const presetOptions = presets.map((preset) => ({ value: preset, label: preset }));
 
-  function submitReason() {
-    setHasSubmitted(true);
-    if (result.success) onSubmit(result.data);
-  }
-
-  return (
+  const footer = (
     <>
-      {message ? (
-        <Text variant="secondary" color="textMuted">
-          {message}
-        </Text>
-      ) : null}
-      <ChipRow
-        wrap
-        options={presets.map((preset) => ({ value: preset, label: preset }))}
-        value={reason}
-        onChange={setReason}
-      />
-      <TextInputField
-        label={t('reason.label')}
-        placeholder={t('reason.placeholder')}
-        multiline
-        characterLimit={maxLength}
-        value={reason}
-        onChangeText={setReason}
-        error={hasSubmitted ? result.error?.issues[0]?.message : undefined}
-      />
       {error ? <Notice tone="danger" message={error} /> : null}
       {!isOnline && <Notice icon="cloud-offline" message={t('offline.writeDisabled')} />}
       <Button
@@ -90,8 +60,33 @@ function ReasonForm({
         variant={destructive ? 'destructive' : 'primary'}
         loading={loading}
         disabled={!isOnline}
-        onPress={submitReason}
+        onPress={handleSubmit(({ reason }) => onSubmit(reason))}
       />
     </>
+  );
+
+  return (
+    <Sheet {...sheetProps} onClosed={() => reset()} footer={footer}>
+      {message ? (
+        <Text variant="secondary" color="textMuted">
+          {message}
+        </Text>
+      ) : null}
+      <Controller
+        control={control}
+        name="reason"
+        render={({ field }) => (
+          <ChipRow wrap options={presetOptions} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('reason.label')}
+        placeholder={t('reason.placeholder')}
+        multiline
+        characterLimit={maxLength}
+      />
+    </Sheet>
   );
 }

@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldScrollerContext, useFieldScrolling } from '@/components/form/useFieldScrolling';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { ModalWindow } from './ModalWindow';
 import { useOverlayTransition } from './useOverlayTransition';
 
 const SLIDE_DISTANCE = 80;
 
 type SheetProps = {
   visible: boolean;
-  /** Called for the close button, the backdrop and Android's back button. */
+  /** Called for the close button, the backdrop and the causes that ModalWindow lists. */
   onClose: () => void;
   /** Called once the sheet is gone. Open another sheet or a system picker from here. */
   onClosed?: () => void;
   title: string;
   /** Scrolls when it does not fit. Mounted only while the sheet is open, so its state resets. */
   children: ReactNode;
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content and above the keyboard. Put the primary button here. */
   footer?: ReactNode;
 };
 
@@ -31,16 +33,27 @@ export function Sheet({ visible, onClose, onClosed, title, children, footer }: S
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isMounted, progress } = useOverlayTransition(visible, onClosed);
+  const { isPresented, progress } = useOverlayTransition(visible);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
-  if (!isMounted) return null;
+  // Closing would discard the typed text of someone who only meant to hide the keyboard.
+  function dismissKeyboardOrClose() {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ModalWindow
+      transparent
+      visible={isPresented}
+      isClosing={!visible}
+      onClose={onClose}
+      onClosed={onClosed}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -49,11 +62,11 @@ export function Sheet({ visible, onClose, onClosed, title, children, footer }: S
       >
         <Pressable
           aria-hidden
-          onPress={onClose}
+          testID="sheet-backdrop"
+          onPress={dismissKeyboardOrClose}
           style={{ flex: 1, minHeight: insets.top + spacing.xl }}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelStyle]}
         >
           <View style={styles.header}>
@@ -67,17 +80,31 @@ export function Sheet({ visible, onClose, onClosed, title, children, footer }: S
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
+  );
+}
+
+function SheetContent({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { scrollViewRef, contentRef, fieldScroller, scrollToFocusedField } =
+    useFieldScrolling<ScrollView>();
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      testID="sheet-content"
+      keyboardShouldPersistTaps="handled"
+      // The keyboard shrinks this view, which can leave the focused field below its edge.
+      onLayout={scrollToFocusedField}
+      style={styles.scroller}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <FieldScrollerContext value={fieldScroller}>{children}</FieldScrollerContext>
+      </View>
+    </ScrollView>
   );
 }
 

@@ -1,36 +1,46 @@
-import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { useId, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { hideToast, useToastStore } from './toast';
+import { useToastStore } from './toast';
 
 const APPEARANCES = {
-  success: { icon: 'checkmark-circle', color: 'success', durationMs: 2500 },
-  info: { icon: 'information-circle', color: 'accent', durationMs: 3500 },
-  error: { icon: 'alert-circle', color: 'danger', durationMs: 5000 },
+  success: { icon: 'checkmark-circle', color: 'success' },
+  info: { icon: 'information-circle', color: 'accent' },
+  error: { icon: 'alert-circle', color: 'danger' },
 } as const;
 
-/** Renders the message passed to `showToast`. */
+/** The IDs of the mounted toast views, oldest first. */
+const useViewIds = create<readonly string[]>(() => []);
+
+function useIsNewestView(): boolean {
+  const viewId = useId();
+  useLayoutEffect(() => {
+    useViewIds.setState((ids) => [...ids, viewId], true);
+    return () => useViewIds.setState((ids) => ids.filter((id) => id !== viewId), true);
+  }, [viewId]);
+  return useViewIds((ids) => ids.at(-1) === viewId);
+}
+
+/**
+ * Renders the message passed to `showToast`. A modal covers the root view, so each one mounts a
+ * toast view of its own, and only the newest shows the message.
+ */
 export function ToastView() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const isNewestView = useIsNewestView();
 
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, APPEARANCES[toast.tone].durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  if (!toast) return null;
+  if (!toast || !isNewestView) return null;
   const { icon, color } = APPEARANCES[toast.tone];
-  const content = (
+  return (
     <View style={[styles.container, { top: insets.top + spacing.sm }]}>
       <View testID="toast" style={styles.toast}>
         <Icon name={icon} color={color} />
@@ -39,12 +49,6 @@ export function ToastView() {
         </Text>
       </View>
     </View>
-  );
-  if (Platform.OS !== 'ios') return content;
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-      {content}
-    </FullWindowOverlay>
   );
 }
 
