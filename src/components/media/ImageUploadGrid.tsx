@@ -124,6 +124,7 @@ export function ImageUploadGrid<Values extends FieldValues, Output>({
       </TileGrid>
       <PhotoSourceSheet
         visible={isSourceSheetOpen}
+        title={isSingle ? layoutProps.label : undefined}
         onClose={() => setIsSourceSheetOpen(false)}
         onSelect={(source) => pickPhotos(source, isSingle ? 1 : maxCount - images.length)}
       />

@@ -67,6 +67,7 @@ export function OptionSheet<Value>({
             destructive={option.destructive}
             disabled={option.disabled}
             showChevron={false}
+            selected={selectedValue === undefined ? undefined : option.value === selectedValue}
             trailing={option.value === selectedValue && <Icon name="checkmark" color="accent" />}
             onPress={() => chooseOption(option)}
           />

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FieldScrollerContext, useFieldScrolling } from '@/components/form/useFieldScrolling';
+import { BottomBar } from '@/components/layout/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
@@ -67,7 +68,7 @@ export function Sheet({ visible, onClose, onClosed, title, children, footer }: S
           style={{ flex: 1, minHeight: insets.top + spacing.xl }}
         />
         <Animated.View
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelStyle]}
+          style={[styles.panel, !footer && { paddingBottom: insets.bottom }, panelStyle]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="cardTitle" weight="bold" style={styles.title}>
@@ -81,7 +82,7 @@ export function Sheet({ visible, onClose, onClosed, title, children, footer }: S
             />
           </View>
           <SheetContent>{children}</SheetContent>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <BottomBar>{footer}</BottomBar> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalWindow>
@@ -127,6 +128,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flex: 1 },
   scroller: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));
