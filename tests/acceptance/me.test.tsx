@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { blockNewUser, decideProfileChange } from '../support/accountFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
-import { failRequests } from '../support/mockServer';
+import { failRequests, interceptRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { createUser, guestApi } from '../support/testApi';
 
@@ -38,6 +39,19 @@ describe('role entries', () => {
 
     expect(await screen.findByText("This page isn't open to your account")).toBeOnTheScreen();
   });
+});
+
+test('a suspended account is told why, and where to appeal', async () => {
+  const user = await createUser();
+  const suspension = { suspendedAt: new Date().toISOString(), suspensionReason: 'False job ads' };
+  interceptRequests('get', '/me', () => HttpResponse.json({ ...user.user, ...suspension }));
+  const { operator } = await guestApi.get('/config');
+  await renderApp({ user, path: 'me' });
+  await screen.findByText('Reason: False job ads');
+
+  await pressControl('Appeal');
+
+  expect(await screen.findByText(operator.contact)).toBeOnTheScreen();
 });
 
 describe('profile', () => {
@@ -111,7 +125,7 @@ describe('blocked users', () => {
 
     await pressControl('Unblock Zhou');
 
-    expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+    expect(await screen.findByText('No blocked users')).toBeOnTheScreen();
   });
 
   test('a failed unblock says so and keeps the user', async () => {
@@ -143,7 +157,7 @@ describe('settings', () => {
     await pressControl('Dark', 'radio');
     await app.restart('me/appearance');
 
-    await waitFor(() => expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked());
+    expect(await screen.findByRole('radio', { name: 'Dark', checked: true })).toBeOnTheScreen();
   });
 
   test("About shows the operator's contact", async () => {

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createAccountStore } from '@/state/accountStore';
 
 import { createWrongCode } from '../support/accountFixtures';
+import { createAssistantUser } from '../support/assistantFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { pickLibraryPhotos, waitUntilUploaded } from '../support/listingInteractions';
 import { failRequests } from '../support/mockServer';
@@ -42,8 +43,7 @@ describe('security', () => {
   });
 
   test('AI consent can be withdrawn', async () => {
-    const user = await createUser();
-    await user.api.post('/me/ai-consent');
+    const user = await createAssistantUser();
     await renderApp({ user, path: 'me/security' });
 
     await pressControl(/Withdraw AI consent/);
@@ -120,7 +120,7 @@ describe('deletion', () => {
     await requestDeletion();
 
     expect(await screen.findByText(/Sign in before .+ to restore it/)).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
     await expect(user.api.get('/me')).rejects.toMatchObject({ status: 401 });
   });
 
@@ -132,7 +132,9 @@ describe('deletion', () => {
     await requestDeletion();
 
     await screen.findByText(/Account hidden/);
-    expect(await AsyncStorage.getItem('test-draft')).not.toContain('Half-written post');
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('test-draft')).not.toContain('Half-written post'),
+    );
   });
 
   test("removes the photo files of the account's drafts", async () => {
@@ -144,7 +146,7 @@ describe('deletion', () => {
     await requestDeletion();
 
     await screen.findByText(/Account hidden/);
-    expect(app.adapters.photos.files.size).toBe(0);
+    await waitFor(() => expect(app.adapters.photos.files.size).toBe(0));
   });
 
   test("shows the server's refusal and stays signed in", async () => {

@@ -190,7 +190,7 @@ describe('the session', () => {
     await renderApp({ user, path: 'me' });
 
     expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
-    expect(screen.getByText('Sign in or register')).toBeOnTheScreen();
+    expect(await screen.findByText('Sign in or register')).toBeOnTheScreen();
   });
 
   test('is revoked on the server by signing out', async () => {

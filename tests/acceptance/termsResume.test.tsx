@@ -6,12 +6,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { createApprovedPost } from '../support/newsFixtures';
 import { renderApp } from '../support/renderApp';
 import { serveTermsVersion } from '../support/termsFixtures';
+import { expectFeedPosts, UPDATED_GATE_TITLE } from '../support/termsInteractions';
 import { createUser } from '../support/testApi';
 
 test('a new version is noticed when the app resumes a day later', async () => {
-  const post = await createApprovedPost(await createUser());
+  await createApprovedPost(await createUser());
   const app = await renderApp({ path: 'news', guestAcceptedTerms: true });
-  await screen.findByText(post.text);
+  await expectFeedPosts();
   await app.setAppState('background');
   serveTermsVersion('2099-01-01');
   const getRealTime = Date.now;
@@ -19,5 +20,5 @@ test('a new version is noticed when the app resumes a day later', async () => {
 
   await app.setAppState('active');
 
-  expect(await screen.findByText('Our terms have changed')).toBeOnTheScreen();
+  expect(await screen.findByText(UPDATED_GATE_TITLE)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +16,7 @@ import { WorkspaceSection } from './WorkspaceSection';
 
 export function MeScreen() {
   const { t } = useTranslation('account');
+  const navigation = useNavigation();
   const user = useSession((session) => session.user);
 
   async function confirmSignOut(): Promise<void> {
@@ -35,6 +37,7 @@ export function MeScreen() {
           tone="danger"
           title={t('me.suspendedTitle')}
           message={t('me.suspendedMessage', { reason: user.suspensionReason })}
+          action={{ label: t('me.appeal'), onPress: () => navigation.navigate('About') }}
         />
       )}
       <Shortcuts />

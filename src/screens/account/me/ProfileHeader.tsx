@@ -57,5 +57,11 @@ const styles = StyleSheet.create({
   },
   guestAvatar: { borderRadius: radius.full },
   texts: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
 });

@@ -3,22 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { usePreferences } from '@/state/preferences';
 
 export function SettingsSection({ isSignedIn }: { isSignedIn: boolean }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const theme = usePreferences((preferences) => preferences.theme);
 
   return (
     <ListSection title={t('me.settings')}>
-      {isSignedIn && (
-        <ListRow
-          icon="ban-outline"
-          title={t('blockedUsers.title')}
-          onPress={() => navigation.navigate('BlockedUsers')}
-        />
-      )}
       {isSignedIn && (
         <ListRow
           icon="lock-closed-outline"
@@ -26,10 +17,16 @@ export function SettingsSection({ isSignedIn }: { isSignedIn: boolean }) {
           onPress={() => navigation.navigate('Security')}
         />
       )}
+      {isSignedIn && (
+        <ListRow
+          icon="ban-outline"
+          title={t('blockedUsers.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+      )}
       <ListRow
         icon="language-outline"
         title={t('appearance.title')}
-        value={t(`appearance.${theme}`)}
         onPress={() => navigation.navigate('Appearance')}
       />
       <ListRow

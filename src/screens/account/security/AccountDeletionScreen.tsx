@@ -7,6 +7,7 @@ import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
+import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useReturnHome } from '@/hooks/useReturnHome';
@@ -14,7 +15,6 @@ import { useDeletionPreview, useRequestAccountDeletion } from '@/lib/api/account
 import { getErrorMessage } from '@/lib/api/errors';
 import { formatDate } from '@/lib/time';
 
-import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { useSignedInUser } from '../useSignedInUser';
 import { DeletionConsequences } from './DeletionConsequences';
 
@@ -45,7 +45,7 @@ export function AccountDeletionScreen() {
         variant="destructive"
         label={t('deletion.submit')}
         loading={deletion.isPending}
-        disabled={!preview.data || !isOnline}
+        disabled={!isOnline}
         onPress={confirmDeletion}
       />
     </>
@@ -55,16 +55,20 @@ export function AccountDeletionScreen() {
     <Screen
       title={t('deletion.title')}
       offlineMessage={t('common:offline.writeDisabled')}
-      footer={footer}
+      footer={preview.data && footer}
       scroll
     >
-      <PageIntro
-        icon={<IconTile icon="person-remove" hue="pink" size={INTRO_ICON_SIZE} />}
-        title={t('deletion.heading')}
-        message={t('deletion.message')}
-      />
       <QueryView query={preview} skeleton={<SkeletonRows count={3} imageSize={40} />}>
-        {(data) => <DeletionConsequences preview={data} />}
+        {(data) => (
+          <>
+            <PageIntro
+              icon={<IconTile icon="person-remove" hue="pink" size={INTRO_ICON_SIZE} />}
+              title={t('deletion.heading')}
+              message={t('deletion.message')}
+            />
+            <DeletionConsequences preview={data} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { ExplanationCard } from '@/components/ui/ExplanationCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Price } from '@/components/ui/Price';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { joinDetails } from '@/lib/text';
 
@@ -34,27 +30,13 @@ export function DeletionConsequences({ preview }: { preview: Schemas['DeletionPr
           />
         ))}
       </ListSection>
-      <Card style={styles.stages}>
-        {STAGES.map(({ name, icon, hue }) => (
-          <View key={name} style={styles.stage}>
-            <IconTile icon={icon} hue={hue} size={40} />
-            <View style={styles.texts}>
-              <Text weight="semibold">
-                {t(`deletion.${name}Title`, { days: preview.gracePeriodDays })}
-              </Text>
-              <Text variant="secondary" color="textMuted">
-                {t(`deletion.${name}Message`)}
-              </Text>
-            </View>
-          </View>
-        ))}
-      </Card>
+      <ExplanationCard
+        items={STAGES.map(({ name, ...tile }) => ({
+          ...tile,
+          title: t(`deletion.${name}Title`, { days: preview.gracePeriodDays }),
+          message: t(`deletion.${name}Message`),
+        }))}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stages: { gap: spacing.lg },
-  stage: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-});

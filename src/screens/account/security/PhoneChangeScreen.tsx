@@ -3,13 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/TextField';
 import { showToast } from '@/components/overlay/toast';
-import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 import { useChangePhone, useRequestPhoneChangeCodes } from '@/lib/api/account';
 import { getErrorMessage } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
@@ -18,7 +17,6 @@ import { maskPhone } from '@/lib/phone';
 import { i18n } from '@/locales/i18n';
 import type { ScreenProps } from '@/navigation/types';
 
-import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { CodeField, codeSchema } from '../signIn/CodeField';
 import { ResendButton } from '../signIn/ResendButton';
 import { useCodeDelivery } from '../signIn/useCodeDelivery';
@@ -37,7 +35,6 @@ function createPhoneChangeSchema(currentPhone: string) {
 export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
   const { t } = useTranslation(['account', 'common']);
   const { phone } = useSignedInUser();
-  const isOnline = useIsOnline();
   const changePhone = useChangePhone();
   const form = useForm({
     resolver: zodResolver(createPhoneChangeSchema(phone)),
@@ -67,15 +64,14 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
   );
 
   const footer = (
-    <>
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-      <Button
-        label={t(delivery.isSent ? 'phoneChange.submit' : 'phoneChange.send')}
-        loading={delivery.isSent ? changePhone.isPending : delivery.isSending}
-        disabled={!isOnline}
-        onPress={delivery.isSent ? submit : sendCodes}
-      />
-    </>
+    <EditorFooter
+      label={t(delivery.isSent ? 'phoneChange.submit' : 'phoneChange.send')}
+      editor={{
+        submitForm: delivery.isSent ? submit : sendCodes,
+        isSubmitting: delivery.isSent ? changePhone.isPending : delivery.isSending,
+        errorMessage,
+      }}
+    />
   );
 
   return (
@@ -101,6 +97,7 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
           <CodeField
             control={form.control}
             name="currentPhoneCode"
+            autoFocus
             label={t('phoneChange.currentCode', { phone: maskPhone(phone) })}
           />
           <CodeField control={form.control} name="newPhoneCode" label={t('phoneChange.newCode')} />

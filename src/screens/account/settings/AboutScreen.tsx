@@ -1,11 +1,10 @@
-import { setStringAsync as copyText } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
-import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { QueryView } from '@/components/query/QueryView';
 import { AppIcon } from '@/components/ui/AppIcon';
+import { copyText } from '@/components/ui/copyText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -19,9 +18,6 @@ import { useConfig } from '@/lib/api/config';
 
 function OperatorDetails({ town, operator }: Schemas['AppConfig']) {
   const { t } = useTranslation('account');
-  const copyContact = () =>
-    copyText(operator.contact).then(() => showToast(t('about.contactCopied')), showErrorToast);
-
   return (
     <ListSection>
       <ListRow icon="location-outline" title={town.name} subtitle={t('about.town')} />
@@ -32,7 +28,7 @@ function OperatorDetails({ town, operator }: Schemas['AppConfig']) {
         subtitle={t('about.contact')}
         trailing={<Icon name="copy-outline" size={18} color="textMuted" />}
         showChevron={false}
-        onPress={copyContact}
+        onPress={() => copyText(operator.contact, t('about.contactCopied'))}
       />
       {operator.icpNumber && (
         <ListRow icon="ribbon-outline" title={operator.icpNumber} subtitle={t('about.icpNumber')} />

@@ -1,14 +1,12 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PhoneField } from '@/components/form/TextField';
 import { AppIcon } from '@/components/ui/AppIcon';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 
-import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
 import { CodeField } from './CodeField';
 import { PrivacyConsent } from './PrivacyConsent';
 import { ResendButton } from './ResendButton';
@@ -16,19 +14,17 @@ import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
-  const isOnline = useIsOnline();
   const { form, delivery, sendCode, submit, errorMessage, isSigningIn } = useSignInForm();
 
   const footer = (
-    <>
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-      <Button
-        label={t(delivery.isSent ? 'signIn.submit' : 'code.send')}
-        loading={delivery.isSent ? isSigningIn : delivery.isSending}
-        disabled={!isOnline}
-        onPress={delivery.isSent ? submit : sendCode}
-      />
-    </>
+    <EditorFooter
+      label={t(delivery.isSent ? 'signIn.submit' : 'code.send')}
+      editor={{
+        submitForm: delivery.isSent ? submit : sendCode,
+        isSubmitting: delivery.isSent ? isSigningIn : delivery.isSending,
+        errorMessage,
+      }}
+    />
   );
 
   return (

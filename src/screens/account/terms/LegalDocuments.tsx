@@ -9,6 +9,8 @@ import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Schemas } from '@/lib/api/client';
 
+import { formatEffectiveDate } from './formatEffectiveDate';
+
 export const LEGAL_DOCUMENT_NAMES = ['agreement', 'privacyPolicy'] as const;
 
 export type LegalDocumentName = (typeof LEGAL_DOCUMENT_NAMES)[number];
@@ -36,7 +38,7 @@ export function LegalDocuments({ terms, initialDocument }: LegalDocumentsProps) 
       />
       <Card style={styles.document}>
         <Text variant="caption" color="textMuted">
-          {t('legal.effectiveDate', { date: terms.effectiveDate })}
+          {t('legal.effectiveDate', { date: formatEffectiveDate(terms) })}
         </Text>
         {sections.map(({ heading, paragraphs }) => (
           <View key={heading} style={styles.section}>

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
+import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -13,7 +14,7 @@ import { useTermsAcceptance } from '@/hooks/useTermsAcceptance';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { useAcceptTerms } from '@/lib/api/terms';
 
-import { INTRO_ICON_SIZE, PageIntro } from '../PageIntro';
+import { formatEffectiveDate } from './formatEffectiveDate';
 import { LegalDocuments } from './LegalDocuments';
 import { useBackToHome } from './useBackToHome';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -68,7 +69,7 @@ export function TermsGateScreen() {
       {isUpdate && (
         <Notice
           tone="accent"
-          title={t('gate.changes', { date: terms.effectiveDate })}
+          title={t('gate.changes', { date: formatEffectiveDate(terms) })}
           message={terms.translations[language].changeSummary}
         />
       )}
