@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAssistantUser } from '../support/assistantFixtures';
+import { createAssistantUser, exhaustRequestQuota } from '../support/assistantFixtures';
 import { fillField, pressControl } from '../support/interactions';
 import { failRequests, sentRequests } from '../support/mockServer';
-import { renderApp } from '../support/renderApp';
+import { renderApp, waitForPersistedText } from '../support/renderApp';
 import { createUser, type TestUser } from '../support/testApi';
 
 const ORIGINAL = '儿童自行车16寸骑了半年';
@@ -40,11 +40,11 @@ test('keeping the original changes nothing', async () => {
 test('an applied rewrite can be undone', async () => {
   await openPolish(await createAssistantUser());
   await pressControl('Use this text');
-  expect(screen.getByLabelText('Description')).toHaveDisplayValue(POLISHED);
+  await screen.findByDisplayValue(POLISHED);
 
   await pressControl('Undo polish');
 
-  expect(screen.getByLabelText('Description')).toHaveDisplayValue(ORIGINAL);
+  expect(await screen.findByDisplayValue(ORIGINAL)).toBeOnTheScreen();
 });
 
 test('reopening the sheet for the same text costs no second request', async () => {
@@ -68,6 +68,19 @@ test('a failed polish can be retried', async () => {
   await pressControl('Retry');
 
   expect(await screen.findByText(POLISHED)).toBeOnTheScreen();
+});
+
+test('polish beyond the quota says when it resets and offers no retry', async () => {
+  const user = await createAssistantUser();
+  await exhaustRequestQuota(user);
+  await renderApp({ user, path: 'post?category=sell' });
+  await waitForPersistedText('"remainingRequests":0');
+  await fillField('Description', ORIGINAL);
+
+  await pressControl('AI polish');
+
+  expect(await screen.findByText(/Today’s limit is reached/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 test('polish needs text', async () => {

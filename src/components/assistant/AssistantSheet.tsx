@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlay/Sheet';
 import { QueryView } from '@/components/query/QueryView';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
 import { useAssistantStatus, type AssistantStatus } from '@/lib/api/assistant';
 
 import { ConsentButtons } from './ConsentButtons';
@@ -39,7 +40,16 @@ export function AssistantSheet({
     >
       <QueryView query={statusQuery} skeleton={<SkeletonRows count={2} imageSize={0} />}>
         {(status) =>
-          status.hasConsent ? children(status) : <Disclosure providerName={status.providerName} />
+          status.hasConsent ? (
+            children(status)
+          ) : (
+            <>
+              <Text color="textMuted">
+                {t('disclosure.introduction', { providerName: status.providerName })}
+              </Text>
+              <Disclosure />
+            </>
+          )
         }
       </QueryView>
     </Sheet>

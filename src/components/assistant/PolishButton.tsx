@@ -8,6 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { MAX_AI_TEXT_LENGTH, useAssistantStatus, usePolishText } from '@/lib/api/assistant';
 import { useConfig } from '@/lib/api/config';
 import { countCharacters } from '@/lib/text';
+import { formatClockTime } from '@/lib/time';
 
 import { AssistantSheet } from './AssistantSheet';
 import { ChoiceButtons } from './ChoiceButtons';
@@ -25,7 +26,9 @@ export function PolishButton({ text, onApply }: PolishButtonProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const isOnline = useIsOnline();
   const isAvailable = useConfig().data?.features.assistant;
-  const needsConsent = useAssistantStatus().data?.hasConsent === false;
+  const assistantStatus = useAssistantStatus().data;
+  const needsConsent = assistantStatus?.hasConsent === false;
+  const isQuotaUsed = assistantStatus?.remainingRequests === 0;
   const polish = usePolishText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { variables: original = text, data: rewrite } = polish;
@@ -35,10 +38,15 @@ export function PolishButton({ text, onApply }: PolishButtonProps) {
     if (length === 0) return showToast(t('polish.needsText'), 'info');
     if (length > MAX_AI_TEXT_LENGTH)
       return showToast(t('polish.tooLong', { max: MAX_AI_TEXT_LENGTH }), 'info');
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
     // Reopening the sheet for the same text shows the rewrite that was already paid for.
     const hasRewrite = original === text && (polish.isPending || polish.isSuccess);
+    if (isQuotaUsed && !hasRewrite)
+      return showToast(
+        t('quota.used', { time: formatClockTime(assistantStatus.resetsAt) }),
+        'info',
+      );
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
     if (!needsConsent && !hasRewrite) polish.mutate(text);
   }
 
@@ -59,7 +67,11 @@ export function PolishButton({ text, onApply }: PolishButtonProps) {
         disabled: !isOnline,
       } as const);
   const primaryAction = polish.isError
-    ? { label: t('common:actions.retry'), onPress: () => polish.mutate(text) }
+    ? {
+        label: t('common:actions.retry'),
+        onPress: () => polish.mutate(text),
+        disabled: isQuotaUsed,
+      }
     : { label: t('polish.apply'), onPress: applyRewrite, disabled: !rewrite };
 
   return (

@@ -11,7 +11,7 @@ export function QuotaText({ status, remainingCount = status.remainingRequests }:
   const { t } = useTranslation('assistant');
   return (
     <Text variant="caption" color={remainingCount > 0 ? 'textMuted' : 'warning'} align="center">
-      {t('quota.remaining', {
+      {t(remainingCount > 0 ? 'quota.remaining' : 'quota.used', {
         remainingCount,
         limit: status.dailyLimit,
         time: formatClockTime(status.resetsAt),

@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/components/overlay/toast';
@@ -15,20 +14,21 @@ export function VoiceInputNotice({ voice }: { voice: VoiceInput }) {
   if (fault === 'microphoneDenied') {
     const action = {
       label: t('common:actions.openSettings'),
-      onPress: () => Linking.openSettings().catch(showErrorToast),
+      onPress: () => voice.openSettings().catch(showErrorToast),
     };
     return <Notice icon="mic-off" message={t('voice.faults.microphoneDenied')} action={action} />;
   }
   if (fault) return <Notice icon="mic" message={t(`voice.faults.${fault}`)} />;
   if (!transcriptionError) return null;
 
-  const isRecordingRefused = hasErrorStatus(transcriptionError, 422);
+  // The same recording would be refused again, as would any request beyond the quota.
+  const isRefused = [422, 429].some((status) => hasErrorStatus(transcriptionError, status));
   const retry = { label: t('common:actions.retry'), onPress: voice.retry };
   return (
     <Notice
       tone="danger"
       message={getErrorMessage(transcriptionError)}
-      action={isRecordingRefused ? undefined : retry}
+      action={isRefused ? undefined : retry}
     />
   );
 }

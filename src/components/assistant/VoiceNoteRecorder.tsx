@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,9 +24,21 @@ type VoiceNoteRecorderProps = {
 export function VoiceNoteRecorder({ status, onTranscript }: VoiceNoteRecorderProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const voice = useVoiceInput(onTranscript);
+  const hasQuota = status.remainingTranscriptions > 0;
 
   async function startRecording(): Promise<void> {
     if (await voice.requestPermission()) voice.start();
+  }
+
+  // Before the first system prompt, the sheet stays idle so that its explanation is read first.
+  const startIfPermitted = useEffectEvent(async () => {
+    if (hasQuota && !(await voice.needsPermissionPrompt())) await startRecording();
+  });
+  useEffect(() => void startIfPermitted(), []);
+
+  function getStartLabel(): string {
+    if (voice.isTranscribing) return t('voice.transcribing');
+    return t(voice.transcriptionError ? 'voiceNote.restart' : 'voiceNote.start');
   }
 
   return (
@@ -49,10 +62,11 @@ export function VoiceNoteRecorder({ status, onTranscript }: VoiceNoteRecorderPro
         />
       ) : (
         <Button
+          variant={voice.transcriptionError ? 'secondary' : 'primary'}
           icon="mic"
-          label={voice.isTranscribing ? t('voice.transcribing') : t('voiceNote.start')}
+          label={getStartLabel()}
           loading={voice.isTranscribing}
-          disabled={status.remainingTranscriptions === 0}
+          disabled={!hasQuota}
           onPress={startRecording}
         />
       )}

@@ -1,3 +1,4 @@
+import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
@@ -21,11 +22,18 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
   const { recorder } = useAdapters();
   const transcription = useTranscribeRecording();
   const session = useRef<RecordingSession | null>(null);
+  const isMounted = useRef(false);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
   const [fault, setFault] = useState<RecordingFault | 'microphoneDenied' | null>(null);
   const [file, setFile] = useState<LocalFile | null>(null);
 
-  useEffect(() => () => void session.current?.cancel(), []);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      void session.current?.cancel();
+    };
+  }, []);
   useEffect(() => (file ? () => recorder.deleteRecording(file) : undefined), [file, recorder]);
 
   // An effect, unlike a mutation callback, sees the text that the user typed in the meantime.
@@ -55,7 +63,8 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
   }
 
   function start(): void {
-    if (session.current) return;
+    // A permission request can outlast the component, and nothing would stop that recording.
+    if (session.current || !isMounted.current) return;
     transcription.reset();
     setFile(null);
     setFault(null);
@@ -72,6 +81,12 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     return isGranted;
   }
 
+  function openSettings(): Promise<void> {
+    // The user can grant the permission there, and Android then resumes the app as it was.
+    setFault(null);
+    return Linking.openSettings();
+  }
+
   return {
     /** Null unless recording. */
     progress,
@@ -80,6 +95,7 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     transcriptionError: transcription.error,
     needsPermissionPrompt: () => recorder.needsPermissionPrompt(),
     requestPermission,
+    openSettings,
     start,
     finish: () => void finish(),
     cancel: () => void takeSession()?.cancel(),

@@ -58,16 +58,20 @@ export const assistant = {
     disabled: {
       consent: 'Accept the notice to ask',
       offline: 'Reconnect to ask',
-      quota: 'No requests left today',
+      quota: 'Ask again tomorrow',
     },
   },
   history: {
     clear: 'Clear history',
     clearTitle: 'Clear the chat history?',
     clearText: 'This cannot be undone, and it does not reset today’s limit.',
+    clearConfirm: 'Clear',
     cleared: 'History cleared',
   },
-  quota: { remaining: '{{remainingCount}} of {{limit}} left today · resets at {{time}}' },
+  quota: {
+    remaining: '{{remainingCount}} of {{limit}} left today · resets at {{time}}',
+    used: 'Today’s limit is reached · resets at {{time}}',
+  },
   voice: {
     permissionTitle: 'Use the microphone?',
     permissionReason: 'It records only while you hold the button, to turn your speech into text.',
@@ -81,7 +85,7 @@ export const assistant = {
     transcribing: 'Transcribing…',
     quotaUsed: 'No voice inputs are left today. You can still type.',
     faults: {
-      microphoneDenied: 'Microphone access is off. Allow it in Settings to use your voice.',
+      microphoneDenied: 'Microphone access is off.',
       tooShort: 'That was too short. Speak for at least a second.',
       silent: 'Nothing was heard. Move closer to the microphone and try again.',
       recordingFailed: 'Could not record. A call or another app may be using the microphone.',
@@ -93,6 +97,7 @@ export const assistant = {
       'The microphone records up to 60 seconds, and your words are added to the description.',
     suggestion: 'Say what it is, the sizes, the price and the quantity.',
     start: 'Start recording',
+    restart: 'Record again',
     finish: 'Finish',
   },
   polish: {

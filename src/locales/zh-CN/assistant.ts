@@ -1,7 +1,7 @@
 export const assistant = {
   title: 'AI 助手',
   generatedLabel: 'AI 生成',
-  offline: '当前没有网络，AI 助手需要联网使用',
+  offline: '当前没有网络，联网后才能提问',
   unavailable: {
     title: 'AI 助手暂未开通',
     text: '本镇还没有开通这项服务。',
@@ -30,12 +30,12 @@ export const assistant = {
   },
   declined: {
     title: 'AI 助手未开启',
-    text: '未开启时不会发送任何数据',
+    text: '未开启时不会发送任何数据。',
     review: '查看数据说明',
   },
   welcome: {
     title: '有什么可以帮你？',
-    text: '生活琐事、生意问题、写点东西，都可以问我',
+    text: '生活、生意、写东西，都可以问我',
     prompts: {
       jobAd: '帮我写一条平车工招工启事',
       renting: '租房签约前要注意什么？',
@@ -51,26 +51,30 @@ export const assistant = {
     generatedNotice: '内容由 AI 生成，仅供参考',
     copy: '复制回答',
     copied: '已复制',
-    tooLong: '最多 {{max}} 个字，现在有 {{length}} 个',
+    tooLong: '最多 {{max}} 字，已写 {{length}} 字',
     draftPreview: '待发送：{{draft}}',
     useVoice: '改用语音',
     useKeyboard: '改用键盘',
     disabled: {
       consent: '同意数据说明后即可提问',
       offline: '联网后即可提问',
-      quota: '今天的次数已用完',
+      quota: '明天可以继续提问',
     },
   },
   history: {
     clear: '清空对话',
     clearTitle: '清空对话记录？',
     clearText: '清空后无法恢复，今天已用的次数不会重置。',
+    clearConfirm: '清空',
     cleared: '对话已清空',
   },
-  quota: { remaining: '今日剩余 {{remainingCount}}/{{limit}} 次 · {{time}} 重置' },
+  quota: {
+    remaining: '今日剩余 {{remainingCount}}/{{limit}} 次 · {{time}} 恢复',
+    used: '今日次数已用完 · {{time}} 恢复',
+  },
   voice: {
     permissionTitle: '使用麦克风？',
-    permissionReason: '只在按住按钮时录音，用于转成文字',
+    permissionReason: '只在你按住按钮时录音，用来把你说的话转成文字。',
     holdToTalk: '按住 说话',
     releaseToSend: '松开 发送',
     releaseToCancel: '松开 取消',
@@ -81,7 +85,7 @@ export const assistant = {
     transcribing: '正在转成文字…',
     quotaUsed: '今天的语音次数已用完，可以继续打字',
     faults: {
-      microphoneDenied: '麦克风权限未开启，请在系统设置中允许后再用语音',
+      microphoneDenied: '开启麦克风权限才能用语音',
       tooShort: '说话时间太短，请至少说 1 秒',
       silent: '没有听到声音，请靠近话筒再说一遍',
       recordingFailed: '无法录音，麦克风可能正被通话或其他应用占用',
@@ -89,9 +93,10 @@ export const assistant = {
   },
   voiceNote: {
     action: '语音输入',
-    explanation: '用麦克风录音，最长 60 秒，文字会加到描述后',
+    explanation: '用麦克风说一段话，最长 60 秒，会转成文字接在已写的内容后面。',
     suggestion: '说说是什么、尺码、价格和数量',
     start: '开始录音',
+    restart: '重新录音',
     finish: '说完了',
   },
   polish: {
@@ -99,7 +104,7 @@ export const assistant = {
     needsText: '先写几句，再让 AI 润色',
     tooLong: 'AI 一次最多润色 {{max}} 个字',
     original: '原文',
-    apply: '使用这段文字',
+    apply: '替换原文',
     keep: '保留原文',
     undo: '撤销润色',
   },

@@ -34,6 +34,7 @@ export function ChatComposer({ status, chat }: { status: AssistantStatus; chat: 
   const canSend = !disabledReason && !isWaiting && length > 0 && !isTooLong;
   const canUseVoice = !disabledReason && status.remainingTranscriptions > 0;
   const isVoiceMode = prefersVoice && (canUseVoice || voice.progress !== null);
+  const hasSendButton = !isVoiceMode || length > 0;
 
   function getDisabledReason(): string | undefined {
     if (!isOnline) return t('chat.disabled.offline');
@@ -73,7 +74,7 @@ export function ChatComposer({ status, chat }: { status: AssistantStatus; chat: 
           {t('chat.draftPreview', { draft: chat.draft })}
         </Text>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, hasSendButton && styles.rowWithSendButton]}>
         {status.supportsVoice && (
           <IconButton
             icon={isVoiceMode ? 'keypad-outline' : 'mic-outline'}
@@ -96,13 +97,15 @@ export function ChatComposer({ status, chat }: { status: AssistantStatus; chat: 
             disabledReason={disabledReason}
           />
         )}
-        <IconButton
-          variant="filled"
-          icon="arrow-up"
-          label={t('chat.send')}
-          disabled={!canSend}
-          onPress={chat.sendDraft}
-        />
+        {hasSendButton && (
+          <IconButton
+            variant="filled"
+            icon="arrow-up"
+            label={t('chat.send')}
+            disabled={!canSend}
+            onPress={chat.sendDraft}
+          />
+        )}
       </View>
       <QuotaText status={status} />
     </>
@@ -114,6 +117,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.xs,
-    marginHorizontal: -spacing.xs,
+    marginLeft: -spacing.xs,
   },
+  rowWithSendButton: { marginRight: -spacing.xs },
 });

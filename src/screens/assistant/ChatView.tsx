@@ -15,7 +15,7 @@ import { SuggestedPrompts } from './SuggestedPrompts';
 import { useChat } from './useChat';
 
 export function ChatView({ status }: { status: AssistantStatus }) {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const isOnline = useIsOnline();
   const chat = useChat();
   const history = useChatMessages();
@@ -25,7 +25,7 @@ export function ChatView({ status }: { status: AssistantStatus }) {
     const isConfirmed = await confirmAction({
       title: t('history.clearTitle'),
       message: t('history.clearText'),
-      confirmLabel: t('common:actions.clear'),
+      confirmLabel: t('history.clearConfirm'),
       destructive: true,
     });
     if (!isConfirmed) return;

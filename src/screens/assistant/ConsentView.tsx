@@ -7,8 +7,7 @@ import { Disclosure } from '@/components/assistant/Disclosure';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 import type { AssistantStatus } from '@/lib/api/assistant';
 
 import { QuestionInput } from './QuestionInput';
@@ -45,16 +44,16 @@ export function ConsentView({ status }: { status: AssistantStatus }) {
       offlineMessage={t('offline')}
       footer={<ConsentButtons onDecline={() => setHasDeclined(true)} />}
     >
-      <IconTile icon="sparkles" size={64} style={styles.tile} />
-      <Text role="heading" variant="pageTitle">
-        {t('disclosure.title')}
-      </Text>
-      <Disclosure providerName={status.providerName} />
+      <PageIntro
+        icon={<IconTile icon="sparkles" size={INTRO_ICON_SIZE} />}
+        title={t('disclosure.title')}
+        message={t('disclosure.introduction', { providerName: status.providerName })}
+      />
+      <Disclosure />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { marginTop: spacing.md },
   inputRow: { flexDirection: 'row' },
 });

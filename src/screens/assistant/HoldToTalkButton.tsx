@@ -61,8 +61,10 @@ export function HoldToTalkButton({
         aria-label={getLabel()}
         aria-disabled={!isEnabled}
         accessibilityHint={t('voice.screenReaderHint')}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: getLabel() }]}
+        // TalkBack's double tap arrives as the action, and VoiceOver's as the tap.
         onAccessibilityAction={toggleRecording}
+        onAccessibilityTap={toggleRecording}
         style={[
           styles.button,
           isRecording && (isCancelling ? styles.cancelling : styles.recording),

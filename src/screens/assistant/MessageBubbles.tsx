@@ -1,9 +1,8 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { showErrorToast, showToast } from '@/components/overlay/toast';
+import { copyText } from '@/components/ui/copyText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -24,11 +23,6 @@ export function QuestionBubble({ text }: { text: string }) {
 export function ReplyBubble({ text }: { text: string }) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
-
-  function copyReply(): void {
-    Clipboard.setStringAsync(text).then(() => showToast(t('chat.copied')), showErrorToast);
-  }
-
   return (
     <AssistantBubble>
       <Text selectable>{text}</Text>
@@ -41,7 +35,7 @@ export function ReplyBubble({ text }: { text: string }) {
           size={18}
           color="textMuted"
           label={t('chat.copy')}
-          onPress={copyReply}
+          onPress={() => copyText(text, t('chat.copied'))}
         />
       </View>
     </AssistantBubble>

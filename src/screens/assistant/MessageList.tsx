@@ -1,5 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,14 +22,6 @@ type MessageListProps = {
   onLoadOlder: () => void;
 };
 
-function renderMessage({ item }: { item: ChatMessage }) {
-  return item.role === 'user' ? (
-    <QuestionBubble text={item.text} />
-  ) : (
-    <ReplyBubble text={item.text} />
-  );
-}
-
 /** The list is inverted, so that the newest message stays above the keyboard as older pages load. */
 export function MessageList({
   messages,
@@ -32,10 +31,31 @@ export function MessageList({
 }: MessageListProps) {
   const { colors } = useTheme();
   const list = useRef<FlatList<ChatMessage>>(null);
+  const viewportHeight = useRef(0);
+  const isAwaitingReply = useRef(false);
 
   useEffect(() => {
-    if (pendingQuestion !== undefined) list.current?.scrollToOffset({ offset: 0 });
+    if (pendingQuestion === undefined) return;
+    isAwaitingReply.current = true;
+    list.current?.scrollToOffset({ offset: 0 });
   }, [pendingQuestion]);
+
+  /** A new reply that is taller than the list would otherwise show its end. */
+  function scrollToReplyStart({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isAwaitingReply.current) return;
+    isAwaitingReply.current = false;
+    const offset = nativeEvent.layout.height + 2 * spacing.md - viewportHeight.current;
+    if (offset > 0) list.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>) {
+    if (item.role === 'user') return <QuestionBubble text={item.text} />;
+    return (
+      <View onLayout={index === 0 ? scrollToReplyStart : undefined}>
+        <ReplyBubble text={item.text} />
+      </View>
+    );
+  }
 
   return (
     <FlatList
@@ -43,6 +63,7 @@ export function MessageList({
       inverted
       data={messages}
       renderItem={renderMessage}
+      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
       onEndReached={onLoadOlder}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
