@@ -97,6 +97,15 @@ describe('voice note', () => {
     ).toBeOnTheScreen();
   });
 
+  test('recording starts with the sheet once the microphone is allowed', async () => {
+    const { app } = await openEditor();
+    app.adapters.recorder.state.hasPrompted = true;
+
+    await pressControl('Voice note');
+
+    expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
+
   test('its first clause fills an empty name', async () => {
     await recordVoiceNoteAfterTyping('Name', '');
 
@@ -148,7 +157,7 @@ test('a failed submission keeps the form, and the retry removes the draft', asyn
   await submitProduct();
 
   expect(await listOwnProducts(manager)).toMatchObject([{ name: 'Floral dress' }]);
-  expect(screen.queryByTestId('draft-card')).toBeNull();
+  await waitFor(() => expect(screen.queryByTestId('draft-card')).toBeNull());
 });
 
 test('changes made after a lost response become an edit instead of a second product', async () => {
@@ -170,7 +179,9 @@ test('submitting is disabled offline', async () => {
 
   await app.setOnline(false);
 
-  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled(),
+  );
 });
 
 test('a manager with two storefronts must choose one', async () => {

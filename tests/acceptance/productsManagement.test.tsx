@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { confirmDialog, pressControl } from '../support/interactions';
+import { confirmDialog, fillField, pressControl } from '../support/interactions';
+import { createApprovedListing } from '../support/listingFixtures';
 import { sentRequests } from '../support/mockServer';
 import {
   createApprovedProduct,
@@ -19,6 +20,36 @@ test('a link to Product Management is refused without the role', async () => {
 
   expect(await screen.findByText("This page isn't open to your account")).toBeOnTheScreen();
   expect(sentRequests).not.toContain('GET /me/products');
+});
+
+test('a manager without a storefront is asked to post one first', async () => {
+  await renderApp({ user: await createUser({ roles: ['productManager'] }), path: MANAGEMENT_PATH });
+
+  expect(await screen.findByRole('button', { name: 'Post a storefront' })).toBeOnTheScreen();
+});
+
+test('the owner adds the first product from the storefront, which is then chosen', async () => {
+  const { manager, entry } = await createStorefront();
+  await createApprovedListing({ category: 'processing' }, manager);
+  await renderApp({ user: manager, path: `listings/${entry.id}` });
+  await pressControl(/^Products/, 'tab');
+
+  await pressControl('Add a product');
+  await fillField('Name', 'Floral dress');
+  await pressControl('Submit for review');
+
+  await screen.findByRole('heading', { name: 'Product Management' });
+  expect(await listOwnProducts(manager)).toMatchObject([{ listingId: entry.id }]);
+});
+
+test('a storefront owner without the role is told how to get it', async () => {
+  const owner = await createUser();
+  const entry = await createApprovedListing({ category: 'kidswear' }, owner);
+  await renderApp({ user: owner, path: `listings/${entry.id}` });
+
+  await pressControl(/^Products/, 'tab');
+
+  expect(await screen.findByRole('button', { name: 'Contact the operator' })).toBeOnTheScreen();
 });
 
 test('a rejection appears with its reason while the list is open', async () => {
@@ -40,8 +71,23 @@ test('a status chip narrows the list', async () => {
 
   await pressControl('Published 1');
 
-  expect(await screen.findByText(approved.name)).toBeOnTheScreen();
-  expect(screen.queryByText(pending.name)).toBeNull();
+  await waitFor(() => {
+    expect(screen.getByText(approved.name)).toBeOnTheScreen();
+    expect(screen.queryByText(pending.name)).toBeNull();
+  });
+});
+
+test('a product added under a status chip is listed afterwards', async () => {
+  const storefront = await createStorefront();
+  await createApprovedProduct(storefront);
+  await renderApp({ user: storefront.manager, path: MANAGEMENT_PATH });
+  await pressControl('Published 1');
+
+  await pressControl('Add a product');
+  await fillField('Name', 'Floral dress');
+  await pressControl('Submit for review');
+
+  expect(await screen.findByText('Floral dress')).toBeOnTheScreen();
 });
 
 test('a closed product can be reopened', async () => {
@@ -66,7 +112,7 @@ test('a product is deleted only after confirmation', async () => {
   expect(await listOwnProducts(storefront.manager)).toHaveLength(1);
   await confirmDialog('Delete');
 
-  await waitFor(() => expect(screen.getByText('No products yet')).toBeOnTheScreen());
+  expect(await screen.findByText('No products yet')).toBeOnTheScreen();
 });
 
 test('the owner is told when a hidden storefront hides a product', async () => {

@@ -1,138 +1,141 @@
+import { FAKE_TRANSCRIPT } from '../support/assistantFixtures';
 import { expect, test } from '../support/browser/fixtures';
+import { t } from '../support/browser/language';
 import { choosePictures } from '../support/browser/photos';
+import type { PreviewApp } from '../support/browser/PreviewApp';
 import {
   createApprovedProduct,
   createPendingProduct,
   createStorefront,
 } from '../support/productFixtures';
-import { createUser, guestApi } from '../support/testApi';
+import { createUser, guestApi, type TestUser } from '../support/testApi';
 
 const PRODUCT_MANAGER_PHONE = '13800000002';
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
-async function findSeededStorefrontPath(): Promise<string> {
-  const { items } = await guestApi.get('/listings', { query: { q: '女童裙装源头工厂' } });
-  return `listings/${items[0]?.id}`;
+async function openProductsTab(
+  app: PreviewApp,
+  listingId?: string,
+  user?: TestUser,
+): Promise<void> {
+  await app.open(`listings/${listingId}`, { user });
+  await app.pressControl(new RegExp(`^${t('listings:detail.products')}`), 'tab');
 }
 
 test('a storefront and its product', async ({ app }) => {
-  await app.open(await findSeededStorefrontPath());
-  await app.pressControl(/^产品/, 'tab');
+  const { items } = await guestApi.get('/listings', { query: { q: '女童裙装源头工厂' } });
+  await openProductsTab(app, items[0]?.id);
   await app.getByText('女童毛呢外套').scrollIntoViewIfNeeded();
   await app.capture('products');
 
   await app.pressControl(/碎花吊带连衣裙/);
-  await expect(app.getByText('店里的其他产品')).toBeAttached();
-  await app.capture('buyer');
+  await app.captureWithText(t('products:detail.otherProducts'), 'buyer');
+
   await app.getByText('连体泳衣').last().scrollIntoViewIfNeeded();
   await app.capture('scrolled');
 });
 
 test('a storefront without products', async ({ app }) => {
-  const { entry } = await createStorefront('棉朵朵婴童二厂');
-  await app.open(`listings/${entry.id}`);
-  await app.pressControl(/^产品/, 'tab');
-  await expect(app.getByText('还没有产品')).toBeVisible();
-  await app.capture('no-products');
+  const { entry, manager } = await createStorefront('棉朵朵婴童二厂');
+  await openProductsTab(app, entry.id);
+  await app.captureWithText(t('products:grid.emptyTitle'), 'no-products');
+
+  await openProductsTab(app, entry.id, manager);
+  await app.getByText(t('products:management.add')).scrollIntoViewIfNeeded();
+  await app.capture('no-products-owner');
+
+  await app.open('me/products', { user: manager });
+  await app.captureWithText(t('products:management.emptyTitle'), 'empty');
 });
 
 test('the owner’s pending product without photos', async ({ app }) => {
   const storefront = await createStorefront('小鹿童装 毛衫工厂');
   const product = await createPendingProduct(storefront, { name: '儿童圆领毛衣' });
   await app.open(`products/${product.id}`, { user: storefront.manager });
-  await expect(app.getByText('正在审核')).toBeVisible();
-  await app.capture('pending');
+  await app.captureWithText(t('products:status.pending'), 'pending');
 });
 
-test('a removed product and a loading one', async ({ app }) => {
+test('a removed product', async ({ app }) => {
   await app.open(`products/${MISSING_ID}`);
-  await expect(app.getByText('这个产品已下架')).toBeVisible();
-  await app.capture('removed');
+  await app.captureWithText(t('products:detail.removed'), 'removed');
+});
 
+test('a loading product', async ({ app, page }) => {
   await app.holdRequests('/products/*');
   await app.open(`products/${MISSING_ID}`);
-  await expect(app.getByText('产品详情')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await app.capture('loading');
 });
 
 test('the management list', async ({ app }) => {
   await app.open('me/products', { user: await createUser({ phone: PRODUCT_MANAGER_PHONE }) });
-  await expect(app.getByText('碎花吊带连衣裙')).toBeVisible();
-  await app.capture('list');
+  await app.captureWithText('碎花吊带连衣裙', 'list');
 
-  await app.pressControl(/^未通过/);
-  await expect(app.getByText('请补充面料成分')).toBeVisible();
-  await app.capture('rejected');
+  await app.pressControl(new RegExp(`^${t('common:contentStatus.closed')}`));
+  await expect(app.getByText('碎花吊带连衣裙')).toBeHidden();
+  await app.captureWithText(t('products:management.reopen'), 'closed');
 
-  await app.pressControl('删除');
-  await expect(app.getByText('删除这个产品')).toBeVisible();
-  await app.capture('delete');
-  await app.pressControl('取消');
+  await app.pressControl(new RegExp(`^${t('common:contentStatus.rejected')}`));
+  await app.captureWithText('请补充面料成分', 'rejected');
 
-  await app.pressControl('修改后重发');
-  await expect(app.getByText('编辑产品')).toBeVisible();
-  await app.capture('rejected');
+  await app.pressControl(t('common:actions.delete'));
+  await app.captureWithText(t('products:management.deleteTitle'), 'delete');
+  await app.pressControl(t('common:actions.cancel'));
+
+  await app.pressControl(t('products:management.fixAndResubmit'));
+  await app.captureWithText(t('products:editor.editTitle'), 'rejected');
 });
 
-test('the management list without data', async ({ app }) => {
-  const user = await createUser({ roles: ['productManager'] });
-  await app.open('me/products', { user });
-  await expect(app.getByText('还没有产品')).toBeVisible();
-  await app.capture('empty');
+test('the management list without a storefront', async ({ app }) => {
+  await app.open('me/products', { user: await createUser({ roles: ['productManager'] }) });
+  await app.captureWithText(t('products:noStorefront.title'), 'no-storefront');
+});
 
-  await app.pressControl('添加产品');
-  await expect(app.getByText('先开一个店铺')).toBeVisible();
-  await app.capture('no-storefront');
-
+test('the management list after a failure', async ({ app }) => {
   await app.failRequests('/me/products');
-  await app.open('me/products', { user });
-  await expect(app.getByText('服务暂时不可用')).toBeVisible();
-  await app.capture('error');
+  await app.open('me/products', { user: await createUser({ roles: ['productManager'] }) });
+  await app.captureWithText(t('common:states.errorTitle'), 'error');
+});
 
+test('the loading management list', async ({ app }) => {
   await app.holdRequests('/me/products');
-  await app.open('me/products', { user });
-  await expect(app.getByText('添加产品')).toBeVisible();
-  await app.capture('loading');
+  await app.open('me/products', { user: await createUser({ roles: ['productManager'] }) });
+  await app.captureWithText(t('products:management.add'), 'loading');
 });
 
 test('a new product', async ({ app }) => {
+  test.slow();
   const storefront = await createStorefront('小鹿童装 卫衣工厂');
   await createApprovedProduct(storefront, { name: '男童加绒卫衣', priceMinFen: 2400 });
   await storefront.manager.api.post('/me/ai-consent');
   await app.open('me/products', { user: storefront.manager });
   await expect(app.getByText('男童加绒卫衣')).toBeVisible();
-  await app.pressControl('添加产品');
-  await expect(app.getByText('语音输入')).toBeVisible();
-  await app.capture('blank');
+  await app.pressControl(t('products:management.add'));
+  await app.captureWithText(t('assistant:voiceNote.action'), 'blank');
 
-  await app.pressControl('添加照片');
-  await choosePictures(app, '从相册选择', ['t-shirt', 'coat']);
-  await app.fillField('产品名称', '纯棉儿童卫衣');
-  await app.pressControl('语音输入');
-  await app.pressControl('开始录音');
+  await app.pressControl(t('media:picker.title'));
+  await choosePictures(app, t('media:picker.library'), ['t-shirt', 'coat']);
+  await app.pressControl(t('assistant:voiceNote.action'));
+  await app.pressControl(t('assistant:voiceNote.start'));
   await expect(app.getByText(/^0:(0[2-9]|[1-5]\d)/)).toBeVisible();
-  await app.capture('recording');
+  await app.pressControl(t('assistant:voiceNote.finish'));
+  const description = app.getByRole('textbox', new RegExp(t('products:editor.description')));
+  await expect(description).toHaveValue(FAKE_TRANSCRIPT);
+  await app.pressControl(t('assistant:polish.action'));
+  await app.pressControl(t('assistant:polish.apply'));
+  await app.captureWithText(t('assistant:polish.undo'), 'polished');
 
-  await app.pressControl('说完了');
-  await expect(app.getByRole('textbox', '产品介绍')).not.toBeEmpty();
-  await app.pressControl('AI 润色');
-  await expect(app.getByText('欢迎来电咨询')).toBeVisible();
-  await app.capture('polish');
+  await app.fillField(t('products:editor.minPrice'), '32');
+  await app.fillField(t('products:editor.maxPrice'), '26');
+  await app.pressControl(t('products:editor.submit'));
+  await app.captureWithText(t('products:editor.rangeReversed'), 'invalid');
 
-  await app.pressControl('使用这段文字');
-  await app.fillField('最低价', '32');
-  await app.fillField('最高价', '26');
-  await app.pressControl('提交审核');
-  await expect(app.getByText('不能低于最低价')).toBeVisible();
-  await app.capture('invalid');
-
-  await app.fillField('最高价', '38');
+  await app.fillField(t('products:editor.maxPrice'), '38');
   await app.holdRequests('/products');
-  await app.pressControl('提交审核');
+  await app.pressControl(t('products:editor.submit'));
   await app.capture('submitting');
 
-  await app.pressControl('返回');
+  await app.pressControl(t('common:actions.back'));
   await app.setOnline(false);
-  await expect(app.getByText('继续写')).toBeVisible();
-  await app.capture('offline-draft');
+  await app.captureWithText(t('common:drafts.continue'), 'offline-draft');
 });

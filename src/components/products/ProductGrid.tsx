@@ -8,6 +8,7 @@ import { useEntryProducts } from '@/lib/api/products';
 
 import { ProductCard, ProductCardSkeleton } from './ProductCard';
 import { ProductColumns } from './ProductColumns';
+import { useEmptyProductGrid } from './useEmptyProductGrid';
 
 const SKELETON_CARD_COUNT = 4;
 
@@ -16,13 +17,10 @@ export function ProductGrid({ listingId }: { listingId: string }) {
   const { t } = useTranslation(['products', 'common']);
   const isOnline = useIsOnline();
   const query = useEntryProducts(listingId);
+  const emptyState = useEmptyProductGrid(listingId);
 
   return (
-    <QueryView
-      query={query}
-      skeleton={<ProductGridSkeleton />}
-      empty={{ icon: 'shirt', title: t('grid.emptyTitle'), message: t('grid.emptyMessage') }}
-    >
+    <QueryView query={query} skeleton={<ProductGridSkeleton />} empty={emptyState}>
       {(products) => (
         <>
           <ProductColumns>

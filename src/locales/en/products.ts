@@ -1,7 +1,10 @@
 export const products = {
   grid: {
     emptyTitle: 'No products yet',
-    emptyMessage: 'Call the storefront to ask what it can supply.',
+    emptyMessage: 'Call to ask what is in stock.',
+    ownerMessage: 'Products appear here once they are approved.',
+    needsRole: 'To list products here, ask the operator to turn on Product Management for you.',
+    contactOperator: 'Contact the operator',
     showMore: 'Show more products',
   },
   detail: {
@@ -21,8 +24,7 @@ export const products = {
     title: 'Product Management',
     add: 'Add a product',
     emptyTitle: 'No products yet',
-    emptyMessage:
-      'Take a photo and describe it by voice. Buyers find it in your storefront and in search.',
+    emptyMessage: 'Take a photo, describe it by voice, and buyers can find it.',
     emptyForStatus: 'No products with this status',
     fixAndResubmit: 'Edit and resubmit',
     reopen: 'Reopen',
@@ -33,6 +35,12 @@ export const products = {
     closed: 'Product closed',
     deleteTitle: 'Delete this product?',
     deleteMessage: 'Its photos and description are deleted too. This cannot be undone.',
+  },
+  noStorefront: {
+    title: 'Open a storefront first',
+    message:
+      'Products appear inside a Kidswear or Processing listing. Post one, then add products to it.',
+    action: 'Post a storefront',
   },
   drafts: {
     untitled: 'Unnamed product',
@@ -59,10 +67,6 @@ export const products = {
     changedElsewhere:
       'This product changed after you started this draft. Submitting replaces those changes.',
     offline: 'You are offline. Your draft is saved on this phone.',
-    noStorefrontTitle: 'Open a storefront first',
-    noStorefrontMessage:
-      'Products appear inside a Kidswear or Processing listing. Post one, then add products to it.',
-    createStorefront: 'Post a storefront',
     notEditable: 'This product cannot be edited',
     notOwner: 'Only its owner can edit a product.',
   },

@@ -1,7 +1,10 @@
 export const products = {
   grid: {
     emptyTitle: '还没有产品',
-    emptyMessage: '可以直接打电话，问问有什么货。',
+    emptyMessage: '可以打电话问问有什么货。',
+    ownerMessage: '产品审核通过后会展示在这里。',
+    needsRole: '想展示产品，请联系运营方开通“产品管理”。',
+    contactOperator: '联系运营方',
     showMore: '查看更多产品',
   },
   detail: {
@@ -11,10 +14,10 @@ export const products = {
     reminder: '请先看样验货，付定金和转账前务必核实。',
   },
   status: {
-    pending: '正在审核，通过后才会公开，现在只有你能看到。',
+    pending: '正在审核，通过前只有你能看到。',
     rejected: '这个产品没有通过审核，修改后可以重新提交。',
     closed: '这个产品已关闭，只有你能看到。',
-    takenDown: '这个产品已被管理员下架，原因见消息通知。',
+    takenDown: '这个产品已被审核员下架，原因见消息通知。',
     entryHidden: '店铺还没有公开，买家暂时看不到这个产品。',
   },
   management: {
@@ -24,13 +27,18 @@ export const products = {
     emptyMessage: '拍张照片，说一段介绍，买家就能搜到。',
     emptyForStatus: '没有这个状态的产品',
     fixAndResubmit: '修改后重发',
-    reopen: '重新上架',
-    reopened: '已重新上架',
+    reopen: '重新发布',
+    reopened: '已重新发布',
     closeTitle: '关闭这个产品？',
-    closeMessage: '买家将看不到它。你可以随时重新上架，不用再审核。',
+    closeMessage: '买家将看不到它。你可以随时重新发布，不用再审核。',
     closed: '已关闭',
     deleteTitle: '删除这个产品？',
     deleteMessage: '照片和介绍会一起删除，无法恢复。',
+  },
+  noStorefront: {
+    title: '先开一个店铺',
+    message: '产品展示在“童装供应”或“订单加工”店铺里。先发布店铺，再回来添加产品。',
+    action: '发布店铺',
   },
   drafts: {
     untitled: '未命名产品',
@@ -39,7 +47,7 @@ export const products = {
   editor: {
     createTitle: '添加产品',
     editTitle: '编辑产品',
-    storefront: '所属店铺',
+    storefront: '店铺',
     storefrontRequired: '请选择店铺',
     photos: '照片',
     name: '产品名称',
@@ -56,9 +64,6 @@ export const products = {
     reviewAgain: '提交后需要重新审核，通过前买家看不到这个产品。',
     changedElsewhere: '保存草稿后，这个产品又被修改过。提交会覆盖那些修改。',
     offline: '网络已断开，草稿会保存在手机上。',
-    noStorefrontTitle: '先开一个店铺',
-    noStorefrontMessage: '产品展示在“童装供应”或“订单加工”店铺里。先发布店铺，再回来添加产品。',
-    createStorefront: '发布店铺',
     notEditable: '这个产品不能编辑',
     notOwner: '只能编辑自己的产品。',
   },

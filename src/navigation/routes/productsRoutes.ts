@@ -6,7 +6,7 @@ import type { RouteTable } from '../routeDefinition';
 
 export type ProductsParamList = {
   ProductManagement: undefined;
-  ProductEditor: { productId?: string; draftId?: string } | undefined;
+  ProductEditor: { productId?: string; draftId?: string; listingId?: string } | undefined;
   ProductDetail: { productId: string };
 };
 

@@ -7,13 +7,11 @@ import { useDialPhone } from '@/hooks/useDialPhone';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useListing } from '@/lib/api/listings';
 import type { Product } from '@/lib/api/products';
-import { useSession } from '@/state/session';
 
 /** The main action: Call for a buyer, Edit for the owner. */
-export function ProductAction({ product }: { product: Product }) {
+export function ProductAction({ product, isOwner }: { product: Product; isOwner: boolean }) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const isOwner = useSession((session) => session.user?.id === product.ownerId);
   if (!isOwner) return <CallButton listingId={product.listingId} />;
   return (
     <Button

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useProduct } from '@/lib/api/products';
 import type { ScreenProps } from '@/navigation/types';
+import { useSession } from '@/state/session';
 
 import { ProductStatusNotice } from '../ProductStatusNotice';
 import { OtherProducts } from './OtherProducts';
@@ -28,6 +29,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
   const { t } = useTranslation('products');
   const productQuery = useProduct(route.params.productId);
   const product = getUsableData(productQuery);
+  const userId = useSession((session) => session.user?.id);
 
   if (!product) {
     return (
@@ -41,6 +43,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
     );
   }
 
+  const isOwner = userId === product.ownerId;
   const hasImages = product.imageUrls.length > 0;
   return (
     <HeroScreen
@@ -63,7 +66,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
         />
       )}
       onRefresh={productQuery.refetch}
-      footer={<ProductAction product={product} />}
+      footer={<ProductAction product={product} isOwner={isOwner} />}
     >
       <RefreshErrorNotice query={productQuery} />
       <ProductStatusNotice product={product} />
@@ -75,7 +78,7 @@ export function ProductDetailScreen({ route, navigation }: ScreenProps<'ProductD
       </View>
       {product.description ? <Text selectable>{product.description}</Text> : null}
       <StorefrontCard entry={product.entry} />
-      <Notice icon="shield-checkmark" message={t('detail.reminder')} />
+      {!isOwner && <Notice icon="shield-checkmark" message={t('detail.reminder')} />}
       <OtherProducts product={product} />
     </HeroScreen>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,16 +14,19 @@ import type { ScreenProps } from '@/navigation/types';
 import { findProductDraft } from '@/state/productDrafts';
 
 import { ProductForm } from './ProductForm';
+import { useNoStorefrontState } from '../useNoStorefrontState';
 
 export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>) {
-  const { productId, draftId } = route.params ?? {};
+  const { productId, draftId, listingId } = route.params ?? {};
   if (productId) return <ExistingProductEditor key={productId} productId={productId} />;
-  return <NewProductEditor key={draftId} initialDraftId={draftId} />;
+  return <NewProductEditor key={draftId} initialDraftId={draftId} listingId={listingId} />;
 }
 
-function NewProductEditor({ initialDraftId }: { initialDraftId?: string }) {
+type NewProductEditorProps = { initialDraftId?: string; listingId?: string };
+
+function NewProductEditor({ initialDraftId, listingId }: NewProductEditorProps) {
   const { t } = useTranslation('products');
-  const navigation = useNavigation();
+  const noStorefrontState = useNoStorefrontState();
   const entriesQuery = useMyIndustryEntries();
   const entries = getUsableData(entriesQuery);
   const [savedDraft] = useState(() => findProductDraft(initialDraftId));
@@ -38,24 +40,16 @@ function NewProductEditor({ initialDraftId }: { initialDraftId?: string }) {
       </Screen>
     );
   }
-  const [firstEntry] = entries;
-  if (!firstEntry) {
+  if (entries.length === 0) {
     return (
       <Screen scroll title={t('editor.createTitle')}>
-        <EmptyState
-          icon="storefront"
-          title={t('editor.noStorefrontTitle')}
-          message={t('editor.noStorefrontMessage')}
-          action={{
-            label: t('editor.createStorefront'),
-            onPress: () => navigation.navigate('PostEditor', { category: 'kidswear' }),
-          }}
-        />
+        <EmptyState {...noStorefrontState} />
       </Screen>
     );
   }
   // A product cannot move later, so with several storefronts the user must choose one.
-  const values = createEmptyValues(entries.length === 1 ? firstEntry.id : '');
+  const entry = entries.length === 1 ? entries[0] : entries.find(({ id }) => id === listingId);
+  const values = createEmptyValues(entry?.id ?? '');
   return <ProductForm draft={{ id: newDraftId, values }} entries={entries} />;
 }
 

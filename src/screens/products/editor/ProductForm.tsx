@@ -3,15 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { IndustryEntry, Product } from '@/lib/api/products';
 import { NAME_LIMITS, productFormSchema } from '@/lib/productForm';
 import { useProductDrafts } from '@/state/productDrafts';
@@ -26,14 +25,9 @@ type ProductFormProps = { draft: EditorDraft; entries: IndustryEntry[]; editedPr
 /** Each field subscribes to its own value, so a keystroke does not render this component. */
 export function ProductForm({ draft, entries, editedProduct }: ProductFormProps) {
   const { t } = useTranslation(['products', 'common']);
-  const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(productFormSchema), defaultValues: draft.values });
   const { control } = form;
-  const { submitForm, isWaitingForUploads, isSubmitting, errorMessage } = useProductSubmission(
-    form,
-    draft,
-    editedProduct,
-  );
+  const submission = useProductSubmission(form, draft, editedProduct);
 
   return (
     <FormScreen
@@ -41,15 +35,12 @@ export function ProductForm({ draft, entries, editedProduct }: ProductFormProps)
       headerRight={<DraftSavedLabel draftId={draft.id} />}
       offlineMessage={t('editor.offline')}
       footer={
-        <>
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-          <Button
-            label={t(isWaitingForUploads ? 'common:drafts.submitAfterUpload' : 'editor.submit')}
-            loading={isSubmitting}
-            disabled={!isOnline}
-            onPress={submitForm}
-          />
-        </>
+        <EditorFooter
+          label={t(
+            submission.isWaitingForUploads ? 'common:drafts.submitAfterUpload' : 'editor.submit',
+          )}
+          editor={submission}
+        />
       }
     >
       {editedProduct ? (
@@ -59,7 +50,6 @@ export function ProductForm({ draft, entries, editedProduct }: ProductFormProps)
           control={control}
           name="listingId"
           label={t('editor.storefront')}
-          icon="storefront-outline"
           options={entries.map(({ id, title }) => ({ value: id, label: title }))}
         />
       )}

@@ -5,14 +5,16 @@ import { StatusFilter } from '@/components/content/StatusFilter';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/query/PagedList';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/lib/api/client';
-import { useMyProductCounts, useMyProducts } from '@/lib/api/products';
+import { useMyIndustryEntries, useMyProductCounts, useMyProducts } from '@/lib/api/products';
 import type { ScreenProps } from '@/navigation/types';
 import { useProductDrafts } from '@/state/productDrafts';
 
 import { MyProductCard } from './MyProductCard';
 import { ProductDraftCard } from './ProductDraftCard';
+import { useNoStorefrontState } from '../useNoStorefrontState';
 
 export function ProductManagementScreen({ navigation }: ScreenProps<'ProductManagement'>) {
   const { t } = useTranslation('products');
@@ -21,24 +23,36 @@ export function ProductManagementScreen({ navigation }: ScreenProps<'ProductMana
   const productsQuery = useMyProducts(status);
   const countsQuery = useMyProductCounts();
   const drafts = useProductDrafts();
+  const lacksStorefront = useMyIndustryEntries().data?.length === 0;
+  const noStorefrontState = useNoStorefrontState();
   const showsDrafts = status === undefined && drafts.length > 0;
+  const isEmpty = status === undefined && productsQuery.data?.length === 0 && !showsDrafts;
   const emptyState = status
     ? { title: t('management.emptyForStatus') }
     : { title: t('management.emptyTitle'), message: t('management.emptyMessage') };
+
+  function addProduct() {
+    // Neither the new product nor its draft would show under the current filter.
+    setStatus(undefined);
+    navigation.navigate('ProductEditor');
+  }
+
+  if (lacksStorefront && isEmpty) {
+    return (
+      <Screen scroll title={t('management.title')}>
+        <EmptyState {...noStorefrontState} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen
       title={t('management.title')}
       footer={
-        <Button
-          icon="add"
-          label={t('management.add')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('ProductEditor')}
-        />
+        <Button icon="add" label={t('management.add')} disabled={!isOnline} onPress={addProduct} />
       }
     >
-      <StatusFilter value={status} onChange={setStatus} counts={countsQuery.data} />
+      {!isEmpty && <StatusFilter value={status} onChange={setStatus} counts={countsQuery.data} />}
       <PagedList
         key={status}
         query={productsQuery}
