@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
 import {
@@ -24,7 +25,11 @@ async function openDirectory(locationState: Partial<FakeLocationState>) {
     adapters: { location: createFakeLocation(locationState) },
   });
   await fillField('Search by name or address', tag);
-  await waitFor(() => expect(listRowNames()).toHaveLength(2));
+  // The search is deferred, so for a moment the list can still show other tests' points.
+  await waitFor(() => {
+    expect(screen.getAllByTestId('courier-point')).toHaveLength(2);
+    expect(screen.getAllByText(new RegExp(tag))).toHaveLength(2);
+  });
   return { app, tag };
 }
 
@@ -51,14 +56,14 @@ test('acceptance 9: with location denied, points are listed by name, without dis
 test('with permission, points are sorted by distance rounded to 0.1 km', async () => {
   await openDirectory({ permission: 'granted' });
 
-  expect(listRowNames()).toEqual(['中通', '安能']);
-  expect(screen.getByText('1.1 km')).toBeOnTheScreen();
+  expect(await screen.findByText('1.1 km')).toBeOnTheScreen();
   expect(screen.getByText('2.2 km')).toBeOnTheScreen();
+  expect(listRowNames()).toEqual(['中通', '安能']);
 });
 
 test('the permission prompt appears only after the reason and a tap', async () => {
   const { app } = await openDirectory({ permission: 'undetermined' });
-  expect(screen.getByText(/Your position stays on this phone/)).toBeOnTheScreen();
+  await screen.findByText(/Your position stays on this phone/);
   expect(app.adapters.location.promptCount).toBe(0);
 
   await pressControl('Use location');
@@ -104,7 +109,7 @@ test('the cached directory is sorted by distance after a cold start offline', as
   await fillField('Search by name or address', tag);
 
   await waitFor(() => expect(listRowNames()).toEqual(['中通', '安能']));
-  expect(screen.getByText('You are offline. Showing saved content.')).toBeOnTheScreen();
+  expect(await screen.findByText('You are offline. Showing saved content.')).toBeOnTheScreen();
 });
 
 test('the position is not stored on the device', async () => {
@@ -141,7 +146,16 @@ describe('detail', () => {
 
     await pressControl('Call');
 
-    expect(openURL).toHaveBeenCalledWith('tel:05723181234');
+    await waitFor(() => expect(openURL).toHaveBeenCalledWith('tel:05723181234'));
+  });
+
+  test('the address can be copied for a shipping label', async () => {
+    const setString = jest.spyOn(Clipboard, 'setStringAsync').mockResolvedValue(true);
+    await openPoint();
+
+    await pressControl(/1 Liji Road/);
+
+    expect(setString).toHaveBeenCalledWith(expect.stringMatching(/^1 Liji Road SF /));
   });
 
   test('Navigate opens AMap at the GCJ-02 position', async () => {

@@ -44,7 +44,7 @@ describe('editor', () => {
     await fillField('Search by name or address', tag);
 
     const row = await screen.findByRole('button', { name: `SF ${tag}` });
-    expect(within(row).getByText('0.0 km')).toBeOnTheScreen();
+    expect(await within(row).findByText('0.0 km')).toBeOnTheScreen();
   });
 
   test('no map: "use my location" still gives the point its position', async () => {
@@ -136,14 +136,15 @@ describe('import', () => {
     expect(await findCourierPoints(tag)).toHaveLength(1);
   });
 
-  test('a row error is listed and disables the import', async () => {
+  test('a row error is listed, and choosing the file again replaces the import', async () => {
     await chooseFile(
       Buffer.from(`${CSV_HEADER}SF,快递,利济路,,,30.86,120.25\nEMS,快递,富民路,,,120.25,30.86`),
     );
 
     expect(await screen.findByText('Row 3')).toBeOnTheScreen();
     expect(screen.getByText(/latitude and longitude are swapped/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Choose the file again' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
   });
 
   test('a GB18030 file is read once the moderator states its encoding', async () => {

@@ -1,75 +1,74 @@
-import type { Page } from '@playwright/test';
-
-import { expect, test } from '../support/browser/fixtures';
+import { test } from '../support/browser/fixtures';
 import { removeMap, setLocationState } from '../support/browser/geography';
+import { selectText, t } from '../support/browser/language';
 import type { PreviewApp } from '../support/browser/PreviewApp';
 import { CSV_HEADER } from '../support/courierFixtures';
 import { createUser } from '../support/testApi';
+
+const MISSING_ID = '00000000-0000-7000-8000-000000000000';
 
 const signInModerator = () => createUser({ phone: '13800000009' });
 
 test('directory and detail', async ({ app }) => {
   await app.open('couriers');
-  await expect(app.getByText(/安能物流/)).toBeVisible();
-  await app.capture('permission-reason');
+  await app.captureWithText(/安能物流/, 'permission-reason');
 
-  await app.pressControl('开启定位');
-  await expect(app.getByText(/由近到远/)).toBeVisible();
-  await app.capture('by-distance');
+  await app.pressControl(t('couriers:location.allow'));
+  await app.captureWithText(t('couriers:location.sortedByDistance'), 'by-distance');
 
   await app.setOnline(false);
   await app.capture('offline');
   await app.setOnline(true);
 
-  await app.getByRole('searchbox', '搜网点名称或地址').fill('京东');
-  await app.capture('no-match');
+  await app.getByRole('searchbox', t('couriers:directory.search')).fill('码头');
+  await app.captureWithText(t('couriers:directory.noMatch'), 'no-match');
 
-  await app.getByRole('searchbox', '搜网点名称或地址').fill('顺丰');
+  await app.getByRole('searchbox', t('couriers:directory.search')).fill('顺丰');
   await app.pressControl(/顺丰速运/);
-  await expect(app.getByText('网点详情')).toBeVisible();
-  await app.capture('default');
+  await app.captureWithText(t('couriers:detail.reminder'), 'default');
 
-  await app.pressControl('导航');
+  await app.pressControl(t('map:navigation.action'));
   await app.capture('navigation');
 });
 
-for (const [state, location] of [
-  ['denied', { permission: 'blocked' }],
-  ['no-position', { permission: 'granted', position: null }],
+for (const [state, banner, location] of [
+  ['denied', 'denied', { permission: 'blocked' }],
+  ['no-position', 'unavailable', { permission: 'granted', position: null }],
 ] as const) {
   test(`directory ${state}`, async ({ app, page }) => {
     await setLocationState(page, location);
     await app.open('couriers');
-    await expect(app.getByText(/按名称排列/)).toBeVisible();
-    await app.capture(state);
+    await app.captureWithText(t(`couriers:location.${banner}`), state);
   });
 }
 
 test('directory loading', async ({ app }) => {
   await app.holdRequests('/courier-points');
   await app.open('couriers');
-  await expect(app.getByText('快递网点')).toBeVisible();
-  await app.capture('loading');
+  await app.captureWithText(t('couriers:directory.title'), 'loading');
 });
 
 test('directory error', async ({ app }) => {
   await app.failRequests('/courier-points');
   await app.open('couriers');
-  await expect(app.getByRole('button', '重试')).toBeVisible();
-  await app.capture('error');
+  await app.captureWithText(t('common:states.errorTitle'), 'error');
 });
 
 test('directory empty', async ({ app }) => {
   await app.stubRequests('/courier-points', { items: [], nextCursor: null });
   await app.open('couriers', { user: await signInModerator() });
-  await expect(app.getByText('还没有网点')).toBeVisible();
-  await app.capture('empty');
+  await app.captureWithText(t('couriers:directory.empty'), 'empty');
 });
 
 test('detail removed', async ({ app }) => {
-  await app.open('couriers/00000000-0000-7000-8000-000000000000');
-  await expect(app.getByText(/已不在目录里/)).toBeVisible();
-  await app.capture('removed');
+  await app.open(`couriers/${MISSING_ID}`);
+  await app.captureWithText(t('couriers:detail.removed'), 'removed');
+});
+
+test('detail loading', async ({ app }) => {
+  await app.holdRequests('/courier-points');
+  await app.open(`couriers/${MISSING_ID}`);
+  await app.captureWithText(t('couriers:detail.title'), 'loading');
 });
 
 test('editor and map picker', async ({ app, page }) => {
@@ -78,38 +77,42 @@ test('editor and map picker', async ({ app, page }) => {
   await app.pressControl(/安能物流/);
   await app.capture('moderator');
 
-  await app.pressControl('编辑网点');
+  await app.pressControl(t('couriers:editor.delete'));
+  await app.captureWithText(t('couriers:editor.deleteMessage'), 'delete');
+  await app.pressControl(t('common:actions.cancel'));
+
+  await app.pressControl(t('couriers:editor.editTitle'));
   await app.capture('edit');
 
-  await app.pressControl('更改位置');
+  await app.pressControl(t('map:field.change'));
   await app.capture('map-picker');
 
-  await app.pressControl('使用我的位置');
+  await app.pressControl(t('map:picker.useMyLocation'));
   await app.capture('map-picker-denied');
 });
 
 test('editor without a map', async ({ app, page }) => {
   await removeMap(page);
   await app.open('couriers/edit', { user: await signInModerator() });
-  await app.pressControl('保存');
+  await app.pressControl(t('common:actions.save'));
   await app.capture('invalid');
 
-  await app.pressControl(/^位置/);
+  await app.pressControl(new RegExp(`^${t('couriers:fields.location')}`));
   await app.capture('no-map');
 
-  await app.pressControl('使用我的位置');
+  await app.pressControl(t('map:picker.useMyLocation'));
   await app.capture('no-map-located');
 });
 
-async function chooseFile(app: PreviewApp, page: Page, control: RegExp, content: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.pressControl(control);
+async function chooseFile(app: PreviewApp, controlLabel: string, content: string) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressControl(new RegExp(controlLabel));
   await (
     await fileChooser
   ).setFiles({ name: '快递网点.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-test('import', async ({ app, page }) => {
+test('import', async ({ app }) => {
   const validRows = [
     '京东快递 利济路站,快递,利济北路 120 号,08:00-20:00,950616,30.8672,120.2471',
     '百世快运 晟舍网点,物流,晟舍新街西路 8 号,08:00-18:00,,30.8402,120.2519',
@@ -118,21 +121,24 @@ test('import', async ({ app, page }) => {
   const invalidRows =
     '中通快运,货车,阿祥路 9 号,,,30.87,120.22\n邮政驿站,驿站,人民路 5 号,,1.38E+10,120.25,30.87';
   await app.open('couriers/import', { user: await signInModerator() });
-  await expect(app.getByText('准备文件')).toBeVisible();
-  await app.capture('start');
+  await app.captureWithText(t('couriers:import.guideTitle'), 'start');
 
-  await chooseFile(app, page, /选择 CSV/, '名称,类型,地址\n');
-  await expect(app.getByText(/表头缺少/)).toBeVisible();
-  await app.capture('unusable-file');
+  await chooseFile(app, t('couriers:import.chooseFile'), '名称,类型,地址\n');
+  await app.captureWithText(
+    selectText({ 'zh-CN': '表头缺少', en: 'The header lacks' }),
+    'unusable-file',
+  );
 
-  await chooseFile(app, page, /更换/, `${CSV_HEADER}${validRows}\n${invalidRows}`);
-  await expect(app.getByText('第 5 行')).toBeVisible();
-  await app.capture('row-errors');
+  await chooseFile(
+    app,
+    t('couriers:import.changeFile'),
+    `${CSV_HEADER}${validRows}\n${invalidRows}`,
+  );
+  await app.captureWithText(t('couriers:import.rowNumber', { rowNumber: 5 }), 'row-errors');
 
-  await chooseFile(app, page, /更换/, CSV_HEADER + validRows);
-  await expect(app.getByText(/京东快递/)).toBeVisible();
-  await app.capture('preview');
+  await chooseFile(app, t('couriers:import.changeFile'), CSV_HEADER + validRows);
+  await app.captureWithText('京东快递', 'preview');
 
-  await app.pressControl(/^坐标系/);
+  await app.pressControl(new RegExp(`^${t('couriers:import.datum')}`));
   await app.capture('datum');
 });

@@ -13,7 +13,9 @@ export const couriers = {
     search: 'Search by name or address',
     empty: 'No courier points yet',
     emptyMessage: 'The directory is still being put together.',
-    noMatch: 'No points match',
+    emptyModeratorMessage: 'Import a spreadsheet, or add them one at a time with “+”.',
+    noMatch: 'No matches',
+    noMatchMessage: 'Try another name, street or type.',
     showAll: 'Show all points',
   },
   location: {
@@ -28,6 +30,7 @@ export const couriers = {
     title: 'Courier point',
     removed: 'This point is no longer listed',
     unknown: 'Not provided',
+    addressCopied: 'Address copied',
     reminder: 'Hours can change on holidays. Check before you go.',
   },
   editor: {
@@ -47,7 +50,7 @@ export const couriers = {
     guideTitle: 'Prepare the file',
     rules: {
       columns:
-        'One point a row: name, type (express, freight or pickup), address, hours, phone, latitude and longitude.',
+        'One point per row: name, type (express, freight or pickup), address, hours, phone, latitude and longitude.',
       format: 'Save it from Excel or WPS as CSV, with at most 5,000 rows.',
       duplicates:
         'A row with the name and address of a listed point updates it. You see a preview first.',
@@ -55,6 +58,7 @@ export const couriers = {
     downloadTemplate: 'Download the template',
     templateFileName: 'courier-points-template.csv',
     chooseFile: 'Choose a CSV file',
+    chooseAgain: 'Choose the file again',
     changeFile: 'Change',
     tooLarge: 'The file can be at most {{limit}} MB.',
     datum: 'Coordinate system',
@@ -75,6 +79,7 @@ export const couriers = {
     fixErrors:
       'Nothing is imported until every row is valid. Fix these rows and choose the file again.',
     submit: 'Import',
+    noChanges: 'No changes to import',
     submitCount_one: 'Import {{count}} point',
     submitCount_other: 'Import {{count}} points',
     done: 'Imported: {{createCount}} new, {{updateCount}} updated',

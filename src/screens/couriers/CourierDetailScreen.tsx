@@ -5,6 +5,8 @@ import { Screen } from '@/components/layout/Screen';
 import { StaticMap } from '@/components/map/StaticMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { copyText } from '@/components/ui/copyText';
+import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
@@ -65,7 +67,7 @@ export function CourierDetailScreen({ route }: ScreenProps<'CourierDetail'>) {
       <Card padded={false}>
         <StaticMap
           coordinates={point}
-          height={240}
+          height={200}
           label={t('map:preview.mapOf', { title: point.name })}
           onPress={startNavigation}
         />
@@ -87,6 +89,9 @@ export function CourierDetailScreen({ route }: ScreenProps<'CourierDetail'>) {
           icon="location-outline"
           title={point.addressText}
           subtitle={t('fields.addressText')}
+          trailing={<Icon name="copy-outline" size={18} color="textMuted" />}
+          showChevron={false}
+          onPress={() => copyText(`${point.addressText} ${point.name}`, t('detail.addressCopied'))}
         />
         <ListRow
           icon="time-outline"

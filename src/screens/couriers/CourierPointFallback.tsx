@@ -17,8 +17,8 @@ export function CourierPointFallback({ title, query }: CourierPointFallbackProps
   const navigation = useNavigation();
   const skeleton = (
     <>
-      <SkeletonRows count={1} />
-      <Skeleton height={260} borderRadius={radius.card} />
+      <Skeleton height={200} borderRadius={radius.card} />
+      <SkeletonRows count={2} imageSize={56} />
     </>
   );
   return (

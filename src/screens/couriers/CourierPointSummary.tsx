@@ -19,18 +19,18 @@ export function CourierPointSummary({ point, trailing }: CourierPointSummaryProp
     <View style={styles.row}>
       <IconTile {...COURIER_TYPE_TILES[point.type]} size={48} />
       <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <Text weight="semibold" numberOfLines={2} style={styles.name}>
-            {point.name}
-          </Text>
-          {trailing}
-        </View>
+        <Text weight="semibold" numberOfLines={2}>
+          {point.name}
+        </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={1}>
           {joinDetails(t(`types.${point.type}`), point.hoursText)}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {point.addressText}
-        </Text>
+        <View style={styles.addressRow}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.address}>
+            {point.addressText}
+          </Text>
+          {trailing}
+        </View>
       </View>
     </View>
   );
@@ -39,6 +39,6 @@ export function CourierPointSummary({ point, trailing }: CourierPointSummaryProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  addressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  address: { flex: 1 },
 });

@@ -51,12 +51,13 @@ export function CourierDirectoryScreen({ navigation }: ScreenProps<'CourierDirec
     icon: 'cube',
     hue: 'orange',
     title: t('directory.empty'),
-    message: isModerator ? undefined : t('directory.emptyMessage'),
+    message: t(isModerator ? 'directory.emptyModeratorMessage' : 'directory.emptyMessage'),
     action: isModerator ? { label: t('import.title'), onPress: openImport } : undefined,
   };
   const emptyResult: EmptyStateProps = {
     icon: 'search',
     title: t('directory.noMatch'),
+    message: t('directory.noMatchMessage'),
     action: { label: t('directory.showAll'), onPress: () => setFilter(NO_FILTER) },
   };
 
@@ -68,7 +69,7 @@ export function CourierDirectoryScreen({ navigation }: ScreenProps<'CourierDirec
 
   function renderEntry({ point, distanceKm }: DirectoryEntry) {
     const distance = distanceKm !== undefined && (
-      <Text numeric variant="secondary" color="accent" style={styles.distance}>
+      <Text numeric variant="secondary" color="accent">
         {formatDistance(distanceKm)}
       </Text>
     );
@@ -124,7 +125,7 @@ export function CourierDirectoryScreen({ navigation }: ScreenProps<'CourierDirec
         keyExtractor={({ point }) => point.id}
         renderItem={renderEntry}
         onRefresh={refreshDirectory}
-        header={points?.length ? <LocationBanner result={positionQuery.data} /> : null}
+        header={entries?.length ? <LocationBanner result={positionQuery.data} /> : null}
         skeleton={<SkeletonRows count={6} imageSize={48} />}
         empty={points?.length ? emptyResult : emptyDirectory}
       />
@@ -135,5 +136,4 @@ export function CourierDirectoryScreen({ navigation }: ScreenProps<'CourierDirec
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   search: { marginHorizontal: spacing.lg },
-  distance: { paddingTop: 2 },
 });

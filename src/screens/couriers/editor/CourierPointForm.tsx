@@ -2,15 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { PhoneField, TextField } from '@/components/form/TextField';
 import { useFormField, type FormFieldProps } from '@/components/form/useFormField';
 import { LocationField } from '@/components/map/LocationField';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { useEditor } from '@/hooks/useEditor';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSaveCourierPoint, type CourierPoint, type CourierPointInput } from '@/lib/api/couriers';
 import type { Coordinates } from '@/lib/geo/coordinates';
 
@@ -25,13 +23,12 @@ import {
 /** Edits `point`, or adds a new one. */
 export function CourierPointForm({ point }: { point?: CourierPoint }) {
   const { t } = useTranslation(['couriers', 'common']);
-  const isOnline = useIsOnline();
   const saving = useSaveCourierPoint(point?.id);
   const form = useForm({
     resolver: zodResolver(courierFormSchema),
     defaultValues: getInitialValues(point),
   });
-  const { submitForm, errorMessage, isSubmitting } = useEditor({
+  const editor = useEditor({
     form,
     save: (input) => saving.mutateAsync(input),
     successMessage: t('common:states.saved'),
@@ -42,17 +39,7 @@ export function CourierPointForm({ point }: { point?: CourierPoint }) {
     <FormScreen
       title={t(point ? 'editor.editTitle' : 'editor.addTitle')}
       offlineMessage={t('common:offline.writeDisabled')}
-      footer={
-        <>
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-          <Button
-            label={t('common:actions.save')}
-            disabled={!isOnline}
-            loading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<EditorFooter label={t('common:actions.save')} editor={editor} />}
     >
       <SegmentedField
         control={control}

@@ -7,7 +7,6 @@ import { Screen } from '@/components/layout/Screen';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
@@ -43,6 +42,7 @@ export function CourierImportScreen({ navigation }: ScreenProps<'CourierImport'>
   const report = previewQuery.data;
   const changeCount = report?.invalidCount === 0 ? report.createCount + report.updateCount : 0;
   const fileError = hasErrorStatus(previewQuery.error, 422) ? previewQuery.error : null;
+  const isFileRefused = fileError !== null || Boolean(report?.invalidCount);
 
   async function pickFile() {
     const document = await documentPicker.pickDocument().catch(showErrorToast);
@@ -64,16 +64,26 @@ export function CourierImportScreen({ navigation }: ScreenProps<'CourierImport'>
     });
   }
 
-  const footer = file ? (
-    <Button
-      label={changeCount > 0 ? t('import.submitCount', { count: changeCount }) : t('import.submit')}
-      disabled={changeCount === 0 || !isOnline}
-      loading={importing.isPending}
-      onPress={importPoints}
-    />
-  ) : (
-    <Button icon="folder-open-outline" label={t('import.chooseFile')} onPress={pickFile} />
-  );
+  function getSubmitLabel(): string {
+    if (changeCount > 0) return t('import.submitCount', { count: changeCount });
+    return t(report ? 'import.noChanges' : 'import.submit');
+  }
+
+  const footer =
+    file && !isFileRefused ? (
+      <Button
+        label={getSubmitLabel()}
+        disabled={changeCount === 0 || !isOnline}
+        loading={importing.isPending}
+        onPress={importPoints}
+      />
+    ) : (
+      <Button
+        icon="folder-open-outline"
+        label={t(file ? 'import.chooseAgain' : 'import.chooseFile')}
+        onPress={pickFile}
+      />
+    );
 
   return (
     <Screen
@@ -86,7 +96,7 @@ export function CourierImportScreen({ navigation }: ScreenProps<'CourierImport'>
       <ListSection>
         {file && (
           <ListRow
-            leading={<IconTile icon="document-text" hue="green" size={36} />}
+            icon="document-text-outline"
             title={file.name}
             value={t('import.changeFile')}
             onPress={pickFile}
