@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -30,6 +30,11 @@ export function App({ apiUrl, adapters }: AppProps) {
   const isReady = useStartup(apiUrl, adapters, queryClient);
   if (!isReady) return null;
 
+  function handleRenderError(error: unknown): void {
+    adapters.crashReporter.reportError(error);
+    hideSplashScreen();
+  }
+
   // Cached data or the launch link may be what failed to render.
   function recoverFromError(): void {
     queryClient.removeQueries({ type: 'inactive' });
@@ -45,10 +50,10 @@ export function App({ apiUrl, adapters }: AppProps) {
               <BackgroundServices />
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
-                onError={(error) => adapters.crashReporter.reportError(error)}
+                onError={handleRenderError}
                 onReset={recoverFromError}
               >
-                <RootNavigator ignoresLaunchLink={hasRecovered} />
+                <RootNavigator ignoresLaunchLink={hasRecovered} onReady={hideSplashScreen} />
                 <OverlayHost />
               </ErrorBoundary>
             </KeyboardProvider>

@@ -3,7 +3,6 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import type { Adapters } from '@/adapters/adapters';
@@ -32,7 +31,6 @@ export function useStartup(apiUrl: string, adapters: Adapters, queryClient: Quer
     ]).then(() => {
       void queryClient.prefetchQuery(termsQuery);
       setIsReady(true);
-      hideSplashScreen();
     });
   }, [apiUrl, adapters, queryClient]);
 

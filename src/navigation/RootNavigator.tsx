@@ -21,7 +21,13 @@ function createNavigationTheme({ isDark, colors }: Theme) {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 }
 
-export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolean }) {
+interface RootNavigatorProps {
+  ignoresLaunchLink: boolean;
+  /** Called once the first screen is mounted. */
+  onReady: () => void;
+}
+
+export function RootNavigator({ ignoresLaunchLink, onReady }: RootNavigatorProps) {
   const theme = useTheme();
 
   useEffect(() => {
@@ -31,6 +37,7 @@ export function RootNavigator({ ignoresLaunchLink }: { ignoresLaunchLink: boolea
   return (
     <NavigationContainer
       linking={linking}
+      onReady={onReady}
       initialState={ignoresLaunchLink ? { routes: [{ name: 'Tabs' }] } : undefined}
       theme={createNavigationTheme(theme)}
     >
