@@ -1,4 +1,4 @@
-import { Switch as NativeSwitch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
@@ -16,10 +16,15 @@ export function Switch({ label, ...props }: SwitchProps) {
     <NativeSwitch
       {...props}
       accessible
-      aria-label={label}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={label}
       accessibilityState={{ checked: props.value }}
       thumbColor={colors.onFill}
       trackColor={{ false: colors.textMuted, true: colors.accentFill }}
+      style={styles.switch}
     />
   );
 }
+
+// iOS aligns a switch to the start of its row by default.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });
