@@ -116,11 +116,11 @@ const lightStorefront = {
 };
 
 const darkStorefront: typeof lightStorefront = {
-  skyTop: '#211C45',
+  skyTop: '#2A2356',
   skyBottom: '#382C6B',
   celestialBody: '#E7DEFF',
   skyline: '#2B2459',
-  ground: '#1D1940',
+  ground: '#3A2F73',
   wall: '#5A4A9E',
   wallShade: '#483A86',
   roof: '#17133A',

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  titles: { flex: 1 },
-  value: { maxWidth: '50%' },
+  titles: { flex: 1, minWidth: '35%' },
+  value: { flexShrink: 1, maxWidth: '50%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, spacing, type Tone } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { IconName } from './Icon';
@@ -36,13 +37,25 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { foreground, background } = useTheme().tones[tone];
+  const isNarrow = useIsNarrow();
   const textColor = { color: foreground };
+  const actionButton = action && (
+    <Touchable
+      hitSlop={spacing.md}
+      onPress={() => action.onPress()}
+      style={isNarrow ? styles.actionBelow : styles.actionBeside}
+    >
+      <Text variant="secondary" weight="bold" align="right" style={textColor}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: background }, style]}
     >
-      <Ionicons name={icon} size={18} color={foreground} aria-hidden />
+      <Ionicons name={icon} size={18} color={foreground} aria-hidden style={styles.icon} />
       <View style={styles.texts}>
         {title ? (
           <Text variant="secondary" weight="semibold" style={textColor}>
@@ -52,14 +65,9 @@ export function Notice({
         <Text variant="secondary" style={textColor}>
           {message}
         </Text>
+        {isNarrow && actionButton}
       </View>
-      {action && (
-        <Touchable hitSlop={spacing.md} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="secondary" weight="bold" align="right" style={textColor}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isNarrow && actionButton}
     </View>
   );
 }
@@ -73,6 +81,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  icon: { alignSelf: 'flex-start', marginTop: 1 },
   texts: { flex: 1 },
-  action: { maxWidth: '35%' },
+  actionBeside: { maxWidth: '35%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -23,7 +23,7 @@ type PriceProps = {
   unit?: PriceUnit;
   size?: keyof typeof SIZES;
   color?: ColorName;
-  /** Shows a range as its lower end only, for a narrow card. */
+  /** For a narrow card: shows a range as its lower end only, and shrinks the text to one line. */
   shortensRange?: boolean;
   style?: StyleProp<TextStyle>;
 };
@@ -52,7 +52,12 @@ export function Price({
     (unit === 'total' ? '' : t(`price.unitSuffix.${unit}`)) +
     (isShortened ? t('price.fromSuffix') : '');
   return (
-    <Text color={color} style={[styles.amount, { fontSize: amount, lineHeight }, style]}>
+    <Text
+      color={color}
+      numberOfLines={shortensRange ? 1 : undefined}
+      adjustsFontSizeToFit={shortensRange}
+      style={[styles.amount, { fontSize: amount, lineHeight }, style]}
+    >
       <NativeText style={{ fontSize: affix }}>¥</NativeText>
       {isRange && !isShortened ? `${formatAmount(fen)}–${formatAmount(maxFen)}` : formatAmount(fen)}
       {suffix !== '' && <NativeText style={{ fontSize: affix }}>{suffix}</NativeText>}

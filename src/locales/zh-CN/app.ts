@@ -4,7 +4,7 @@ export const app = {
   sessionExpired: '登录已失效，请重新登录',
   discard: { title: '放弃修改？', keepEditing: '继续编辑' },
   forbidden: {
-    title: '你的账号不能使用此页面',
+    title: '没有使用权限',
     message: '如需开通，请联系平台运营方。',
     action: '回到首页',
   },

@@ -69,7 +69,14 @@ export const common = {
       year: '每年',
       piece: '每件',
     },
-    unitSuffix: { hour: '/小时', day: '/天', month: '/月', year: '/年', piece: '/件' },
+    // The word joiner prevents a line break after the slash.
+    unitSuffix: {
+      hour: '/\u2060小时',
+      day: '/\u2060天',
+      month: '/\u2060月',
+      year: '/\u2060年',
+      piece: '/\u2060件',
+    },
   },
   time: {
     justNow: '刚刚',
