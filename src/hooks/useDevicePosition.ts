@@ -43,6 +43,8 @@ export function useRequestPosition() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => readPosition(location, await location.requestPermission()),
-    onSuccess: (result) => queryClient.setQueryData(POSITION_QUERY_KEY, result),
+    // A query created here would have the client's default `gcTime` and keep the position.
+    onSuccess: (result) =>
+      queryClient.setQueryData<PositionResult>(POSITION_QUERY_KEY, (current) => current && result),
   });
 }

@@ -39,7 +39,10 @@ beforeEach(() => {
   hideToast();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 describe('on iOS', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
