@@ -48,7 +48,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'cn.zhenhao.app',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: ['tel', 'maps', 'iosamap', 'baidumap'],
+    },
   },
   android: {
     package: 'cn.zhenhao.app',

@@ -1,6 +1,6 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { openAppLink } from '@/adapters/openAppLink';
 import { showToast } from '@/components/overlay/toast';
 import { formatPhone } from '@/lib/phone';
 
@@ -8,9 +8,7 @@ import { formatPhone } from '@/lib/phone';
 export function useDialPhone(): (phone: string) => Promise<void> {
   const { t } = useTranslation('common');
   return async (phone) => {
-    try {
-      await Linking.openURL(`tel:${phone}`);
-    } catch {
+    if (!(await openAppLink(`tel:${phone}`))) {
       showToast(t('phone.dialFailed', { phone: formatPhone(phone) }), 'error');
     }
   };

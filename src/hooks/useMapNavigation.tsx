@@ -1,8 +1,8 @@
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { openAppLink } from '@/adapters/openAppLink';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { showToast } from '@/components/overlay/toast';
 import {
@@ -23,12 +23,9 @@ export function useMapNavigation() {
     setIsSheetOpen(true);
   }
 
-  // `canOpenURL` is not consulted, because it rejects schemes that the build does not declare.
   async function openMapApp(app: MapApp) {
     if (!destination) return;
-    try {
-      await Linking.openURL(buildNavigationUrl(app, destination, Platform.OS));
-    } catch {
+    if (!(await openAppLink(buildNavigationUrl(app, destination, Platform.OS)))) {
       showToast(t('navigation.appMissing', { app: t(`navigation.apps.${app}`) }), 'error');
     }
   }
