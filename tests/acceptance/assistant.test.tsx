@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 
 import { createAssistantUser, exhaustRequestQuota } from '../support/assistantFixtures';
 import { openChat } from '../support/assistantInteractions';
@@ -53,6 +54,16 @@ describe('chat', () => {
     expect(await screen.findByText(JOB_AD_REPLY)).toBeOnTheScreen();
     expect(screen.getByText(/AI-generated/)).toBeOnTheScreen();
     expect(await screen.findByText(/19 of 20 left today/)).toBeOnTheScreen();
+  });
+
+  test('a screen reader speaks the reply', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await openChat();
+    announce.mockClear();
+
+    await sendQuestion('A job ad');
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringMatching(JOB_AD_REPLY)));
   });
 
   test('a reply can be copied', async () => {

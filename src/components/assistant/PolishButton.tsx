@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
@@ -45,7 +44,6 @@ export function PolishButton({ text, onApply }: PolishButtonProps) {
         t('quota.used', { time: formatClockTime(assistantStatus.resetsAt) }),
         'info',
       );
-    Keyboard.dismiss();
     setIsSheetVisible(true);
     if (!needsConsent && !hasRewrite) polish.mutate(text);
   }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +6,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/lib/api/errors';
 
@@ -16,6 +16,7 @@ type PolishComparisonProps = { original: string; polished?: string; error: Error
 export function PolishComparison({ original, polished, error }: PolishComparisonProps) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
+  useAnnouncement(error ? getErrorMessage(error) : polished);
   return (
     <>
       <Card style={styles.card}>
@@ -33,9 +34,7 @@ export function PolishComparison({ original, polished, error }: PolishComparison
               <Skeleton width="64%" />
             </SkeletonGroup>
           ) : (
-            <View aria-live="polite">
-              <Text selectable>{polished}</Text>
-            </View>
+            <Text selectable>{polished}</Text>
           )}
         </Card>
       )}

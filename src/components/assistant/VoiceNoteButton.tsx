@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -21,11 +20,6 @@ export function VoiceNoteButton({ onTranscript }: VoiceNoteButtonProps) {
   const isAvailable = useConfig().data?.features.transcription;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   function deliverTranscript(transcript: string): void {
     setIsSheetVisible(false);
     onTranscript(transcript);
@@ -40,7 +34,7 @@ export function VoiceNoteButton({ onTranscript }: VoiceNoteButtonProps) {
         icon="mic"
         label={t('voiceNote.action')}
         disabled={!isOnline}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <AssistantSheet
         visible={isSheetVisible}

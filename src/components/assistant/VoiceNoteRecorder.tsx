@@ -27,7 +27,7 @@ export function VoiceNoteRecorder({ status, onTranscript }: VoiceNoteRecorderPro
   const hasQuota = status.remainingTranscriptions > 0;
 
   async function startRecording(): Promise<void> {
-    if (await voice.requestPermission()) voice.start();
+    if (await voice.requestPermission()) voice.startRecording();
   }
 
   // Before the first system prompt, the sheet stays idle so that its explanation is read first.
@@ -57,8 +57,8 @@ export function VoiceNoteRecorder({ status, onTranscript }: VoiceNoteRecorderPro
       <QuotaText status={status} remainingCount={status.remainingTranscriptions} />
       {voice.progress ? (
         <ChoiceButtons
-          secondary={{ label: t('common:actions.cancel'), onPress: voice.cancel }}
-          primary={{ label: t('voiceNote.finish'), icon: 'stop', onPress: voice.finish }}
+          secondary={{ label: t('common:actions.cancel'), onPress: voice.cancelRecording }}
+          primary={{ label: t('voiceNote.finish'), icon: 'stop', onPress: voice.finishRecording }}
         />
       ) : (
         <Button

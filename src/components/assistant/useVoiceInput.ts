@@ -16,7 +16,7 @@ export type VoiceInput = ReturnType<typeof useVoiceInput>;
 
 /**
  * Records speech and passes its transcript to `onTranscript`. After a failed transcription the
- * recording is kept for `retry`, until the next recording or until the component unmounts.
+ * recording is kept for `retryTranscription`, until the next recording or until the component unmounts.
  */
 export function useVoiceInput(onTranscript: (transcript: string) => void) {
   const { recorder } = useAdapters();
@@ -43,7 +43,7 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     if (transcript !== undefined) deliverTranscript(transcript);
   }, [transcript]);
 
-  function transcribe(recording: LocalFile): void {
+  function transcribeFile(recording: LocalFile): void {
     setFile(recording);
     transcription.mutate(recording, { onSuccess: () => setFile(null) });
   }
@@ -55,14 +55,14 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     return current;
   }
 
-  async function finish(): Promise<void> {
+  async function finishRecording(): Promise<void> {
     const result = await takeSession()?.finish();
     if (!result) return;
-    if ('file' in result) transcribe(result.file);
+    if ('file' in result) transcribeFile(result.file);
     else setFault(result.fault);
   }
 
-  function start(): void {
+  function startRecording(): void {
     // A permission request can outlast the component, and nothing would stop that recording.
     if (session.current || !isMounted.current) return;
     transcription.reset();
@@ -71,7 +71,7 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     setProgress({ durationMs: 0, levels: [] });
     session.current = startRecordingSession(recorder, {
       onProgress: setProgress,
-      onEnd: () => void finish(),
+      onEnd: () => void finishRecording(),
     });
   }
 
@@ -96,9 +96,9 @@ export function useVoiceInput(onTranscript: (transcript: string) => void) {
     needsPermissionPrompt: () => recorder.needsPermissionPrompt(),
     requestPermission,
     openSettings,
-    start,
-    finish: () => void finish(),
-    cancel: () => void takeSession()?.cancel(),
-    retry: () => file && transcribe(file),
+    startRecording,
+    finishRecording: () => void finishRecording(),
+    cancelRecording: () => void takeSession()?.cancel(),
+    retryTranscription: () => file && transcribeFile(file),
   };
 }

@@ -34,17 +34,17 @@ export function HoldToTalkButton({
     .enabled(isEnabled)
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(voice.start)
+    .onBegin(voice.startRecording)
     .onUpdate(({ translationY }) => onCancellingChange(translationY < -CANCEL_DISTANCE))
     .onFinalize(({ translationY, state }) => {
       onCancellingChange(false);
-      if (translationY < -CANCEL_DISTANCE || state === State.CANCELLED) voice.cancel();
-      else voice.finish();
+      if (translationY < -CANCEL_DISTANCE || state === State.CANCELLED) voice.cancelRecording();
+      else voice.finishRecording();
     });
 
   function toggleRecording(): void {
-    if (isRecording) voice.finish();
-    else if (isEnabled) voice.start();
+    if (isRecording) voice.finishRecording();
+    else if (isEnabled) voice.startRecording();
   }
 
   function getLabel(): string {

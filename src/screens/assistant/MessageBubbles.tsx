@@ -48,7 +48,7 @@ export function PendingReplyBubble() {
   const styles = useStyles();
   return (
     <AssistantBubble>
-      <View aria-live="polite" style={styles.pending}>
+      <View style={styles.pending}>
         <ActivityIndicator size="small" color={colors.accent} aria-hidden />
         <Text color="textMuted">{t('chat.thinking')}</Text>
       </View>
