@@ -104,9 +104,31 @@ describe('entering the code', () => {
     await screen.findByLabelText('Verification code');
 
     await fillField('Verification code', createWrongCode(await getSmsCode(phone)));
-    await pressControl('Sign in');
 
     expect(await screen.findByText('That code is wrong. Attempts left: 4.')).toBeOnTheScreen();
+  });
+
+  test('the sixth digit signs in, with one request', async () => {
+    await renderApp({ path: 'sign-in' });
+
+    await completeSignIn(createRandomPhone());
+
+    expect(sentRequests.filter((request) => request === 'POST /auth/verify')).toHaveLength(1);
+  });
+
+  test('after a failure, the button sends the same code again', async () => {
+    const phone = createRandomPhone();
+    const restoreRequests = failRequests('post', '/auth/verify');
+    await renderApp({ path: 'sign-in' });
+    await requestCode(phone);
+    await screen.findByLabelText('Verification code');
+    await fillField('Verification code', await getSmsCode(phone));
+    await screen.findByText('The service is unavailable.');
+
+    restoreRequests();
+    await pressControl('Sign in');
+
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
   });
 
   test('changing the number asks for a new code', async () => {

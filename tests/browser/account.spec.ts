@@ -14,7 +14,6 @@ test('a new resident signs in, accepts the terms, exports their data and signs o
   await app.pressControl('Send code');
   await expect(app.getByRole('textbox', 'Verification code')).toBeVisible();
   await app.fillField('Verification code', await getSmsCode(phone));
-  await app.pressControl('Sign in');
   await expect(app.getByText(`****${phone.slice(-4)}`)).toBeVisible();
 
   await app.pressControl('News', 'tab');

@@ -15,7 +15,6 @@ test('sign in, post with 3 photos, approve, search and call', async ({ app, page
     await app.pressControl('Send code');
     await expect(app.getByText(/Sent by text message/)).toBeVisible();
     await app.fillField('Verification code', await getSmsCode(phone));
-    await app.pressControl('Sign in');
     await app.pressControl('Agree');
     await app.pressControl('For sale');
     await app.pressControl('Add photos');

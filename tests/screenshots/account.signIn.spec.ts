@@ -19,7 +19,6 @@ test('sign-in', async ({ app }) => {
   await app.captureWithText(t('account:code.sent'), 'code-sent');
 
   await app.fillField(t('account:code.label'), createWrongCode(await getSmsCode(phone)));
-  await app.pressControl(t('account:signIn.submit'));
   const wrongCodeMessage = selectText({ 'zh-CN': '验证码不正确', en: 'That code is wrong' });
   await app.captureWithText(wrongCodeMessage, 'wrong-code');
 

@@ -36,7 +36,6 @@ export async function completeSignIn(phone: string): Promise<void> {
   await requestCode(phone);
   await screen.findByLabelText('Verification code');
   await fillField('Verification code', await getSmsCode(phone));
-  await pressControl('Sign in');
   await waitFor(() => expect(screen.queryAllByLabelText('Verification code').length).toBe(0));
 }
 

@@ -75,6 +75,7 @@ export function AvatarField({ images, onChange, nickname, error }: AvatarFieldPr
         </Text>
       ) : null}
       <PhotoSourceSheet
+        title={t('profile.avatar')}
         visible={isSourceSheetOpen}
         onClose={() => setIsSourceSheetOpen(false)}
         onSelect={(source) => pickPhotos(source, 1)}

@@ -52,7 +52,7 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
     delivery.sendCode(mobilePhoneSchema.parse(newPhone));
   }
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     changePhone.mutate(values, {
       onSuccess: () => {
         showToast(t('phoneChange.success'));
@@ -67,7 +67,7 @@ export function PhoneChangeScreen({ navigation }: ScreenProps<'PhoneChange'>) {
     <EditorFooter
       label={t(delivery.isSent ? 'phoneChange.submit' : 'phoneChange.send')}
       editor={{
-        submitForm: delivery.isSent ? submit : sendCodes,
+        submitForm: delivery.isSent ? submitForm : sendCodes,
         isSubmitting: delivery.isSent ? changePhone.isPending : delivery.isSending,
         errorMessage,
       }}

@@ -6,6 +6,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { LEGAL_DOCUMENT_NAMES } from '../terms/LegalDocuments';
 
@@ -18,6 +19,7 @@ interface PrivacyConsentProps {
 export function PrivacyConsent({ checked, onChange, error }: PrivacyConsentProps) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
+  useAnnouncement(error);
   return (
     <View>
       <Checkbox checked={checked} onChange={onChange} label={t('signIn.consent')}>

@@ -14,13 +14,13 @@ import { useSignInForm } from './useSignInForm';
 
 export function SignInScreen() {
   const { t } = useTranslation('account');
-  const { form, delivery, sendCode, submit, errorMessage, isSigningIn } = useSignInForm();
+  const { form, delivery, sendCode, submitForm, errorMessage, isSigningIn } = useSignInForm();
 
   const footer = (
     <EditorFooter
       label={t(delivery.isSent ? 'signIn.submit' : 'code.send')}
       editor={{
-        submitForm: delivery.isSent ? submit : sendCode,
+        submitForm: delivery.isSent ? submitForm : sendCode,
         isSubmitting: delivery.isSent ? isSigningIn : delivery.isSending,
         errorMessage,
       }}

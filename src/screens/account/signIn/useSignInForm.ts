@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { showToast } from '@/components/overlay/toast';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRequestSignInCode, useSignIn } from '@/lib/api/auth';
 import { getErrorMessage } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
@@ -22,12 +24,13 @@ const signInSchema = z.object({
 
 export function useSignInForm() {
   const { t } = useTranslation('account');
+  const isOnline = useIsOnline();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { phone: '', code: '', hasConsented: false },
     mode: 'onTouched',
   });
-  const phone = useWatch({ control: form.control, name: 'phone' });
+  const [phone, code] = useWatch({ control: form.control, name: ['phone', 'code'] });
   const delivery = useCodeDelivery(useRequestSignInCode(), phone);
   const signIn = useSignIn();
 
@@ -40,7 +43,7 @@ export function useSignInForm() {
     delivery.sendCode(mobilePhoneSchema.parse(phone));
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     try {
       const { restored } = await signIn.mutateAsync({ phone: values.phone, code: values.code });
       showToast(t(restored ? 'signIn.restored' : 'signIn.success'));
@@ -50,6 +53,15 @@ export function useSignInForm() {
     }
   });
 
+  // The sixth digit signs in. The button remains for a retry.
+  const completeCode = codeSchema.safeParse(code).data;
+  const submitCompleteCode = useEffectEvent(() => {
+    if (isOnline && !signIn.isPending) void submitForm();
+  });
+  useEffect(() => {
+    if (completeCode) submitCompleteCode();
+  }, [completeCode]);
+
   const errorMessage = form.formState.errors.root?.message ?? delivery.error?.message;
-  return { form, delivery, sendCode, submit, errorMessage, isSigningIn: signIn.isPending };
+  return { form, delivery, sendCode, submitForm, errorMessage, isSigningIn: signIn.isPending };
 }

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { INTRO_ICON_SIZE, PageIntro } from '@/components/ui/PageIntro';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useReturnHome } from '@/hooks/useReturnHome';
 import { useTermsAcceptance } from '@/hooks/useTermsAcceptance';
@@ -31,12 +32,19 @@ export function TermsGateScreen() {
 
   const wasStale = hasErrorCode(error, 'terms_version_stale');
   const isUpdate = acceptedVersion !== undefined || wasStale;
+  const errorMessage = getFailureMessage();
+  useAnnouncement(errorMessage);
+
+  function getFailureMessage(): string | undefined {
+    if (!error) return undefined;
+    return wasStale ? t('gate.stale') : t('gate.saveFailed', { reason: getErrorMessage(error) });
+  }
 
   const footer = (
     <>
       {error && (
         <Text role="alert" variant="secondary" color="danger" maxFontSizeMultiplier={1.3}>
-          {wasStale ? t('gate.stale') : t('gate.saveFailed', { reason: getErrorMessage(error) })}
+          {errorMessage}
         </Text>
       )}
       <View style={styles.buttons}>
