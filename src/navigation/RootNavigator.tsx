@@ -45,12 +45,9 @@ export function RootNavigator({ ignoresLaunchLink, onReady }: RootNavigatorProps
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ children, state }) => (
-          <>
+          <NewOrderAlert isConsoleFocused={state.routes[state.index]?.name === 'MerchantConsole'}>
             {children}
-            <NewOrderAlert
-              isConsoleFocused={state.routes[state.index]?.name === 'MerchantConsole'}
-            />
-          </>
+          </NewOrderAlert>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

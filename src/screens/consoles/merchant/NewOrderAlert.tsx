@@ -1,28 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { Button } from '@/components/ui/Button';
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMerchantQueue } from '@/lib/api/consoles';
 import { useHasRole } from '@/state/session';
 
-type NewOrderAlertProps = { isConsoleFocused: boolean };
+type NewOrderAlertProps = { isConsoleFocused: boolean; children: ReactNode };
 
-/** Rings on every screen while a merchant's order waits, and covers the title with a link to the console. */
-export function NewOrderAlert(props: NewOrderAlertProps) {
-  return useHasRole('merchant') ? <MerchantAlert {...props} /> : null;
+/**
+ * Rings on every screen while a merchant's order waits, and shows a banner that opens the console.
+ * The banner's height is added to the top inset of `children`, so that it covers no content.
+ */
+export function NewOrderAlert({ isConsoleFocused, children }: NewOrderAlertProps) {
+  const insets = useSafeAreaInsets();
+  const isMerchant = useHasRole('merchant');
+  const [bannerHeight, setBannerHeight] = useState(0);
+  return (
+    <>
+      <SafeAreaInsetsContext value={{ ...insets, top: insets.top + bannerHeight }}>
+        {children}
+      </SafeAreaInsetsContext>
+      <View
+        testID="new-order-alert"
+        onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        style={[styles.container, { top: insets.top }]}
+      >
+        {isMerchant && <MerchantAlert isBannerHidden={isConsoleFocused} />}
+      </View>
+    </>
+  );
 }
 
-function MerchantAlert({ isConsoleFocused }: NewOrderAlertProps) {
+function MerchantAlert({ isBannerHidden }: { isBannerHidden: boolean }) {
   const { t } = useTranslation('consoles');
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { orderAlert } = useAdapters();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -33,28 +51,19 @@ function MerchantAlert({ isConsoleFocused }: NewOrderAlertProps) {
 
   useEffect(() => (shouldRing ? orderAlert.startRinging() : undefined), [orderAlert, shouldRing]);
 
-  if (!shouldRing || isConsoleFocused) return null;
+  if (!shouldRing || isBannerHidden) return null;
   return (
-    <View role="alert" style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View role="alert" style={styles.banner}>
       <Button
-        size="small"
         icon="notifications"
         label={t('merchant.showNewOrders', { count: waitingCount })}
         onPress={() => navigation.navigate('MerchantConsole', undefined, { pop: true })}
-        style={styles.button}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The side margins leave the header's buttons uncovered.
-  container: {
-    position: 'absolute',
-    left: MIN_TOUCH_SIZE + spacing.sm,
-    right: MIN_TOUCH_SIZE + spacing.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  button: { borderRadius: radius.full },
+  container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

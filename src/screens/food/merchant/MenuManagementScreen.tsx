@@ -55,6 +55,7 @@ export function MenuManagementScreen({ navigation }: ScreenProps<'MenuManagement
 
   return (
     <Screen
+      testID="menu-management"
       title={t('management.title')}
       headerRight={
         <IconButton
