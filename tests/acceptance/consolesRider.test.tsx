@@ -1,16 +1,12 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { advanceOrder, createAddress, createStoreWithMenu } from '../support/foodFixtures';
 import { confirmDialog, pressControl } from '../support/interactions';
 import { failRequests } from '../support/mockServer';
 import { claimOrder, getOrder, placeDeliveryOrder } from '../support/orderFixtures';
+import { isolateQueuedOrder } from '../support/queueIsolation';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
-
-let cancelOpenOrder: () => Promise<void>;
-
-// All tests share one list of available orders, and a long list renders only its first cards.
-afterEach(() => act(cancelOpenOrder));
 
 /** Creates a delivery order of ¥19 that is ready and has no rider. */
 async function createFixture({ hasPin = true } = {}) {
@@ -22,11 +18,7 @@ async function createFixture({ hasPin = true } = {}) {
   const address = await createAddress(customer, hasPin ? {} : { lat: undefined, lng: undefined });
   const { id } = await placeDeliveryOrder(customer, shop, { addressId: address.id });
   await advanceOrder(shop.merchant, id, ['accepted', 'ready']);
-  cancelOpenOrder = async () => {
-    if ((await getOrder(customer, id)).status === 'completed') return;
-    const body = { status: 'cancelled', reason: 'Test finished' } as const;
-    await shop.merchant.api.patch('/orders/{id}/status', { path: { id }, body });
-  };
+  isolateQueuedOrder('/rider/orders', id);
   return { id, customer, rider, openConsole: () => renderApp({ user: rider, path: 'rider' }) };
 }
 
@@ -41,8 +33,7 @@ test('the address shows only after the rider takes the order', async () => {
   expect(card.getByText('About 0.4 km from the store')).toBeOnTheScreen();
   expect(card.queryByText('88 Zhenbei Road')).toBeNull();
 
-  fireEvent.press(card.getByRole('button', { name: 'Take order 001' }));
-  await pressControl('Mine 1', 'tab');
+  await pressControl('Take order 001');
 
   expect(await screen.findByText('88 Zhenbei Road')).toBeOnTheScreen();
 });
@@ -50,11 +41,11 @@ test('the address shows only after the rider takes the order', async () => {
 test('a rider who loses the order to another is told so', async () => {
   const { id, openConsole } = await createFixture();
   await openConsole();
-  const card = await findCard(id);
+  await findCard(id);
   const message = 'This order was already taken or has ended.';
   failRequests('post', '/orders/:id/claim', 409, { code: 'order_not_claimable', message });
 
-  fireEvent.press(card.getByRole('button', { name: 'Take order 001' }));
+  await pressControl('Take order 001');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -69,12 +60,20 @@ test('an order that another rider takes leaves the list', async () => {
   await waitFor(() => expect(screen.queryByTestId(`order-${id}`)).toBeNull());
 });
 
+test('the console opens on the delivery in progress', async () => {
+  const { id, rider, openConsole } = await createFixture();
+  await claimOrder(rider, id);
+
+  await openConsole();
+
+  expect(await screen.findByRole('button', { name: 'Picked up 001' })).toBeOnTheScreen();
+});
+
 test('an address without a pin is marked', async () => {
   const { id, rider, openConsole } = await createFixture({ hasPin: false });
   await claimOrder(rider, id);
-  await openConsole();
 
-  await pressControl('Mine 1', 'tab');
+  await openConsole();
 
   expect(await screen.findByText('Qiang · No map pin')).toBeOnTheScreen();
 });

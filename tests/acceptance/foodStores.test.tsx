@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { HttpResponse } from 'msw';
 
@@ -62,8 +62,16 @@ describe('Store page', () => {
 
     await pressControl('Set meals', 'tab');
 
-    expect(screen.getByText('Lunch box')).toBeOnTheScreen();
-    expect(screen.queryByText('Noodles')).toBeNull();
+    await screen.findByText('Lunch box');
+    await waitFor(() => expect(screen.queryByText('Noodles')).toBeNull());
+  });
+
+  test('the header names the delivery fee', async () => {
+    const { store } = await createStoreWithMenu({ deliveryFeeFen: 250 });
+
+    await renderApp({ path: `stores/${store.id}` });
+
+    expect(await screen.findByText(/Delivery ¥2.50/)).toBeOnTheScreen();
   });
 
   test('a sold-out dish cannot be added', async () => {
@@ -119,7 +127,7 @@ describe('cart', () => {
   test('the bar shows what is missing to the minimum order', async () => {
     await openStoreWithCart();
 
-    expect(within(await findCartButton(2)).getByText('¥5.00 more to order')).toBeOnTheScreen();
+    expect(within(await findCartButton(2)).getByText('Add ¥5.00 more')).toBeOnTheScreen();
   });
 
   test('it survives a restart', async () => {

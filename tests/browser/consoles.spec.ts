@@ -51,7 +51,6 @@ test('customer, merchant and rider take a delivery from cart to completion witho
   await test.step('the rider takes the order', async () => {
     const card = riderApp.page.getByTestId(/^order-/).filter({ hasText: storeName });
     await card.getByRole('button', { name: 'Take order 001' }).click(LIVE);
-    await riderApp.pressControl('Mine 1', 'tab');
     await expect(merchantApp.getByText('Coming to pick up')).toBeVisible(LIVE);
     await expect(customerApp.getByText('Z**')).toBeVisible(LIVE);
   });

@@ -87,11 +87,18 @@ export const consoles = {
     },
   },
   cancel: {
-    title: 'Cancel order {{number}}',
+    pending: {
+      title: 'Reject order {{number}}',
+      submit: 'Reject the order',
+      success: 'Order {{number}} rejected',
+    },
+    accepted: {
+      title: 'Cancel order {{number}}',
+      submit: 'Cancel the order',
+      success: 'Order {{number}} cancelled',
+    },
     paidMessage: 'The customer sees the reason and gets {{amount}} back.',
     unpaidMessage: 'The customer sees the reason.',
-    submit: 'Cancel the order',
-    success: 'Order {{number}} cancelled',
     storeReasons: {
       soldOut: 'Sold out',
       busy: 'Too busy',
@@ -171,7 +178,8 @@ export const consoles = {
     soldOutCount: '{{count}} sold out',
     takenDown:
       'A moderator took the store down, so customers cannot find it. Existing orders still need handling.',
-    emptyMenu: 'The menu is empty. Add items under Menu so that customers can order.',
+    emptyMenu: 'Customers cannot order until the menu has a dish.',
+    addDish: 'Add dish',
     tabs: {
       new: 'New',
       active: 'Active',
@@ -192,7 +200,7 @@ export const consoles = {
     riderLeft: 'Has the order',
     empty: {
       new: 'No new orders',
-      newHint: 'Keep this screen open with the volume up. It rings and vibrates for each order.',
+      newHint: 'Keep the app open with the volume up. It rings and vibrates for each order.',
       closed: 'The store is closed',
       closedHint: 'Turn on the switch above to take orders.',
       active: 'No orders here',

@@ -86,11 +86,18 @@ export const consoles = {
     },
   },
   cancel: {
-    title: '取消订单 {{number}}',
+    pending: {
+      title: '拒绝订单 {{number}}',
+      submit: '确认拒单',
+      success: '{{number}} 已拒单',
+    },
+    accepted: {
+      title: '取消订单 {{number}}',
+      submit: '确认取消订单',
+      success: '{{number}} 已取消',
+    },
     paidMessage: '顾客会看到原因，已支付的 {{amount}} 将原路退回。',
     unpaidMessage: '顾客会看到原因。',
-    submit: '确认取消订单',
-    success: '{{number}} 已取消',
     storeReasons: {
       soldOut: '菜品已售完',
       busy: '店里太忙',
@@ -169,7 +176,8 @@ export const consoles = {
     closed: '已暂停接单',
     soldOutCount: '{{count}} 款售完',
     takenDown: '店铺已被管理员下架，顾客看不到。已有的订单仍需处理。',
-    emptyMenu: '菜单还是空的。点“菜单”添加菜品后，顾客才能下单。',
+    emptyMenu: '还没有菜品，顾客无法下单',
+    addDish: '添加菜品',
     tabs: {
       new: '新订单',
       active: '进行中',
@@ -190,7 +198,7 @@ export const consoles = {
     riderLeft: '骑手已取餐',
     empty: {
       new: '暂无新订单',
-      newHint: '请保持本页打开并调高音量，来单时会响铃和振动',
+      newHint: '请让应用保持打开并调高音量，来单时会响铃和振动',
       closed: '店铺休息中',
       closedHint: '打开上方的开关，开始接单',
       active: '这里没有订单',

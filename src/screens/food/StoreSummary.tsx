@@ -7,13 +7,17 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Store } from '@/lib/api/stores';
+import { joinDetails } from '@/lib/text';
 
 export const STORE_IMAGE_SIZE = 84;
 
+/** Keeps an amount on the line of its label. */
+const NO_BREAK_SPACE = '\u00A0';
+
 type StoreSummaryProps = {
   store: Pick<Store, 'name' | 'imageUrl' | 'open' | 'supportsDelivery' | 'supportsPickup'>;
-  /** Short facts, such as fees or hours, shown on one line under the name. */
-  facts: readonly string[];
+  /** Short facts under the name, such as fees or hours. False entries are skipped. */
+  facts: readonly (string | false)[];
   /** Shown beside the name. */
   accessory?: ReactNode;
 };
@@ -33,7 +37,7 @@ export function StoreSummary({ store, facts, accessory }: StoreSummaryProps) {
           {accessory}
         </View>
         <Text variant="caption" color="textMuted">
-          {facts.join(' · ')}
+          {joinDetails(...facts.map((fact) => fact && fact.replaceAll(' ', NO_BREAK_SPACE)))}
         </Text>
         <View style={styles.tags}>
           <Tag

@@ -24,6 +24,7 @@ export function CancelButton({ order, action }: { order: Order; action: CancelAc
   const number = formatPickupNumber(order.pickupNumber);
   const label = t(`actions.${action}.label`);
   const isModerator = action === 'cancelAsModerator';
+  const wording = action === 'reject' ? 'cancel.pending' : 'cancel.accepted';
   const presets = t(isModerator ? 'cancel.moderatorReasons' : 'cancel.storeReasons', {
     returnObjects: true,
   });
@@ -39,18 +40,18 @@ export function CancelButton({ order, action }: { order: Order; action: CancelAc
       />
       <ReasonSheet
         {...sheetProps}
-        title={t('cancel.title', { number })}
+        title={t(`${wording}.title`, { number })}
         message={
           order.payState === 'paid'
             ? t('cancel.paidMessage', { amount: formatMoney(order.totalFen) })
             : t('cancel.unpaidMessage')
         }
         presets={Object.values(presets)}
-        submitLabel={t('cancel.submit')}
+        submitLabel={t(`${wording}.submit`)}
         destructive
         loading={mutation.isPending}
         onSubmit={(reason) =>
-          submitRequest(mutation.mutateAsync(reason), t('cancel.success', { number }))
+          submitRequest(mutation.mutateAsync(reason), t(`${wording}.success`, { number }))
         }
       />
     </>

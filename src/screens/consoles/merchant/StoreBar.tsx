@@ -62,7 +62,16 @@ export function StoreBar({ store }: { store: Schemas['StoreDetail'] }) {
         />
       </Card>
       {store.takenDownAt && <Notice tone="danger" message={t('merchant.takenDown')} />}
-      {store.items.length === 0 && <Notice tone="accent" message={t('merchant.emptyMenu')} />}
+      {store.items.length === 0 && (
+        <Notice
+          tone="accent"
+          message={t('merchant.emptyMenu')}
+          action={{
+            label: t('merchant.addDish'),
+            onPress: () => navigation.navigate('MenuItemEditor'),
+          }}
+        />
+      )}
     </>
   );
 }

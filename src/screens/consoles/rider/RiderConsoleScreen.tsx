@@ -15,16 +15,18 @@ type Tab = 'available' | 'assigned' | 'today';
 
 export function RiderConsoleScreen() {
   const { t } = useTranslation('consoles');
-  const [tab, setTab] = useState<Tab>('available');
+  const [selectedTab, setSelectedTab] = useState<Tab>();
   const available = useRiderQueue('available');
   const assigned = useRiderQueue('assigned');
   const assignedCount = assigned.data?.length ?? 0;
+  // Until the rider selects a tab, a delivery in progress takes precedence over available orders.
+  const tab = selectedTab ?? (assignedCount > 0 ? 'assigned' : 'available');
 
   return (
     <Screen title={t('rider.title')}>
       <SegmentedControl<Tab>
         value={tab}
-        onChange={setTab}
+        onChange={setSelectedTab}
         options={[
           { value: 'available', label: t('rider.tabs.available'), count: available.data?.length },
           { value: 'assigned', label: t('rider.tabs.assigned'), count: assignedCount },
@@ -45,7 +47,7 @@ export function RiderConsoleScreen() {
               assignedCount > 0
                 ? {
                     label: t('rider.showAssigned', { count: assignedCount }),
-                    onPress: () => setTab('assigned'),
+                    onPress: () => setSelectedTab('assigned'),
                   }
                 : undefined,
           }}
@@ -58,7 +60,7 @@ export function RiderConsoleScreen() {
           empty={{
             icon: 'bag-handle',
             title: t('rider.empty.assigned'),
-            action: { label: t('rider.showAvailable'), onPress: () => setTab('available') },
+            action: { label: t('rider.showAvailable'), onPress: () => setSelectedTab('available') },
           }}
         />
       )}

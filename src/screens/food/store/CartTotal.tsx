@@ -14,13 +14,12 @@ import { isTakingOrders, type Store, type StoreDetail } from '@/lib/api/stores';
 import { countCartItems, type PricedCart } from '@/lib/cart';
 import { formatMoney } from '@/lib/money';
 
-import { formatMinimumOrder } from '../storeFacts';
+import { formatMinimumOrder, formatShortfall } from '../storeFacts';
 
 function getCartHint(store: Store, cart: PricedCart, t: TFunction<'food'>): string {
   if (cart.lines.length === 0) return formatMinimumOrder(store, t);
   if (cart.lines.some((line) => line.unitPriceFen === undefined)) return t('cart.hasUnavailable');
-  if (cart.itemsFen < store.minOrderFen)
-    return t('cart.belowMinimum', { amount: formatMoney(store.minOrderFen - cart.itemsFen) });
+  if (cart.itemsFen < store.minOrderFen) return formatShortfall(store, cart.itemsFen, t);
   const hasFees = store.packagingFeeFen > 0 || (store.supportsDelivery && store.deliveryFeeFen > 0);
   return t(hasFees ? 'cart.extraFees' : 'cart.noExtraFees');
 }

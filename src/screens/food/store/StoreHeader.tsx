@@ -14,6 +14,7 @@ import { useDialPhone } from '@/hooks/useDialPhone';
 import { isTakingOrders, type StoreDetail } from '@/lib/api/stores';
 import { formatMoney } from '@/lib/money';
 
+import { formatDeliveryFee } from '../storeFacts';
 import { StoreSummary } from '../StoreSummary';
 
 export function StoreHeader({ store }: { store: StoreDetail }) {
@@ -21,14 +22,17 @@ export function StoreHeader({ store }: { store: StoreDetail }) {
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
   const { phone, packagingFeeFen } = store;
-  const packagingFacts =
-    packagingFeeFen > 0 ? [t('store.packagingFee', { amount: formatMoney(packagingFeeFen) })] : [];
   return (
     <>
       <Card style={styles.card}>
         <StoreSummary
           store={{ ...store, open: isTakingOrders(store) }}
-          facts={[store.hoursText, ...packagingFacts]}
+          facts={[
+            store.hoursText,
+            store.supportsDelivery && formatDeliveryFee(store, t),
+            packagingFeeFen > 0 &&
+              t('store.packagingFee', { amount: formatMoney(packagingFeeFen) }),
+          ]}
         />
         <Divider style={styles.divider} />
         <View style={styles.row}>

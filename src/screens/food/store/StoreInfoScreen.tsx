@@ -40,11 +40,16 @@ function StoreInfo({ store }: { store: StoreDetail }) {
   const dialPhone = useDialPhone();
   const { phone, addressText, deliveryRadiusMeters, licenseImageUrl } = store;
   const pin = getCoordinates(store);
-  const deliveryFacts = store.supportsDelivery ? [formatDeliveryFee(store, t)] : [];
   return (
     <>
       <Card>
-        <StoreSummary store={store} facts={[formatMinimumOrder(store, t), ...deliveryFacts]} />
+        <StoreSummary
+          store={store}
+          facts={[
+            formatMinimumOrder(store, t),
+            store.supportsDelivery && formatDeliveryFee(store, t),
+          ]}
+        />
       </Card>
       <ListSection>
         <ListRow icon="time-outline" title={store.hoursText} subtitle={t('store.hours')} />
