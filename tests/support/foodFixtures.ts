@@ -99,6 +99,15 @@ export async function submitPayment(
   await axios.post(paymentUrl, `outcome=${outcome}`, { proxy: false });
 }
 
+export async function payOrder(
+  customer: TestUser,
+  id: string,
+  outcome: 'succeed' | 'fail',
+): Promise<void> {
+  const { paymentUrl } = await customer.api.post('/orders/{id}/payments', { path: { id } });
+  await submitPayment(paymentUrl, outcome);
+}
+
 export function buildFailingRefund(amountFen: number): Schemas['Refund'] {
   return {
     id: randomUUID(),
