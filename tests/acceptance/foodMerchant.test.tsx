@@ -144,6 +144,6 @@ describe('menu management', () => {
     await confirmDialog('Delete');
 
     await screen.findByRole('tab', { name: 'All 1' });
-    expect(screen.queryByText('Noodles')).toBeNull();
+    await waitFor(() => expect(screen.queryByText('Noodles')).toBeNull());
   });
 });

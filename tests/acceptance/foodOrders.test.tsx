@@ -10,7 +10,7 @@ import {
   createAddress,
   createStoreWithMenu,
   placeOrder,
-  submitPayment,
+  payOrder,
 } from '../support/foodFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { failRequests, interceptRequests } from '../support/mockServer';
@@ -144,10 +144,7 @@ describe('Order Detail', () => {
   test('a failed payment can be tried again', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { customer, path } = await openOrder([], { payMethod: 'online' });
-    await submitPayment(
-      (await customer.api.post('/orders/{id}/payments', { path })).paymentUrl,
-      'fail',
-    );
+    await payOrder(customer, path.id, 'fail');
 
     await pressControl('Pay again');
 
