@@ -3,7 +3,12 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { advanceOrder, createAddress, createStoreWithMenu } from '../support/foodFixtures';
 import { confirmDialog, pressControl } from '../support/interactions';
 import { failRequests } from '../support/mockServer';
-import { claimOrder, getOrder, placeDeliveryOrder } from '../support/orderFixtures';
+import {
+  cancelOrderAsStore,
+  claimOrder,
+  getOrder,
+  placeDeliveryOrder,
+} from '../support/orderFixtures';
 import { isolateQueuedOrder } from '../support/queueIsolation';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
@@ -19,7 +24,13 @@ async function createFixture({ hasPin = true } = {}) {
   const { id } = await placeDeliveryOrder(customer, shop, { addressId: address.id });
   await advanceOrder(shop.merchant, id, ['accepted', 'ready']);
   isolateQueuedOrder('/rider/orders', id);
-  return { id, customer, rider, openConsole: () => renderApp({ user: rider, path: 'rider' }) };
+  return {
+    id,
+    merchant: shop.merchant,
+    customer,
+    rider,
+    openConsole: () => renderApp({ user: rider, path: 'rider' }),
+  };
 }
 
 async function findCard(orderId: string) {
@@ -89,6 +100,30 @@ test('the rider releases an order after confirming', async () => {
 
   await screen.findByText('No deliveries in progress');
   expect((await getOrder(customer, id)).rider).toBeUndefined();
+});
+
+describe('a delivery that the store cancels', () => {
+  async function cancelAssignedOrder() {
+    const { id, merchant, rider, openConsole } = await createFixture();
+    await claimOrder(rider, id);
+    await openConsole();
+    await screen.findByLabelText('Picked up 001');
+    await cancelOrderAsStore(merchant, id, 'Out of gas');
+  }
+
+  test('leaves a notice with the reason', async () => {
+    await cancelAssignedOrder();
+
+    expect(await screen.findByText(/Cancelled by the store · Out of gas/)).toBeOnTheScreen();
+  });
+
+  test('its notice can be dismissed', async () => {
+    await cancelAssignedOrder();
+
+    await pressControl('Got it');
+
+    expect(screen.queryByText('Order 001 was cancelled')).toBeNull();
+  });
 });
 
 test('Today totals the cash collected for each store', async () => {

@@ -51,16 +51,16 @@ test('customer, merchant and rider take a delivery from cart to completion witho
   await test.step('the rider takes the order', async () => {
     const card = riderApp.page.getByTestId(/^order-/).filter({ hasText: storeName });
     await card.getByRole('button', { name: 'Take order 001' }).click(LIVE);
-    await expect(merchantApp.getByText('Coming to pick up')).toBeVisible(LIVE);
+    await expect(merchantApp.getByText('On the way here')).toBeVisible(LIVE);
     await expect(customerApp.getByText('Z**')).toBeVisible(LIVE);
   });
 
   await test.step('the rider picks up and delivers', async () => {
     await merchantApp.pressControl('Mark ready 001');
     await riderApp.getByRole('button', 'Picked up 001').click(LIVE);
-    await expect(customerApp.getByRole('heading', 'Your rider is on the way')).toBeVisible(LIVE);
+    await expect(customerApp.getByRole('heading', 'Rider on the way')).toBeVisible(LIVE);
     await riderApp.pressControl('Delivered 001');
-    await expect(riderApp.getByText('you collected ¥19.00')).toBeVisible();
+    await expect(riderApp.getByText('Collected ¥19.00?')).toBeVisible();
     await riderApp.pressControl('Delivered');
     await expect(customerApp.getByRole('heading', 'Order completed')).toBeVisible(LIVE);
     await expect(merchantApp.getByText('No orders here')).toBeVisible(LIVE);

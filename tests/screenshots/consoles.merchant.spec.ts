@@ -27,7 +27,7 @@ test('active orders', async ({ app }) => {
   await app.getByRole('button', completeLabel).scrollIntoViewIfNeeded();
   await app.capture('ready');
   await app.pressControl(completeLabel);
-  await app.captureWithText(t('consoles:handover.collect', { amount: '¥41.00' }), 'collect');
+  await app.captureWithText(t('consoles:handover.collectTitle', { amount: '¥41.00' }), 'collect');
 });
 
 test('after-sales decisions', async ({ app }) => {

@@ -74,7 +74,7 @@ export async function createLunchRush() {
   await advanceOrder(customer, (await placeOrder(customer, shop, { items })).id, ['cancelled']);
   const readyId = await placeAcceptedOrder({ hasRider: true }, '到楼下打电话');
   await advanceOrder(merchant, readyId, ['ready']);
-  const preparingId = await placeAcceptedOrder({ hasRider: true });
+  await placeAcceptedOrder({ hasRider: true });
   await advanceOrder(merchant, await placeAcceptedOrder({ hasRider: false }), ['ready']);
   const pickup = await placeOrder(customer, shop, { items });
   await advanceOrder(merchant, pickup.id, ['accepted', 'ready']);
@@ -85,5 +85,5 @@ export async function createLunchRush() {
   });
   await payOrder(customer, paid.id, 'succeed');
   await placeOrder(customer, shop, { items: items.slice(0, 1) });
-  return { merchant, rider, customer, readyId, preparingId, paidId: paid.id };
+  return { merchant, rider, readyId };
 }

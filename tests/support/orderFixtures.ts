@@ -18,6 +18,11 @@ export function claimOrder(rider: TestUser, id: string) {
   return rider.api.post('/orders/{id}/claim', { path: { id } });
 }
 
+export function cancelOrderAsStore(merchant: TestUser, id: string, reason: string) {
+  const body = { status: 'cancelled', reason } as const;
+  return merchant.api.patch('/orders/{id}/status', { path: { id }, body });
+}
+
 export function getOrder(viewer: TestUser, id: string) {
   return viewer.api.get('/orders/{id}', { path: { id } });
 }

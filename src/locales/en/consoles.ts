@@ -27,8 +27,11 @@ export const consoles = {
     notPaid: 'Not paid',
   },
   handover: {
-    collect: 'Confirm that you collected {{amount}} from the customer.',
-    paid: 'Paid online, so collect nothing. Confirm that the customer has the food.',
+    collectTitle: 'Collected {{amount}}?',
+    collectMessage: 'The customer pays for order {{number}} at handover.',
+    paidTitle: 'Handed over the food?',
+    paidMessage: 'Order {{number}} was paid online, so there is nothing to collect.',
+    notYet: 'Not yet',
   },
   actions: {
     accept: {
@@ -97,6 +100,8 @@ export const consoles = {
       submit: 'Cancel the order',
       success: 'Order {{number}} cancelled',
     },
+    notice: 'Order {{number}} was cancelled',
+    acknowledge: 'Got it',
     paidMessage: 'The customer sees the reason and gets {{amount}} back.',
     unpaidMessage: 'The customer sees the reason.',
     storeReasons: {
@@ -104,7 +109,7 @@ export const consoles = {
       busy: 'Too busy',
       noRider: 'Cannot deliver',
       unreachable: 'Customer unreachable',
-      requested: 'Customer asked to cancel',
+      requested: 'Customer’s request',
     },
     moderatorReasons: {
       unreachable: 'Store unreachable',
@@ -173,13 +178,13 @@ export const consoles = {
     openSwitch: 'Open for orders',
     isOpen: 'Open',
     isClosed: 'Closed',
+    isTakenDown: 'Taken down',
     opened: 'The store is open',
     closed: 'The store is closed',
     soldOutCount: '{{count}} sold out',
     takenDown:
       'A moderator took the store down, so customers cannot find it. Existing orders still need handling.',
     emptyMenu: 'Customers cannot order until the menu has a dish.',
-    addDish: 'Add dish',
     tabs: {
       new: 'New',
       active: 'Active',
@@ -190,19 +195,19 @@ export const consoles = {
     showActiveOrders_one: 'Show {{count}} active order',
     showActiveOrders_other: 'Show {{count}} active orders',
     acceptBy: 'Cancels automatically at {{time}}',
-    answerBy: 'From {{time}} the customer can ask a moderator',
+    answerBy: 'Answer by {{time}}',
     escalated: 'This order is overdue, and the customer asked a moderator.',
     awaitingPickup: 'Waiting for pickup',
     awaitingDelivery: 'Waiting for delivery',
     noRider: 'Waiting for a rider',
     selfDelivery: 'Delivered by the store',
-    riderComing: 'Coming to pick up',
+    riderComing: 'On the way here',
     riderLeft: 'Has the order',
     empty: {
       new: 'No new orders',
-      newHint: 'Keep the app open with the volume up. It rings and vibrates for each order.',
+      newHint: 'New orders ring while the app is open. Keep the volume up.',
       closed: 'The store is closed',
-      closedHint: 'Turn on the switch above to take orders.',
+      closedHint: 'Turn on the switch to take orders.',
       active: 'No orders here',
       activeHint: 'Accepted orders line up here, oldest first.',
       afterSales: 'No requests to answer',
@@ -210,7 +215,7 @@ export const consoles = {
     },
     noStore: {
       title: 'Set up your store',
-      message: 'Add its details and menu, and the town can order from you.',
+      message: 'Add your details and menu to start taking orders.',
       action: 'Create store',
     },
   },
@@ -230,7 +235,7 @@ export const consoles = {
     showAvailable: 'Find an order',
     empty: {
       available: 'No orders to take',
-      availableHint: 'They appear here as soon as a store accepts one.',
+      availableHint: 'New deliveries appear here.',
       assigned: 'No deliveries in progress',
     },
   },
@@ -254,8 +259,8 @@ export const consoles = {
     retry: 'Retry now',
     succeeded: '{{amount}} refunded',
     stillPending: 'Still not refunded. Retries continue automatically.',
-    settle: 'Paid by hand',
-    settleTitle: 'Record {{amount}} as paid by hand',
+    settle: 'Mark paid',
+    settleTitle: 'Record a manual refund of {{amount}}',
     settleMessage:
       'First check that the provider has not sent this refund and that the customer has the money. Retries then stop.',
     settleReasons: {

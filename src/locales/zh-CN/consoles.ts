@@ -27,8 +27,11 @@ export const consoles = {
     notPaid: '未收款',
   },
   handover: {
-    collect: '请确认已向顾客收取 {{amount}}。',
-    paid: '顾客已在线支付，不用收款。请确认餐品已交给顾客。',
+    collectTitle: '收到 {{amount}} 了吗？',
+    collectMessage: '取餐号 {{number}} 需要当面收款',
+    paidTitle: '餐交给顾客了吗？',
+    paidMessage: '取餐号 {{number}} 已付款，不用再收',
+    notYet: '还没有',
   },
   actions: {
     accept: {
@@ -80,7 +83,7 @@ export const consoles = {
       label: '取消订单',
     },
     dismissEscalation: {
-      label: '继续履约',
+      label: '保留订单',
       confirmation: '订单继续进行。3 小时后仍未完成，顾客可以再次申请介入。',
       success: '{{number}} 继续进行',
     },
@@ -96,6 +99,8 @@ export const consoles = {
       submit: '确认取消订单',
       success: '{{number}} 已取消',
     },
+    notice: '订单 {{number}} 已被取消',
+    acknowledge: '知道了',
     paidMessage: '顾客会看到原因，已支付的 {{amount}} 将原路退回。',
     unpaidMessage: '顾客会看到原因。',
     storeReasons: {
@@ -135,7 +140,7 @@ export const consoles = {
     denied: '已拒绝售后申请',
     denyTitle: '拒绝售后申请',
     denyMessage: {
-      decideAfterSale: '顾客会看到原因，并可以请管理员介入。',
+      decideAfterSale: '顾客会看到原因，可请管理员介入。',
       arbitrateAfterSale: '这是最终结果，顾客和商家都会看到原因。',
     },
     denyReasons: {
@@ -166,18 +171,18 @@ export const consoles = {
   },
   merchant: {
     title: '商家工作台',
-    offline: '网络已断开，收不到新订单。请尽快恢复网络。',
+    offline: '网络已断开，收不到新订单',
     settings: '店铺设置',
     menu: '菜单',
     openSwitch: '营业状态',
     isOpen: '营业中',
     isClosed: '休息中',
+    isTakenDown: '已下架',
     opened: '已开始营业',
     closed: '已暂停接单',
     soldOutCount: '{{count}} 款售完',
-    takenDown: '店铺已被管理员下架，顾客看不到。已有的订单仍需处理。',
-    emptyMenu: '还没有菜品，顾客无法下单',
-    addDish: '添加菜品',
+    takenDown: '店铺已被管理员下架，顾客看不到。已接的订单请继续处理。',
+    emptyMenu: '没有菜品，无法接单',
     tabs: {
       new: '新订单',
       active: '进行中',
@@ -188,7 +193,7 @@ export const consoles = {
     showActiveOrders_one: '查看进行中的 {{count}} 单',
     showActiveOrders_other: '查看进行中的 {{count}} 单',
     acceptBy: '{{time}} 前未接单将自动取消',
-    answerBy: '{{time}} 前未处理，顾客可请管理员介入',
+    answerBy: '请在 {{time}} 前处理',
     escalated: '订单长时间未完成，顾客已请管理员介入。',
     awaitingPickup: '等待骑手取餐',
     awaitingDelivery: '等待骑手送达',
@@ -198,7 +203,7 @@ export const consoles = {
     riderLeft: '骑手已取餐',
     empty: {
       new: '暂无新订单',
-      newHint: '请让应用保持打开并调高音量，来单时会响铃和振动',
+      newHint: '应用开着就会响铃，请调高音量',
       closed: '店铺休息中',
       closedHint: '打开上方的开关，开始接单',
       active: '这里没有订单',
@@ -235,7 +240,7 @@ export const consoles = {
   cases: {
     title: '订单纠纷',
     emptyTitle: '没有待处理的订单',
-    emptyMessage: '超时订单、售后纠纷和失败的退款会在这里',
+    emptyMessage: '超时、纠纷和退款失败会显示在这里',
     overdue: '订单超时',
     dispute: '售后纠纷',
     failingRefund: '退款失败',

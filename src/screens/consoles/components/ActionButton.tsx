@@ -28,27 +28,33 @@ export function ActionButton({ order, action, variant = 'primary', size }: Actio
   const number = formatPickupNumber(order.pickupNumber);
   const label = t(`actions.${action}.label`);
 
-  function getConfirmationMessage(): string | undefined {
+  function getConfirmation() {
     switch (action) {
       case 'complete':
-      case 'deliver':
-        return order.payState === 'unpaid'
-          ? t('handover.collect', { amount: formatMoney(order.totalFen) })
-          : t('handover.paid');
+      case 'deliver': {
+        const payment = order.payState === 'unpaid' ? 'collect' : 'paid';
+        return {
+          title: t(`handover.${payment}Title`, { amount: formatMoney(order.totalFen) }),
+          message: t(`handover.${payment}Message`, { number }),
+          cancelLabel: t('handover.notYet'),
+        };
+      }
       case 'selfDeliver':
       case 'unassignRider':
       case 'release':
       case 'dismissEscalation':
-        return t(`actions.${action}.confirmation`);
+        return {
+          title: t('order.title', { number }),
+          message: t(`actions.${action}.confirmation`),
+        };
       default:
         return undefined;
     }
   }
 
   async function runAction() {
-    const message = getConfirmationMessage();
-    const title = t('order.title', { number });
-    if (message && !(await confirmAction({ title, message, confirmLabel: label }))) return;
+    const confirmation = getConfirmation();
+    if (confirmation && !(await confirmAction({ ...confirmation, confirmLabel: label }))) return;
     try {
       // The callbacks of `mutate` would not run, because the card has usually left its list by then.
       await mutation.mutateAsync(undefined);

@@ -49,6 +49,7 @@ export function ContactRow({ image, title, subtitle, contact, children }: Contac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // The negative margin aligns the call glyph, not its larger touch target, with the content edge.
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   texts: { flex: 1, marginLeft: spacing.md },
 });

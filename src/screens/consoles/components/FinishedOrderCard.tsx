@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AfterSaleTag } from '@/components/orders/AfterSaleSummary';
 import { OrderStatusTag } from '@/components/orders/OrderStatusTag';
 import { Text } from '@/components/ui/Text';
 import type { Order } from '@/lib/api/orders';
@@ -14,16 +13,11 @@ import { PaymentRow } from './PaymentRow';
 
 export function FinishedOrderCard({ order, title }: { order: Order; title: string }) {
   const { t } = useTranslation('consoles');
-  const { statusTimes, cancelCause, afterSale } = order;
+  const { statusTimes, cancelCause } = order;
   return (
     <OrderCard
       order={order}
-      tags={
-        <>
-          <OrderStatusTag order={order} />
-          {afterSale && <AfterSaleTag state={afterSale.state} />}
-        </>
-      }
+      tags={<OrderStatusTag order={order} />}
       trailing={
         <OrderTime time={statusTimes.completed ?? statusTimes.cancelled ?? order.createdAt} />
       }

@@ -14,25 +14,23 @@ import { formatMoney, formatPriceInput } from '@/lib/money';
 
 const MAX_REASON_LENGTH = 200;
 
-type RefundFormProps = {
+type RefundSheetProps = {
+  visible: boolean;
+  onClose: () => void;
   order: Order;
   loading: boolean;
   error?: string;
   onSubmit: (refund: { refundFen: number; reason: string }) => void;
 };
 
-type RefundSheetProps = RefundFormProps & { visible: boolean; onClose: () => void };
-
-export function RefundSheet({ visible, onClose, ...formProps }: RefundSheetProps) {
-  const { t } = useTranslation('consoles');
-  return (
-    <Sheet visible={visible} onClose={onClose} title={t('afterSale.approve')}>
-      <RefundForm {...formProps} />
-    </Sheet>
-  );
-}
-
-function RefundForm({ order, loading, error, onSubmit }: RefundFormProps) {
+export function RefundSheet({
+  visible,
+  onClose,
+  order,
+  loading,
+  error,
+  onSubmit,
+}: RefundSheetProps) {
   const { t } = useTranslation(['consoles', 'common']);
   const isOnline = useIsOnline();
   const total = formatMoney(order.totalFen);
@@ -43,13 +41,30 @@ function RefundForm({ order, loading, error, onSubmit }: RefundFormProps) {
     ),
     reason: createTextSchema({ max: MAX_REASON_LENGTH }),
   });
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { refundFen: formatPriceInput(order.totalFen), reason: '' },
   });
 
   return (
-    <>
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      onClosed={() => reset()}
+      title={t('afterSale.approve')}
+      footer={
+        <>
+          {error ? <Notice tone="danger" message={error} /> : null}
+          {!isOnline && <Notice icon="cloud-offline" message={t('common:offline.writeDisabled')} />}
+          <Button
+            label={t('afterSale.confirmRefund')}
+            loading={loading}
+            disabled={!isOnline}
+            onPress={handleSubmit((refund) => onSubmit(refund))}
+          />
+        </>
+      }
+    >
       <PriceField
         control={control}
         name="refundFen"
@@ -68,14 +83,6 @@ function RefundForm({ order, loading, error, onSubmit }: RefundFormProps) {
         tone={order.payMethod === 'online' ? 'neutral' : 'warning'}
         message={t(`afterSale.refundRoute.${order.payMethod}`)}
       />
-      {error ? <Notice tone="danger" message={error} /> : null}
-      {!isOnline && <Notice icon="cloud-offline" message={t('common:offline.writeDisabled')} />}
-      <Button
-        label={t('afterSale.confirmRefund')}
-        loading={loading}
-        disabled={!isOnline}
-        onPress={handleSubmit((refund) => onSubmit(refund))}
-      />
-    </>
+    </Sheet>
   );
 }

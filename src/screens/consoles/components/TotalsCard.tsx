@@ -6,6 +6,7 @@ import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Price } from '@/components/ui/Price';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
@@ -60,19 +61,23 @@ type CashTotalsProps = { title: string; totals: Schemas['CashTotal'][] };
 
 export function CashTotals({ title, totals }: CashTotalsProps) {
   const { t } = useTranslation('consoles');
+  if (totals.length === 0) return null;
   return (
-    <ListSection title={title}>
-      {totals.map(({ name, orderCount, amountFen }, index) => (
-        <ListRow
-          key={index}
-          icon="cash-outline"
-          testID="cash-total"
-          title={name || t('order.deletedUser')}
-          subtitle={t('today.orderCount', { count: orderCount })}
-          trailing={<Price fen={amountFen} color="text" />}
-        />
-      ))}
-    </ListSection>
+    <>
+      <SectionHeader size="small" title={title} />
+      <ListSection>
+        {totals.map(({ name, orderCount, amountFen }, index) => (
+          <ListRow
+            key={index}
+            icon="cash-outline"
+            testID="cash-total"
+            title={name || t('order.deletedUser')}
+            subtitle={t('today.orderCount', { count: orderCount })}
+            trailing={<Price fen={amountFen} color="text" />}
+          />
+        ))}
+      </ListSection>
+    </>
   );
 }
 

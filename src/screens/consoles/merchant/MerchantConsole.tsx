@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
@@ -18,10 +20,28 @@ import { AfterSaleCard } from './AfterSaleCard';
 import { MerchantOrderCard } from './MerchantOrderCard';
 import { MerchantToday } from './MerchantToday';
 import { StoreBar } from './StoreBar';
-import { actionStyles } from '../components/ActionRow';
+import { CancellationNotice } from '../components/CancellationNotice';
 import { OrderQueue } from '../components/OrderQueue';
 
 type Tab = 'new' | 'active' | 'afterSales' | 'today';
+
+function getEmptyQueueContent(
+  store: Schemas['StoreDetail'],
+  t: TFunction<'consoles'>,
+): EmptyStateProps {
+  if (store.takenDownAt) return { icon: 'eye-off', title: t('merchant.empty.new') };
+  if (!store.open)
+    return {
+      icon: 'moon',
+      title: t('merchant.empty.closed'),
+      message: t('merchant.empty.closedHint'),
+    };
+  return {
+    icon: 'notifications',
+    title: t('merchant.empty.new'),
+    message: t('merchant.empty.newHint'),
+  };
+}
 
 export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
   const { t } = useTranslation('consoles');
@@ -58,7 +78,6 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
             icon="notifications"
             label={t('merchant.showNewOrders', { count: newCount })}
             onPress={() => setTab('new')}
-            style={actionStyles.main}
           />
         )
       }
@@ -78,6 +97,7 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
             { value: 'today', label: t('today.tab') },
           ]}
         />
+        <CancellationNotice viewer="merchant" openOrders={queue.data} />
         {tab === 'new' && <StoreBar store={store} />}
       </View>
       {tab === 'new' && (
@@ -85,9 +105,7 @@ export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
           query={{ ...queue, data: newOrders }}
           card={MerchantOrderCard}
           empty={{
-            icon: store.open ? 'notifications' : 'moon',
-            title: t(store.open ? 'merchant.empty.new' : 'merchant.empty.closed'),
-            message: t(store.open ? 'merchant.empty.newHint' : 'merchant.empty.closedHint'),
+            ...getEmptyQueueContent(store, t),
             action:
               activeCount > 0
                 ? {

@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMerchantQueue } from '@/lib/api/consoles';
@@ -48,15 +49,17 @@ function MerchantAlert({ isBannerHidden }: { isBannerHidden: boolean }) {
   const waitingCount = queue.data?.filter((order) => order.status === 'pending').length ?? 0;
   // A queue that is restored from the cache, offline or in the background may be out of date.
   const shouldRing = waitingCount > 0 && queue.isFetchedAfterMount && isOnline && isForeground;
+  const label = t('merchant.showNewOrders', { count: waitingCount });
 
+  useAnnouncement(shouldRing ? label : undefined);
   useEffect(() => (shouldRing ? orderAlert.startRinging() : undefined), [orderAlert, shouldRing]);
 
   if (!shouldRing || isBannerHidden) return null;
   return (
-    <View role="alert" style={styles.banner}>
+    <View style={styles.banner}>
       <Button
         icon="notifications"
-        label={t('merchant.showNewOrders', { count: waitingCount })}
+        label={label}
         onPress={() => navigation.navigate('MerchantConsole', undefined, { pop: true })}
       />
     </View>

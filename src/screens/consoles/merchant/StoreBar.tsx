@@ -15,12 +15,19 @@ import type { Schemas } from '@/lib/api/client';
 import { useSetStoreOpen } from '@/lib/api/stores';
 import { joinDetails } from '@/lib/text';
 
+function getStatus({ takenDownAt }: Schemas['StoreDetail'], isOpen: boolean) {
+  if (takenDownAt) return { label: 'merchant.isTakenDown', color: 'danger' } as const;
+  if (isOpen) return { label: 'merchant.isOpen', color: 'success' } as const;
+  return { label: 'merchant.isClosed', color: 'textMuted' } as const;
+}
+
 export function StoreBar({ store }: { store: Schemas['StoreDetail'] }) {
-  const { t } = useTranslation('consoles');
+  const { t } = useTranslation(['consoles', 'food']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const setStoreOpen = useSetStoreOpen();
   const isOpen = setStoreOpen.isPending ? setStoreOpen.variables.open : store.open;
+  const status = getStatus(store, isOpen);
   const soldOutCount = store.items.filter((item) => !item.available).length;
 
   function changeOpen(open: boolean) {
@@ -41,9 +48,9 @@ export function StoreBar({ store }: { store: Schemas['StoreDetail'] }) {
           <Text variant="cardTitle" numberOfLines={1}>
             {store.name}
           </Text>
-          <Text variant="caption" weight="semibold" color={isOpen ? 'success' : 'textMuted'}>
+          <Text variant="caption" weight="semibold" color={status.color}>
             {joinDetails(
-              t(isOpen ? 'merchant.isOpen' : 'merchant.isClosed'),
+              t(status.label),
               soldOutCount > 0 && t('merchant.soldOutCount', { count: soldOutCount }),
             )}
           </Text>
@@ -67,7 +74,7 @@ export function StoreBar({ store }: { store: Schemas['StoreDetail'] }) {
           tone="accent"
           message={t('merchant.emptyMenu')}
           action={{
-            label: t('merchant.addDish'),
+            label: t('food:item.add'),
             onPress: () => navigation.navigate('MenuItemEditor'),
           }}
         />

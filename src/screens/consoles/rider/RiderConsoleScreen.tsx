@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -9,12 +9,13 @@ import { useRiderQueue } from '@/lib/api/consoles';
 
 import { RiderOrderCard } from './RiderOrderCard';
 import { RiderToday } from './RiderToday';
+import { CancellationNotice } from '../components/CancellationNotice';
 import { OrderQueue } from '../components/OrderQueue';
 
 type Tab = 'available' | 'assigned' | 'today';
 
 export function RiderConsoleScreen() {
-  const { t } = useTranslation('consoles');
+  const { t } = useTranslation(['consoles', 'common']);
   const [selectedTab, setSelectedTab] = useState<Tab>();
   const available = useRiderQueue('available');
   const assigned = useRiderQueue('assigned');
@@ -23,17 +24,19 @@ export function RiderConsoleScreen() {
   const tab = selectedTab ?? (assignedCount > 0 ? 'assigned' : 'available');
 
   return (
-    <Screen title={t('rider.title')}>
-      <SegmentedControl<Tab>
-        value={tab}
-        onChange={setSelectedTab}
-        options={[
-          { value: 'available', label: t('rider.tabs.available'), count: available.data?.length },
-          { value: 'assigned', label: t('rider.tabs.assigned'), count: assignedCount },
-          { value: 'today', label: t('today.tab') },
-        ]}
-        style={styles.tabs}
-      />
+    <Screen title={t('rider.title')} offlineMessage={t('common:offline.writeDisabled')}>
+      <View style={styles.controls}>
+        <SegmentedControl<Tab>
+          value={tab}
+          onChange={setSelectedTab}
+          options={[
+            { value: 'available', label: t('rider.tabs.available'), count: available.data?.length },
+            { value: 'assigned', label: t('rider.tabs.assigned'), count: assignedCount },
+            { value: 'today', label: t('today.tab') },
+          ]}
+        />
+        <CancellationNotice viewer="rider" openOrders={assigned.data} />
+      </View>
       {tab === 'available' && (
         <OrderQueue
           query={available}
@@ -70,5 +73,5 @@ export function RiderConsoleScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
