@@ -47,6 +47,12 @@ test('switching to pickup removes the delivery fee from the total', async () => 
   expect(await findTotal('¥16.00')).toBeOnTheScreen();
 });
 
+test('the footer names the chosen payment method', async () => {
+  await openCheckout();
+
+  expect(screen.getByTestId('footer-pay-method')).toHaveTextContent('Pay on delivery');
+});
+
 test('a placed order carries the address and the note', async () => {
   const { customer } = await openCheckout();
 

@@ -67,3 +67,14 @@ test('an address outside the delivery radius blocks the order until a nearer one
 
   await waitUntilOrderable();
 });
+
+test('the notice of a missing address opens the address editor', async () => {
+  const { store } = await createStoreWithMenu();
+  await renderApp({ user: await createUser(), path: `stores/${store.id}` });
+  await pressControl('Add Noodles');
+  await pressControl('Checkout');
+
+  await pressControl('Add');
+
+  expect(await screen.findByLabelText('Street and door number')).toBeOnTheScreen();
+});

@@ -91,7 +91,7 @@ describe('menu management', () => {
   test('one tap marks a dish sold out', async () => {
     const { getPublicStore } = await openAsOwner('merchant/menu');
 
-    await setSwitch('Noodles on sale', false);
+    await setSwitch('Noodles available', false);
 
     await screen.findByRole('tab', { name: 'Sold out 1' });
     expect((await getPublicStore()).items).toMatchObject([
@@ -104,11 +104,11 @@ describe('menu management', () => {
     await openAsOwner('merchant/menu');
     failRequests('put', '/menu-items/:id/availability');
 
-    await setSwitch('Noodles on sale', false);
+    await setSwitch('Noodles available', false);
 
     await screen.findByText('The service is unavailable.');
     await waitFor(() =>
-      expect(screen.getByRole('switch', { name: 'Noodles on sale' })).toBeChecked(),
+      expect(screen.getByRole('switch', { name: 'Noodles available' })).toBeChecked(),
     );
   });
 

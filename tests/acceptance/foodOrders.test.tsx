@@ -14,6 +14,7 @@ import {
 } from '../support/foodFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { failRequests, interceptRequests } from '../support/mockServer';
+import { cancelOrderAsStore } from '../support/orderFixtures';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
@@ -109,7 +110,7 @@ describe('Order Detail', () => {
 
     await advanceOrder(merchant, path.id, ['accepted', 'ready']);
 
-    expect(await screen.findByText('Ready for you to pick up')).toBeOnTheScreen();
+    expect(await screen.findByText('Ready for pickup')).toBeOnTheScreen();
   });
 
   test('the rider appears under a masked name', async () => {
@@ -130,13 +131,25 @@ describe('Order Detail', () => {
     expect(await screen.findByText('You cancelled this order.')).toBeOnTheScreen();
   });
 
+  test('a cancelled order is not marked as unpaid', async () => {
+    const { customer, path } = await openOrder();
+
+    await advanceOrder(customer, path.id, ['cancelled']);
+
+    await screen.findByText('You cancelled this order.');
+    expect(screen.queryByText('Unpaid')).toBeNull();
+  });
+
+  test('an order that awaits payment names the amount', async () => {
+    await openOrder([], { payMethod: 'online' });
+
+    expect(screen.getByText(/^Pay ¥16.00 by/)).toBeOnTheScreen();
+  });
+
   test('a rejection shows the reason of the store', async () => {
     const { merchant, path } = await openOrder();
 
-    await merchant.api.patch('/orders/{id}/status', {
-      path,
-      body: { status: 'cancelled', reason: 'Out of gas' },
-    });
+    await cancelOrderAsStore(merchant, path.id, 'Out of gas');
 
     expect(await screen.findByText('Out of gas')).toBeOnTheScreen();
   });
@@ -182,7 +195,7 @@ describe('after-sales', () => {
     await screen.findByLabelText('Photo 1 of 1');
     await pressControl('Send request');
 
-    await screen.findByText('Awaiting the store');
+    await screen.findByText('Refund requested');
     const { afterSale } = await customer.api.get('/orders/{id}', { path });
     expect(afterSale).toMatchObject({
       reason: 'Spilled',

@@ -1,6 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { HttpResponse } from 'msw';
+import { AccessibilityInfo } from 'react-native';
 
 import { createStoreWithMenu, takeDownStore } from '../support/foodFixtures';
 import {
@@ -40,7 +41,7 @@ describe('Food Home', () => {
     await fillField('Search stores or dishes', store.name);
     await screen.findByText(store.name);
 
-    await pressControl('Delivers');
+    await pressControl('Delivery');
 
     expect(await screen.findByText('No matching stores')).toBeOnTheScreen();
   });
@@ -82,6 +83,15 @@ describe('Store page', () => {
 
     await screen.findByText('Sold out');
     expect(screen.queryByRole('button', { name: 'Add Noodles' })).toBeNull();
+  });
+
+  test('a screen reader speaks the new quantity', async () => {
+    const { store } = await createStoreWithMenu();
+    await renderApp({ path: `stores/${store.id}` });
+
+    await pressControl('Add Noodles');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 of Noodles');
   });
 
   test('a closed store does not lead to checkout', async () => {
@@ -162,7 +172,7 @@ describe('cart', () => {
     const { app, path, merchant, dumplings } = await openStoreWithCart();
     await merchant.api.delete('/menu-items/{id}', { path: { id: dumplings.id } });
     await app.restart(path);
-    await screen.findByText('Some dishes are sold out');
+    await screen.findByText('A dish is sold out');
     expect(within(await findCartButton(2)).getByText('¥15.00')).toBeOnTheScreen();
 
     await pressControl('Cart, 2 selected');
@@ -175,8 +185,8 @@ describe('cart', () => {
     await openStoreWithCart();
     await pressControl('Cart, 2 selected');
 
-    await pressControl('Empty cart');
-    await confirmDialog('Clear');
+    await pressControl('Clear cart');
+    await confirmDialog('Clear cart');
 
     expect(await findCartButton(0)).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { test } from '../support/browser/fixtures';
 import { t } from '../support/browser/language';
 import { advanceOrder, buildFailingRefund, payOrder } from '../support/foodFixtures';
 import { createLunchOrder } from '../support/lunchFixtures';
-import { claimOrder, getOrder } from '../support/orderFixtures';
+import { cancelOrderAsStore, claimOrder, getOrder } from '../support/orderFixtures';
 import { createUser } from '../support/testApi';
 
 test('my orders', async ({ app }) => {
@@ -29,7 +29,7 @@ test('online payment', async ({ app }) => {
 });
 
 test('delivery order', async ({ app }) => {
-  const { customer, merchant, id, path } = await createLunchOrder({
+  const { customer, merchant, id } = await createLunchOrder({
     mode: 'delivery',
     payMethod: 'online',
     note: '少辣',
@@ -41,10 +41,7 @@ test('delivery order', async ({ app }) => {
   await advanceOrder(rider, id, ['delivering']);
   await app.open(`orders/${id}`, { user: customer });
   await app.captureWithText(t('food:headline.delivering'), 'delivering');
-  await merchant.api.patch('/orders/{id}/status', {
-    path,
-    body: { status: 'cancelled', reason: '路上洒了，抱歉' },
-  });
+  await cancelOrderAsStore(merchant, id, '路上洒了，抱歉');
   await app.captureWithText(t('food:refund.succeeded', { amount: '¥29.00' }), 'cancelled');
   await app.getByText(t('food:order.placedAt')).last().scrollIntoViewIfNeeded();
   await app.capture('receipt');
@@ -89,7 +86,7 @@ test('cash refund', async ({ app }) => {
 
 // These states take hours to arise, so they are stubbed into a real order.
 test('overdue order and delayed refund', async ({ app }) => {
-  const { customer, merchant, id, path } = await createLunchOrder({ mode: 'delivery' });
+  const { customer, merchant, id } = await createLunchOrder({ mode: 'delivery' });
   async function openOrderWith(changes: Partial<Schemas['Order']>) {
     await app.stubRequests(`/orders/${id}`, { ...(await getOrder(customer, id)), ...changes });
     await app.open(`orders/${id}`, { user: customer });
@@ -97,10 +94,7 @@ test('overdue order and delayed refund', async ({ app }) => {
   await advanceOrder(merchant, id, ['accepted']);
   await openOrderWith({ actions: ['escalate'] });
   await app.captureWithText(t('food:order.escalate'), 'overdue');
-  await merchant.api.patch('/orders/{id}/status', {
-    path,
-    body: { status: 'cancelled', reason: '没有骑手接单' },
-  });
+  await cancelOrderAsStore(merchant, id, '没有骑手接单');
   await openOrderWith({
     payMethod: 'online',
     payState: 'paid',

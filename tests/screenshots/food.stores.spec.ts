@@ -86,7 +86,7 @@ test('closed store', async ({ app }) => {
 
 test('store without dishes', async ({ app }) => {
   const { store, merchant, noodles, dumplings } = await createStoreWithMenu({
-    name: '阿旺炒饭',
+    name: '阿旺小馆',
     addressText: '富民路 9 号',
   });
   for (const { id } of [noodles, dumplings])

@@ -15,11 +15,13 @@ const PAY_STATE_TONES = { unpaid: 'warning', paid: 'success', refunded: 'neutral
 
 /** An order, or a quote, which has no payment yet. */
 type Fees = Pick<Order, 'itemsFen' | 'packagingFen' | 'deliveryFen' | 'totalFen'> &
-  Partial<Pick<Order, 'payState' | 'refundedFen'>>;
+  Partial<Pick<Order, 'status' | 'payState' | 'refundedFen'>>;
 
 export function FeeBreakdown({ order }: { order: Fees }) {
   const { t } = useTranslation('food');
-  const { payState, refundedFen = 0 } = order;
+  const { status, payState, refundedFen = 0 } = order;
+  // "Unpaid" on a cancelled order would read as a debt.
+  const showsPayState = payState && !(status === 'cancelled' && payState === 'unpaid');
   return (
     <View>
       <DetailRow label={t('fees.items')} value={formatMoney(order.itemsFen)} />
@@ -32,7 +34,9 @@ export function FeeBreakdown({ order }: { order: Fees }) {
       <Divider style={styles.divider} />
       <View accessible testID="order-total" style={styles.total}>
         <Text weight="medium">{t('fees.total')}</Text>
-        {payState && <Tag label={t(`payState.${payState}`)} tone={PAY_STATE_TONES[payState]} />}
+        {showsPayState && (
+          <Tag label={t(`payState.${payState}`)} tone={PAY_STATE_TONES[payState]} />
+        )}
         <Price fen={order.totalFen} style={styles.price} />
       </View>
       {refundedFen > 0 && (

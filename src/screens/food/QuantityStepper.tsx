@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +11,12 @@ type QuantityStepperProps = { line: CartLine; onChange: (line: CartLine) => void
 export function QuantityStepper({ line, onChange }: QuantityStepperProps) {
   const { t } = useTranslation('food');
   const { name, qty } = line;
+
+  function changeQuantity(count: number) {
+    AccessibilityInfo.announceForAccessibility(t('menu.quantity', { name, count }));
+    onChange({ ...line, qty: count });
+  }
+
   return (
     <View style={styles.stepper}>
       {qty > 0 && (
@@ -20,13 +26,12 @@ export function QuantityStepper({ line, onChange }: QuantityStepperProps) {
             size={28}
             color="textMuted"
             label={t('menu.subtract', { name })}
-            onPress={() => onChange({ ...line, qty: qty - 1 })}
+            onPress={() => changeQuantity(qty - 1)}
           />
           <Text
             numeric
             align="center"
             aria-label={t('menu.quantity', { name, count: qty })}
-            aria-live="polite"
             style={styles.quantity}
           >
             {qty}
@@ -39,7 +44,7 @@ export function QuantityStepper({ line, onChange }: QuantityStepperProps) {
         color="accent"
         label={t('menu.add', { name })}
         disabled={qty >= MAX_LINE_QUANTITY}
-        onPress={() => onChange({ ...line, qty: qty + 1 })}
+        onPress={() => changeQuantity(qty + 1)}
       />
     </View>
   );

@@ -6,29 +6,28 @@ import { StoreImage } from '@/components/store/StoreImage';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Store } from '@/lib/api/stores';
-import { joinDetails } from '@/lib/text';
 
 export const STORE_IMAGE_SIZE = 84;
-
-/** Keeps an amount on the line of its label. */
-const NO_BREAK_SPACE = '\u00A0';
+const NARROW_STORE_IMAGE_SIZE = 64;
 
 type StoreSummaryProps = {
   store: Pick<Store, 'name' | 'imageUrl' | 'open' | 'supportsDelivery' | 'supportsPickup'>;
-  /** Short facts under the name, such as fees or hours. False entries are skipped. */
-  facts: readonly (string | false)[];
+  /** Lines under the name, such as fees or hours. Empty lines are skipped. */
+  detailLines: readonly string[];
   /** Shown beside the name. */
   accessory?: ReactNode;
 };
 
-/** A store's image, name, facts, open status and delivery and pickup badges. */
-export function StoreSummary({ store, facts, accessory }: StoreSummaryProps) {
+/** A store's image, name, details, open status and delivery and pickup badges. */
+export function StoreSummary({ store, detailLines, accessory }: StoreSummaryProps) {
   const { t } = useTranslation('food');
+  const imageSize = useIsNarrow() ? NARROW_STORE_IMAGE_SIZE : STORE_IMAGE_SIZE;
   const modeTone = store.open ? 'accent' : 'neutral';
   return (
     <View style={styles.summary}>
-      <StoreImage url={store.imageUrl} name={store.name} size={STORE_IMAGE_SIZE} />
+      <StoreImage url={store.imageUrl} name={store.name} size={imageSize} />
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <Text variant="cardTitle" weight="bold" numberOfLines={2} style={styles.name}>
@@ -37,7 +36,7 @@ export function StoreSummary({ store, facts, accessory }: StoreSummaryProps) {
           {accessory}
         </View>
         <Text variant="caption" color="textMuted">
-          {joinDetails(...facts.map((fact) => fact && fact.replaceAll(' ', NO_BREAK_SPACE)))}
+          {detailLines.filter(Boolean).join('\n')}
         </Text>
         <View style={styles.tags}>
           <Tag
@@ -57,5 +56,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

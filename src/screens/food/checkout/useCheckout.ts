@@ -84,6 +84,7 @@ export function useCheckout(
   }
 
   return {
+    choices,
     quoteQuery,
     quote,
     editCart,

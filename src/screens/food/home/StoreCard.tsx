@@ -7,6 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { spacing } from '@/constants/theme';
 import type { Store } from '@/lib/api/stores';
 import { countCartItems } from '@/lib/cart';
+import { joinDetails } from '@/lib/text';
 import { useCart } from '@/state/carts';
 
 import { formatDeliveryFee, formatMinimumOrder } from '../storeFacts';
@@ -22,7 +23,7 @@ export function StoreCard({ store }: { store: Store }) {
     <Card onPress={() => navigation.navigate('Store', { storeId: store.id })} style={styles.card}>
       <StoreSummary
         store={store}
-        facts={[formatMinimumOrder(store, t), secondFact]}
+        detailLines={[joinDetails(formatMinimumOrder(store, t), secondFact)]}
         accessory={
           cartItemCount > 0 && (
             <View accessible aria-label={t('home.cartCount', { count: cartItemCount })}>

@@ -55,6 +55,7 @@ export function OrderingFields({
         name="minOrderFen"
         label={t('settings.minimum')}
         placeholder="0"
+        hint={t('settings.minimumHint')}
       />
       <PriceField
         control={control}

@@ -71,6 +71,7 @@ export function StoreSettingsForm({ store }: { store: StoreDetail | undefined })
         name="hoursText"
         label={t('store.hours')}
         placeholder={t('settings.hoursPlaceholder')}
+        hint={t('settings.hoursHint')}
       />
 
       <SectionHeader size="small" title={t('settings.contactSection')} />
@@ -118,7 +119,7 @@ function StorePreview({ control, isOpen }: StorePreviewProps) {
             supportsDelivery,
             supportsPickup,
           }}
-          facts={[hoursText.trim() || t('store.hours')]}
+          detailLines={[hoursText.trim() || t('store.hours')]}
         />
       </Card>
     </FieldLayout>

@@ -5,6 +5,7 @@ import { singleImageSchema, toDraftImages } from '@/lib/draftImages';
 import { contactPhoneSchema, createTextSchema, optionalPriceSchema } from '@/lib/fieldSchemas';
 import { getCoordinates } from '@/lib/geo/coordinates';
 import { formatPriceInput } from '@/lib/money';
+import { formatPhone } from '@/lib/phone';
 import { i18n } from '@/locales/i18n';
 
 import { pinSchema } from '../pin';
@@ -50,7 +51,7 @@ export function getStoreFormValues(store: StoreDetail | undefined): StoreFormVal
     imageUrl: toDraftImages([store?.imageUrl]),
     name: store?.name ?? '',
     hoursText: store?.hoursText ?? '',
-    phone: store?.phone ?? '',
+    phone: formatPhone(store?.phone ?? ''),
     addressText: store?.addressText ?? '',
     pin: getCoordinates(store ?? {}),
     supportsDelivery: store?.supportsDelivery ?? true,

@@ -28,7 +28,8 @@ import { StoreTitleRow } from '../StoreTitleRow';
 
 const MAX_REASON_LENGTH = 500;
 const MAX_PHOTO_COUNT = 6;
-const PRESETS = ['missing', 'wrong', 'spilled', 'quality', 'late'] as const;
+const PICKUP_PRESETS = ['missing', 'wrong', 'spilled', 'quality'] as const;
+const PRESETS = { pickup: PICKUP_PRESETS, delivery: [...PICKUP_PRESETS, 'late'] } as const;
 
 const requestSchema = z.object({
   reason: createTextSchema({ min: 2, max: MAX_REASON_LENGTH }),
@@ -91,7 +92,7 @@ function RequestForm({ order }: { order: Order }) {
         characterLimit={MAX_REASON_LENGTH}
       />
       <ChipGroup>
-        {PRESETS.map((preset) => (
+        {PRESETS[order.mode].map((preset) => (
           <Chip
             key={preset}
             icon="add"

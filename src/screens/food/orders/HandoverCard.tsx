@@ -24,7 +24,7 @@ function getHandoverTitle(order: Order, t: TFunction<'food'>): string {
 
 /** Who delivers the order and where to, or where to pick it up. */
 export function HandoverCard({ order }: { order: Order }) {
-  const { t } = useTranslation('food');
+  const { t } = useTranslation(['food', 'map']);
   const { openNavigation, navigationSheet } = useMapNavigation();
   const { store, addressSnapshot } = order;
   const isPickup = order.mode === 'pickup';
@@ -47,7 +47,7 @@ export function HandoverCard({ order }: { order: Order }) {
           size="small"
           variant="tinted"
           icon="navigate"
-          label={t('order.navigate')}
+          label={t('map:navigation.action')}
           onPress={() =>
             openNavigation({
               coordinates: getCoordinates(store) ?? undefined,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AfterSaleTag } from '@/components/orders/AfterSaleSummary';
 import { OrderStatusTag } from '@/components/orders/OrderStatusTag';
 import { StoreImage } from '@/components/store/StoreImage';
 import { Button } from '@/components/ui/Button';
@@ -22,7 +21,7 @@ export function OrderCard({ order }: { order: Order }) {
   const { t } = useTranslation('food');
   const navigation = useNavigation();
   const reorder = useReorder(order);
-  const { store, items, afterSale } = order;
+  const { store, items } = order;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -35,11 +34,7 @@ export function OrderCard({ order }: { order: Order }) {
             <Text weight="bold" numberOfLines={1} style={styles.flexible}>
               {store.name}
             </Text>
-            {afterSale ? (
-              <AfterSaleTag state={afterSale.state} />
-            ) : (
-              <OrderStatusTag order={order} />
-            )}
+            <OrderStatusTag order={order} />
           </View>
           <Text variant="secondary" numberOfLines={1}>
             {items.map(({ name, qty }) => (qty > 1 ? `${name} × ${qty}` : name)).join(' + ')}

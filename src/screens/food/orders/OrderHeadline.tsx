@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Order } from '@/lib/api/orders';
 import { getOrderHeadline, getOrderStage } from '@/lib/orderStage';
@@ -13,11 +14,13 @@ export function OrderHeadline({ order }: { order: Order }) {
   const styles = useStyles();
   const stage = getOrderStage(order);
   const pickupNumber = formatPickupNumber(order.pickupNumber);
+  const headline = t(`headline.${getOrderHeadline(order)}`);
+  useAnnouncement(headline);
   return (
     <>
       <View>
-        <Text role="heading" aria-live="polite" variant="pageTitle">
-          {t(`headline.${getOrderHeadline(order)}`)}
+        <Text role="heading" variant="pageTitle">
+          {headline}
         </Text>
         <Text variant="secondary" color="textMuted">
           {t('order.subtitle', { number: pickupNumber, store: order.store.name })}

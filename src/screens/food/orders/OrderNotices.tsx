@@ -22,6 +22,7 @@ export function OrderNotices({ order }: { order: Order }) {
           tone={paymentFailed ? 'danger' : 'warning'}
           icon="time"
           message={t(paymentFailed ? 'order.paymentFailed' : 'order.payBefore', {
+            amount: formatMoney(order.totalFen),
             time: formatClockTime(paymentDeadline),
           })}
         />

@@ -6,6 +6,7 @@ import { DetailRow } from '@/components/orders/DetailRow';
 import { FeeBreakdown } from '@/components/orders/FeeBreakdown';
 import { OrderItems } from '@/components/orders/OrderItems';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -13,6 +14,7 @@ import type { Order } from '@/lib/api/orders';
 import { formatPhone } from '@/lib/phone';
 import { formatDateTime } from '@/lib/time';
 
+import { formatPayMethod } from '../payMethod';
 import { StoreTitleRow } from '../StoreTitleRow';
 
 export function OrderReceipt({ order }: { order: Order }) {
@@ -35,6 +37,7 @@ export function OrderReceipt({ order }: { order: Order }) {
           />
         </Touchable>
         <OrderItems items={order.items} />
+        <Divider style={styles.divider} />
         <FeeBreakdown order={order} />
       </Card>
       <Card>
@@ -45,14 +48,14 @@ export function OrderReceipt({ order }: { order: Order }) {
           />
         )}
         {note ? <DetailRow label={t('checkout.note')} value={note} /> : null}
-        <DetailRow
-          label={t('checkout.payment')}
-          value={t(`payMethod.${order.payMethod === 'online' ? 'online' : order.mode}`)}
-        />
+        <DetailRow label={t('checkout.payment')} value={formatPayMethod(order, t)} />
         <DetailRow label={t('order.placedAt')} value={formatDateTime(order.createdAt)} />
       </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({ store: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  store: { marginBottom: spacing.sm },
+  divider: { marginVertical: spacing.sm },
+});

@@ -17,11 +17,11 @@ import { CartTotal } from './CartTotal';
 
 /** The store page's bottom bar, and the sheet of cart lines that it opens. */
 export function CartBar({ store }: { store: StoreDetail }) {
-  const { t } = useTranslation(['food', 'common']);
+  const { t } = useTranslation('food');
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // iOS cannot present a dialog or a screen until the sheet has gone.
-  const [nextAction, setNextAction] = useState<'checkout' | 'clear'>();
+  // iOS cannot present a screen until the sheet has closed.
+  const [opensCheckoutOnClose, setOpensCheckoutOnClose] = useState(false);
   const cart = priceCart(useCart(store.id)?.lines ?? [], store.items);
 
   function openCheckout() {
@@ -31,20 +31,17 @@ export function CartBar({ store }: { store: StoreDetail }) {
   async function confirmClear() {
     const isConfirmed = await confirmAction({
       title: t('cart.clearTitle'),
-      confirmLabel: t('common:actions.clear'),
+      confirmLabel: t('cart.clear'),
       destructive: true,
     });
-    if (isConfirmed) clearCart(store.id);
+    if (!isConfirmed) return;
+    closeSheet();
+    clearCart(store.id);
   }
 
-  function closeSheet(action?: typeof nextAction) {
-    setNextAction(action);
+  function closeSheet({ opensCheckout = false } = {}) {
+    setOpensCheckoutOnClose(opensCheckout);
     setIsSheetOpen(false);
-  }
-
-  function runNextAction() {
-    if (nextAction === 'checkout') openCheckout();
-    if (nextAction === 'clear') void confirmClear();
   }
 
   function changeLine(line: CartLine) {
@@ -64,13 +61,13 @@ export function CartBar({ store }: { store: StoreDetail }) {
         visible={isSheetOpen}
         title={t('cart.title')}
         onClose={() => closeSheet()}
-        onClosed={runNextAction}
+        onClosed={opensCheckoutOnClose ? openCheckout : undefined}
         footer={
           <CartTotal
             store={store}
             cart={cart}
             onPressCart={() => closeSheet()}
-            onCheckout={() => closeSheet('checkout')}
+            onCheckout={() => closeSheet({ opensCheckout: true })}
           />
         }
       >
@@ -90,7 +87,7 @@ export function CartBar({ store }: { store: StoreDetail }) {
           variant="text"
           icon="trash-outline"
           label={t('cart.clear')}
-          onPress={() => closeSheet('clear')}
+          onPress={confirmClear}
           style={styles.clear}
         />
       </Sheet>

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useDialPhone } from '@/hooks/useDialPhone';
 import { isTakingOrders, type StoreDetail } from '@/lib/api/stores';
 import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
 
 import { formatDeliveryFee } from '../storeFacts';
 import { StoreSummary } from '../StoreSummary';
@@ -22,17 +23,16 @@ export function StoreHeader({ store }: { store: StoreDetail }) {
   const navigation = useNavigation();
   const dialPhone = useDialPhone();
   const { phone, packagingFeeFen } = store;
+  const fees = joinDetails(
+    store.supportsDelivery && formatDeliveryFee(store, t),
+    packagingFeeFen > 0 && t('store.packagingFee', { amount: formatMoney(packagingFeeFen) }),
+  );
   return (
     <>
       <Card style={styles.card}>
         <StoreSummary
           store={{ ...store, open: isTakingOrders(store) }}
-          facts={[
-            store.hoursText,
-            store.supportsDelivery && formatDeliveryFee(store, t),
-            packagingFeeFen > 0 &&
-              t('store.packagingFee', { amount: formatMoney(packagingFeeFen) }),
-          ]}
+          detailLines={[store.hoursText, fees]}
         />
         <Divider style={styles.divider} />
         <View style={styles.row}>
@@ -63,9 +63,7 @@ export function StoreHeader({ store }: { store: StoreDetail }) {
         </View>
       </Card>
       {store.takenDownAt ? <Notice tone="danger" message={t('store.takenDown')} /> : null}
-      {!store.open && (
-        <Notice icon="moon" message={t('store.closedNotice', { hours: store.hoursText })} />
-      )}
+      {!store.open && <Notice icon="moon" message={t('store.closedNotice')} />}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useDialPhone } from '@/hooks/useDialPhone';
 import { useStore, type StoreDetail } from '@/lib/api/stores';
 import { getCoordinates } from '@/lib/geo/coordinates';
 import { formatPhone } from '@/lib/phone';
+import { joinDetails } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 
 import { formatDeliveryFee, formatMinimumOrder, formatRadius } from '../storeFacts';
@@ -45,9 +46,11 @@ function StoreInfo({ store }: { store: StoreDetail }) {
       <Card>
         <StoreSummary
           store={store}
-          facts={[
-            formatMinimumOrder(store, t),
-            store.supportsDelivery && formatDeliveryFee(store, t),
+          detailLines={[
+            joinDetails(
+              formatMinimumOrder(store, t),
+              store.supportsDelivery && formatDeliveryFee(store, t),
+            ),
           ]}
         />
       </Card>
