@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
 import { setRecordingAllowed } from '@/adapters/audioMode';
-import { nativeOrderAlert } from '@/adapters/nativeOrderAlert';
+import { nativeOrderAlert } from '@/adapters/orderAlert';
 
 const mockPlayer = {
   loop: false,

@@ -2,7 +2,7 @@ import { AudioModule, getRecordingPermissionsAsync, setAudioModeAsync } from 'ex
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { nativeRecorder } from '@/adapters/nativeRecorder';
+import { nativeRecorder } from '@/adapters/recorder';
 
 const mockRecorder = {
   uri: 'file:///cache/recording.m4a',

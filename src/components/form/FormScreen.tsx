@@ -13,10 +13,7 @@ import { spacing } from '@/constants/theme';
 
 import { FieldScrollerContext, useFieldScrolling } from './useFieldScrolling';
 
-type FormScreenProps = Pick<
-  ScreenProps,
-  'title' | 'headerRight' | 'onBack' | 'offlineMessage' | 'testID'
-> & {
+type FormScreenProps = Pick<ScreenProps, 'title' | 'headerRight' | 'offlineMessage'> & {
   children: ReactNode;
   /** The submit area. It stays above the keyboard. */
   footer: ReactNode;

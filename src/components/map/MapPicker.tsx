@@ -31,14 +31,14 @@ export function MapPicker({ initialValue, onConfirm, onClose }: MapPickerProps) 
   const hasMap = useMapAvailability();
   const [chosenPin, setChosenPin] = useState(initialValue);
   const [center, setCenter] = useState(initialValue);
-  const [fixCount, setFixCount] = useState(0);
+  const [recenterCount, setRecenterCount] = useState(0);
   const town = configQuery.data?.town;
   const pin = chosenPin ?? (hasMap && town ? { lat: town.lat, lng: town.lng } : null);
 
   function movePinToPosition(position: Coordinates) {
     setChosenPin(position);
     setCenter(position);
-    setFixCount((count) => count + 1);
+    setRecenterCount((count) => count + 1);
   }
 
   const footer = (
@@ -62,7 +62,7 @@ export function MapPicker({ initialValue, onConfirm, onClose }: MapPickerProps) 
               <View style={styles.map}>
                 <TownMap
                   // The remount recentres a panned map even if the position is the same as before.
-                  key={fixCount}
+                  key={recenterCount}
                   center={center ?? townCenter}
                   pin={pin ?? townCenter}
                   onPinChange={setChosenPin}

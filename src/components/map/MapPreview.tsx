@@ -19,11 +19,10 @@ type MapPreviewProps = {
   /** The destination's name in the map app, and the caption when there is no `address`. */
   title: string;
   address?: string;
-  height?: number;
 };
 
 /** A map card that opens navigation. It shows the distance if location is already permitted. */
-export function MapPreview({ coordinates, title, address, height = 120 }: MapPreviewProps) {
+export function MapPreview({ coordinates, title, address }: MapPreviewProps) {
   const { t } = useTranslation('map');
   const { openNavigation, navigationSheet } = useMapNavigation();
   const position = useDevicePosition().data?.position;
@@ -34,7 +33,7 @@ export function MapPreview({ coordinates, title, address, height = 120 }: MapPre
     <Card padded={false}>
       <StaticMap
         coordinates={coordinates}
-        height={height}
+        height={120}
         label={t('preview.mapOf', { title })}
         onPress={startNavigation}
       />

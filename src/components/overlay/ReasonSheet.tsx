@@ -14,6 +14,10 @@ import { createTextSchema } from '@/lib/fieldSchemas';
 
 import { Sheet } from './Sheet';
 
+const MAX_REASON_LENGTH = 200;
+
+const reasonSchema = z.object({ reason: createTextSchema({ min: 1, max: MAX_REASON_LENGTH }) });
+
 type ReasonSheetProps = {
   visible: boolean;
   onClose: () => void;
@@ -24,7 +28,6 @@ type ReasonSheetProps = {
   submitLabel: string;
   /** Receives the trimmed reason. The caller closes the sheet once it is saved. */
   onSubmit: (reason: string) => void;
-  maxLength?: number;
   destructive?: boolean;
   loading?: boolean;
   /** The message of a failed submission. */
@@ -36,7 +39,6 @@ export function ReasonSheet({
   presets,
   submitLabel,
   onSubmit,
-  maxLength = 200,
   destructive,
   loading,
   error,
@@ -46,7 +48,7 @@ export function ReasonSheet({
   const isOnline = useIsOnline();
   useAnnouncement(error);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(z.object({ reason: createTextSchema({ min: 1, max: maxLength }) })),
+    resolver: zodResolver(reasonSchema),
     defaultValues: { reason: '' },
   });
   const presetOptions = presets.map((preset) => ({ value: preset, label: preset }));
@@ -85,7 +87,7 @@ export function ReasonSheet({
         label={t('reason.label')}
         placeholder={t('reason.placeholder')}
         multiline
-        characterLimit={maxLength}
+        characterLimit={MAX_REASON_LENGTH}
       />
     </Sheet>
   );
