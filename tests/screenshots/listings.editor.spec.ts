@@ -1,75 +1,100 @@
 import { expect, test } from '../support/browser/fixtures';
+import { t } from '../support/browser/language';
 import { choosePictures } from '../support/browser/photos';
+import type { PreviewApp } from '../support/browser/PreviewApp';
+import {
+  createPendingListing,
+  decideListing,
+  findSeededListingId,
+} from '../support/listingFixtures';
 import { createUser } from '../support/testApi';
 
-test('a new listing with photos', async ({ app }) => {
+async function addPhotos(app: PreviewApp, pictureNames: string[]): Promise<void> {
+  await app.pressControl(t('media:picker.title'));
+  await choosePictures(app, t('media:picker.library'), pictureNames);
+}
+
+async function fillTexts(app: PreviewApp, title: string, description: string): Promise<void> {
+  await app.fillField(t('listings:editor.title'), title);
+  await app.fillField(t('listings:editor.description'), description);
+}
+
+test('a new listing', async ({ app }) => {
   await app.open('post', { user: await createUser() });
-  await expect(app.getByText('你想发布什么')).toBeVisible();
-  await app.capture('categories');
+  await app.captureWithText(t('listings:editor.chooseCategory'), 'categories');
 
-  await app.pressControl('二手出售');
-  await app.pressControl('添加照片');
-  await choosePictures(app, '从相册选择', ['bicycle']);
-  await expect(app.getByText('封面')).toBeVisible();
-  await app.fillField('标题', '自行车');
-  await app.fillField('描述', '儿童自行车 16 寸，带辅助轮，骑了半年。');
-  await app.fillField('价格', '120');
-  await app.pressControl('提交审核');
-  await expect(app.getByText('草稿已保存')).toBeVisible();
-  await app.capture('invalid');
+  await app.pressControl(t('common:category.sell'));
+  await addPhotos(app, ['bicycle']);
+  await expect(app.getByText(t('media:upload.cover'))).toBeVisible();
+  await fillTexts(app, '自行车', '儿童自行车 16 寸，带辅助轮，骑了半年。');
+  await app.fillField(t('listings:price.price'), '120');
+  await app.pressControl(t('listings:editor.submit'));
+  await app.captureWithText(t('listings:editor.draftSaved'), 'invalid');
 
-  await app.fillField('标题', '儿童自行车 16 寸');
+  await app.getByText(t('listings:editor.changeCategory')).click();
+  await app.pressControl(t('common:category.hire'));
+  await app.captureWithText(t('listings:editor.dropPhotosTitle'), 'drop-photos');
+});
+
+test('uploads', async ({ app }) => {
+  const failedPhotoName = new RegExp(t('media:upload.failed'));
+  await app.open('post?category=sell', { user: await createUser() });
+  await fillTexts(app, '儿童自行车 16 寸', '儿童自行车 16 寸，带辅助轮，骑了半年。');
   await app.failRequests('/media');
-  await app.pressControl('添加照片');
-  await choosePictures(app, '从相册选择', ['toolbox']);
-  await expect(app.getByRole('button', /上传失败/)).toBeVisible();
+  await addPhotos(app, ['bicycle']);
+  await expect(app.getByRole('button', failedPhotoName)).toBeVisible();
   await app.holdRequests('/media');
-  await app.pressControl('添加照片');
-  await choosePictures(app, '从相册选择', ['kick-scooter']);
-  await expect(app.getByRole('button', /上传中/)).toBeVisible();
+  await addPhotos(app, ['kick-scooter']);
+  await expect(app.getByRole('button', new RegExp(t('media:upload.uploading')))).toBeVisible();
   await app.capture('uploading');
 
-  await app.pressControl(/上传失败/);
+  await app.pressControl(failedPhotoName);
   await app.capture('photo-menu');
-  await app.pressControl('收起');
+  await app.pressControl(t('common:actions.dismiss'));
   await app.setOnline(false);
-  await expect(app.getByText('当前没有网络')).toBeVisible();
-  await app.capture('offline');
+  await app.captureWithText(t('listings:editor.offline'), 'offline');
 });
 
 test('a submission that waits for its photos', async ({ app }) => {
   await app.holdRequests('/media');
   await app.open('post?category=propertyOffer', { user: await createUser() });
-  await app.pressControl('添加照片');
-  await choosePictures(app, '从相册选择', ['house', 'couch-and-lamp']);
-  await app.fillField('标题', '童装城旁单间 带独立卫生间');
-  await app.fillField('描述', '三楼朝南，有空调和热水器，押一付一。');
-  await app.pressControl('提交审核');
-  await expect(app.getByText('照片传完就提交')).toBeVisible();
-  await app.capture('waiting-for-uploads');
+  await addPhotos(app, ['house', 'couch-and-lamp']);
+  await fillTexts(app, '童装城旁单间 带独立卫生间', '三楼朝南，有空调和热水器，押一付一。');
+  await app.pressControl(t('listings:editor.submit'));
+  await app.captureWithText(t('common:drafts.submitAfterUpload'), 'waiting-for-uploads');
 });
 
 test('a job, its submission and its draft', async ({ app, page }) => {
   await app.holdRequests('/listings');
   await app.open('post?category=hire', { user: await createUser() });
-  await expect(app.getByText('提交审核')).toBeVisible();
-  await app.capture('job');
+  await app.captureWithText(t('listings:editor.submit'), 'job');
 
-  await app.fillField('标题', '招熟练平车工 5 名');
-  await app.fillField('描述', '做童装卫衣，货源稳定，工资月结。');
-  await app.fillField('薪资', '7000');
-  await app.fillField('最高', '9000');
-  await app.pressControl('提交审核');
+  await fillTexts(app, '招熟练平车工 5 名', '做童装卫衣，货源稳定，工资月结。');
+  await app.fillField(t('listings:price.salary'), '7000');
+  await app.fillField(t('listings:editor.priceMax'), '9000');
+  await app.pressControl(t('listings:editor.submit'));
   await app.capture('submitting');
 
   await page.goto(new URL('/my-posts', page.url()).href);
-  await expect(app.getByText('继续写')).toBeVisible();
-  await app.capture('draft');
+  await app.captureWithText(t('common:drafts.continue'), 'draft');
+  await page.goto(new URL('/post?category=hire', page.url()).href);
+  await app.captureWithText(t('common:drafts.continue'), 'earlier-draft');
 });
 
 test('editing a rejected listing', async ({ app }) => {
-  await app.open('my-posts', { user: await createUser({ phone: '13800000001' }) });
-  await app.pressControl('修改后重发');
-  await expect(app.getByText('提交审核')).toBeVisible();
-  await app.capture('rejected');
+  const user = await createUser();
+  const listing = await createPendingListing(user, {
+    category: 'hire',
+    title: '招临时工 日结',
+    description: '要几个临时工，有意的打电话详谈。',
+  });
+  await decideListing(listing, '请写明工作地点和工资。');
+  await app.open(`post?listingId=${listing.id}`, { user });
+  await app.captureWithText(t('listings:editor.submit'), 'rejected');
+});
+
+test('editing the listing of another user', async ({ app }) => {
+  const listingId = await findSeededListingId('九成新电动车');
+  await app.open(`post?listingId=${listingId}`, { user: await createUser() });
+  await app.captureWithText(t('listings:editor.notOwner'), 'forbidden');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/fixtures';
+import { t } from '../support/browser/language';
 import {
   createApprovedComment,
   createApprovedPost,
@@ -9,56 +10,66 @@ import {
 import { createUser } from '../support/testApi';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
-const signInResident = () => createUser({ phone: '13800000001' });
+const POST_TEXT = '阿祥路的桂花开了，下班路过特别香。';
 
-test('feed', async ({ app }) => {
+function signInResident() {
+  return createUser({ phone: '13800000001' });
+}
+
+async function findSeededPostId(passage: string): Promise<string> {
+  const { items } = await (await signInResident()).api.get('/news');
+  const post = items.findLast(({ text }) => text.includes(passage));
+  if (!post) throw new Error(`no seeded post contains ${passage}`);
+  return post.id;
+}
+
+test('feed', async ({ app, page }) => {
   await app.open('news', { user: await signInResident() });
-  await expect(app.getByText(/利济路夜市/)).toBeVisible();
+  await expect(page.getByTestId(/^news-post-/).first()).toBeVisible();
   await app.capture('default');
-
-  await app
-    .getByText(/太湖边的绿道/)
-    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await app.capture('own-pending');
-
   await app.setOnline(false);
-  await app.capture('offline');
+  await app.captureWithText(t('common:offline.banner'), 'offline');
+});
+
+test('feed with an own pending post', async ({ app }) => {
+  const user = await createUser({ nickname: '阿珍' });
+  await createPendingPost(user, POST_TEXT);
+  await app.open('news', { user });
+  await app.captureWithText(t('news:review.pending'), 'own-pending');
 });
 
 test('feed loading', async ({ app }) => {
   await app.holdRequests('/news');
   await app.open('news', { guestAcceptedTerms: true });
-  await expect(app.getByText('镇上有什么新鲜事？')).toBeVisible();
-  await app.capture('loading');
+  await app.captureWithText(t('news:feed.prompt'), 'loading');
 });
 
 test('feed empty', async ({ app }) => {
   await app.stubRequests('/news', EMPTY_PAGE);
   await app.open('news', { guestAcceptedTerms: true });
-  await expect(app.getByText(/还没有动态/)).toBeVisible();
-  await app.capture('empty');
+  await app.captureWithText(t('news:feed.empty'), 'empty');
 });
 
 test('feed error', async ({ app }) => {
   await app.failRequests('/news');
   await app.open('news', { guestAcceptedTerms: true });
-  await expect(app.getByRole('button', '重试')).toBeVisible();
-  await app.capture('error');
+  await app.captureWithText(t('common:states.errorTitle'), 'error');
 });
 
 test('detail', async ({ app }) => {
-  await app.open('news', { user: await signInResident() });
-  await app.pressControl(/利济路夜市/);
-  await expect(app.getByText(/红薯很甜/)).toBeVisible();
-  await app.capture('default');
+  await app.open(`news/${await findSeededPostId('利济路夜市')}`, { user: await signInResident() });
+  await app.captureWithText('红薯很甜', 'default');
+
+  await app.failRequests('/news/*/comments');
+  await app.fillField(t('news:comments.inputLabel'), '明天还有吗？想带家里人一起去。');
+  await app.pressControl(t('news:comments.send'));
+  await expect(app.page.getByRole('alert').filter({ visible: true })).toBeVisible();
+  await app.capture('comment-failed');
 });
 
 test('detail as a guest', async ({ app }) => {
-  const { items } = await (await signInResident()).api.get('/news');
-  const longPost = items.find((post) => post.text.includes('订货会'));
-  await app.open(`news/${longPost?.id}`, { guestAcceptedTerms: true });
-  await expect(app.getByRole('button', '登录后评论')).toBeVisible();
-  await app.capture('guest');
+  await app.open(`news/${await findSeededPostId('订货会')}`, { guestAcceptedTerms: true });
+  await app.captureWithText(t('news:comments.signIn'), 'guest');
 });
 
 test('detail with own comments', async ({ app }) => {
@@ -74,56 +85,53 @@ test('detail with own comments', async ({ app }) => {
   );
   await createPendingComment(user, post.id, '富民路口那家不错，老师傅剪的。');
   await app.open(`news/${post.id}`, { user });
-  await expect(app.getByText('评论里不能发广告。')).toBeVisible();
-  await app.capture('own-comments');
+  await app.captureWithText('评论里不能发广告。', 'own-comments');
 
-  await app.getByRole('button', '管理评论').first().click();
+  await app.getByRole('button', t('news:comments.manage')).first().click();
   await app.capture('comment-menu');
-  await app.pressControl('编辑');
-  await expect(app.getByText('修改评论')).toBeVisible();
-  await app.capture('edit-comment');
+  await app.pressControl(t('common:actions.edit'));
+  await app.captureWithText(t('news:comments.editTitle'), 'edit-comment');
+  // Keeps the post off the feed's screenshots.
   await author.api.delete('/news/{id}', { path: { id: post.id } });
 });
 
 test('detail of a pending post, then removed', async ({ app }) => {
   const user = await createUser({ nickname: '阿珍' });
-  const post = await createPendingPost(user, '阿祥路的桂花开了，下班路过特别香。');
+  const post = await createPendingPost(user, POST_TEXT);
   await app.open(`news/${post.id}`, { user });
-  await expect(app.getByText('还没有评论')).toBeVisible();
-  await app.capture('pending');
+  await app.captureWithText(t('news:comments.empty'), 'pending');
 
   await user.api.delete('/news/{id}', { path: { id: post.id } });
   await app.open(`news/${post.id}`, { user });
-  await expect(app.getByText('这条动态看不到了')).toBeVisible();
-  await app.capture('removed');
+  await app.captureWithText(t('news:detail.removed'), 'removed');
 });
 
 test('composer', async ({ app, page }) => {
   await app.open('news/compose', { user: await createUser() });
-  await expect(app.getByRole('textbox', '内容')).toBeVisible();
-  await app.capture('empty');
+  await app.captureWithText(t('news:composer.guideline'), 'empty');
 
-  await app.pressControl('提交审核');
+  await app.pressControl(t('news:review.submit'));
   await app.capture('invalid');
 
-  await app.fillField('内容', '阿祥路的桂花开了，下班路过特别香。');
-  await expect(app.getByText('草稿已保存')).toBeVisible();
+  await app.fillField(t('news:composer.textLabel'), POST_TEXT);
+  await expect(app.getByText(t('news:composer.draftSaved'))).toBeVisible();
   await app.holdRequests('/news');
   await page.reload();
-  await expect(app.getByText('已恢复上次的草稿')).toBeVisible();
-  await app.capture('draft');
+  await app.captureWithText(t('news:composer.draftRestored'), 'draft');
 
-  await app.pressControl('提交审核');
+  await app.pressControl(t('news:review.submit'));
   await app.capture('submitting');
 });
 
-test('my posts and editing', async ({ app }) => {
+test('my posts and editing', async ({ app, page }) => {
   await app.open('me/news', { user: await signInResident() });
-  await expect(app.getByText(/买卖信息请发到/)).toBeVisible();
-  await app.capture('default');
+  await app.captureWithText('买卖信息请发到', 'default');
 
-  await app.getByRole('button', '管理动态').last().click();
-  await app.pressControl('编辑');
-  await expect(app.getByText('修改动态')).toBeVisible();
-  await app.capture('edit');
+  await page
+    .getByTestId(/^news-post-/)
+    .filter({ hasText: '买卖信息请发到' })
+    .getByRole('button', { name: t('news:post.manage') })
+    .click();
+  await app.pressControl(t('common:actions.edit'));
+  await app.captureWithText(t('news:composer.editTitle'), 'edit');
 });

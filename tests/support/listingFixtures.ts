@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { components } from '@/lib/api/schema.gen';
 
-import { createUser, type TestUser } from './testApi';
+import { createUser, guestApi, type TestUser } from './testApi';
 
 type Listing = components['schemas']['Listing'];
 type ListingInput = components['schemas']['ListingInput'];
@@ -61,4 +61,18 @@ export async function getOnlyListing(owner: TestUser): Promise<Listing> {
   if (!listing || others.length > 0)
     throw new Error(`expected user ${owner.user.id} to own exactly one listing`);
   return listing;
+}
+
+/** Returns the oldest match of `query`, which is the seed's whatever other tests have added. */
+export async function findSeededListingId(query: string): Promise<string> {
+  const listing = (await guestApi.get('/listings', { query: { q: query } })).items.at(-1);
+  if (!listing) throw new Error(`no seeded listing matches ${query}`);
+  return listing.id;
+}
+
+export async function takeDownListing({ id }: Listing, reason: string): Promise<void> {
+  const moderator = await createUser({ roles: ['moderator'] });
+  await moderator.api.post('/moderation/takedowns', {
+    body: { targetType: 'listing', targetId: id, reason },
+  });
 }
