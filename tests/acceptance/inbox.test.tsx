@@ -6,7 +6,7 @@ import { sentRequests } from '../support/mockServer';
 import { renderApp } from '../support/renderApp';
 import { createUser } from '../support/testApi';
 
-/** Opens the empty inbox of a new user and waits until the socket is authenticated. */
+/** Opens the empty inbox of a new user and waits until the socket is open. */
 async function openEmptyInbox() {
   const user = await createUser();
   const app = await renderApp({ user, path: 'inbox' });
@@ -29,14 +29,14 @@ describe('inbox', () => {
     );
   });
 
-  test('Read all clears every unread mark', async () => {
+  test('Mark all read clears every unread mark', async () => {
     const user = await createUser();
     await createApprovedListing({}, user);
     await createApprovedListing({}, user);
     await renderApp({ user, path: 'inbox' });
-    expect(await screen.findAllByLabelText(/^Unread/)).toHaveLength(2);
+    await waitFor(() => expect(screen.getAllByLabelText(/^Unread/)).toHaveLength(2));
 
-    await pressControl('Read all');
+    await pressControl('Mark all read');
 
     await waitFor(() => expect(screen.queryAllByLabelText(/^Unread/)).toHaveLength(0));
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { restrictListingsToOwner } from '../support/feedIsolation';
 import { fillField, pressControl } from '../support/interactions';
 import { createApprovedListing, createUniqueTitle } from '../support/listingFixtures';
 import { submitSearch } from '../support/listingInteractions';
@@ -40,6 +41,16 @@ describe('search', () => {
     await pressControl('See all');
 
     expect(await screen.findByRole('heading', { name: 'Hiring' })).toBeOnTheScreen();
+  });
+
+  test('a query without matches in its category continues in all categories', async () => {
+    const { title } = await createApprovedListing({ category: 'sell' });
+    await renderApp({ path: 'listings?category=hire' });
+    await submitSearch(title);
+
+    await pressControl('Search all categories');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
   });
 
   test('a query over the limit is refused with the limit', async () => {
@@ -98,6 +109,18 @@ describe('filters', () => {
     expect(await screen.findByText('This is below the lower amount')).toBeOnTheScreen();
   });
 
+  test('an amount that was not applied is gone when the sheet reopens', async () => {
+    await openTwoJobs();
+    await pressControl('Salary');
+    await fillField('Minimum', '5000');
+    await pressControl('Dismiss');
+    await waitFor(() => expect(screen.queryAllByLabelText('Minimum').length).toBe(0));
+
+    await pressControl('Salary');
+
+    expect(await screen.findByLabelText('Minimum')).toHaveDisplayValue('');
+  });
+
   test('an area leaves out other areas', async () => {
     const { lowPaid, highPaid, areaName } = await openTwoJobs();
 
@@ -134,7 +157,8 @@ describe('filters', () => {
 });
 
 test('Home reports a failed load and recovers on retry', async () => {
-  const { title } = await createApprovedListing();
+  const { title, ownerId } = await createApprovedListing();
+  restrictListingsToOwner(ownerId);
   const restoreRequests = failRequests('get', '/listings');
   await renderApp();
   await screen.findByText('The service is unavailable.');
@@ -146,7 +170,8 @@ test('Home reports a failed load and recovers on retry', async () => {
 });
 
 test('a failed refresh keeps the loaded listings', async () => {
-  const { title } = await createApprovedListing();
+  const { title, ownerId } = await createApprovedListing();
+  restrictListingsToOwner(ownerId);
   await renderApp();
   await screen.findByText(title);
   failRequests('get', '/listings');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
+import { restrictListingsToOwner } from '../support/feedIsolation';
 import { completeSignIn, pressControl } from '../support/interactions';
 import {
   createApprovedListing,
@@ -69,6 +70,7 @@ test('acceptance 2: a sell listing with 3 images is pending in My Posts and abse
 test('acceptance 3: an approved listing appears in its category list', async () => {
   const listing = await createPendingListing(await createUser(), { category: 'cooperation' });
   await decideListing(listing);
+  restrictListingsToOwner(listing.ownerId);
   await renderApp();
 
   await pressControl('Business');
@@ -89,6 +91,7 @@ test('acceptance 4: the editor shows no image picker for the hire category', asy
 
 test('acceptance 12: offline, Home shows cached listings with a banner and a disabled "+" button', async () => {
   const listing = await createApprovedListing();
+  restrictListingsToOwner(listing.ownerId);
   const app = await renderApp();
   await screen.findByText(listing.title);
 
@@ -101,6 +104,7 @@ test('acceptance 12: offline, Home shows cached listings with a banner and a dis
 
 test('acceptance 12: the same holds after a cold start offline', async () => {
   const listing = await createApprovedListing();
+  restrictListingsToOwner(listing.ownerId);
   const app = await renderApp();
   await waitForPersistedText(listing.title);
   await app.setOnline(false);

@@ -140,7 +140,7 @@ test('publishing deletes the local files', async () => {
 
   await submitListing();
 
-  expect(photos.files.size).toBe(0);
+  await waitFor(() => expect(photos.files.size).toBe(0));
 });
 
 test('an upload whose connection drops is repeated without a tap', async () => {

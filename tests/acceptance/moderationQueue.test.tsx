@@ -164,11 +164,24 @@ test('bulk approval publishes only the ticked comments', async () => {
   await pressControl('Comments');
 
   await pressControl('Select all', 'checkbox');
-  fireEvent.press(within(screen.getByTestId(`queue-item-${spam.id}`)).getByRole('checkbox'));
+  const spamCard = await screen.findByTestId(`queue-item-${spam.id}`);
+  fireEvent.press(within(spamCard).getByRole('checkbox'));
   await pressControl('Approve 2');
 
   await screen.findByText('2 approved');
   expect(await getPost(await createUser(), post.id)).toMatchObject({ commentCount: 2 });
+});
+
+test('a type without pending items leads back to the whole queue', async () => {
+  const author = await createUser();
+  const listing = await createPendingListing(author);
+  await openQueueOf(author);
+  await pressControl('Comments');
+  await screen.findByText('Nothing of this type is waiting');
+
+  await pressControl('Show all types');
+
+  expect(await screen.findByText(listing.title)).toBeOnTheScreen();
 });
 
 test("a moderator's own card has no decision buttons", async () => {

@@ -6,6 +6,7 @@ import {
   createPendingListing,
   createUniqueTitle,
   getOnlyListing,
+  takeDownListing,
 } from '../support/listingFixtures';
 import { sentRequests } from '../support/mockServer';
 import { renderAsModerator } from '../support/moderationInteractions';
@@ -27,6 +28,17 @@ test('a moderator finds a user by phone and grants a role', async () => {
 
   await screen.findByText('Rider role granted');
   expect((await api.get('/me')).roles).toContain('rider');
+});
+
+test('a search without matches under a role filter continues among all users', async () => {
+  const { user } = await createUser();
+  await renderAsModerator('moderation?tab=users');
+  await pressControl('Rider');
+  await fillField('Search by phone or nickname', user.phone);
+
+  await pressControl('Show all');
+
+  expect(await screen.findByText(user.nickname)).toBeOnTheScreen();
 });
 
 test('revoking a role asks first', async () => {
@@ -56,10 +68,7 @@ test('a suspension appears in the history of the user with its reason', async ()
 test('a takedown is reversed from the content of the user', async () => {
   const author = await createUser();
   const listing = await createApprovedListing({}, author);
-  const otherModerator = await createUser({ roles: ['moderator'] });
-  await otherModerator.api.post('/moderation/takedowns', {
-    body: { targetType: 'listing', targetId: listing.id, reason: 'Spam' },
-  });
+  await takeDownListing(listing, 'Spam');
   await renderAsModerator(`moderation/users/${author.user.id}/content`);
 
   await pressControl('Restore');

@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { restrictNewsToPosts } from '../support/feedIsolation';
 import { completeSignIn, confirmDialog, fillField, pressControl } from '../support/interactions';
 import { failRequests, interceptRequests } from '../support/mockServer';
 import {
@@ -8,6 +9,7 @@ import {
   createPendingComment,
   createPendingPost,
   decideNewsContent,
+  getPost,
   listOwnPosts,
 } from '../support/newsFixtures';
 import { renderApp, waitForPersistedText } from '../support/renderApp';
@@ -26,6 +28,7 @@ describe('feed', () => {
     const blockedComment = await createApprovedComment(blocked, otherPost.id);
     const otherComment = await createApprovedComment(neighbour, otherPost.id);
     const blockedPost = await createApprovedPost(blocked);
+    restrictNewsToPosts(reader, [blockedPost, otherPost]);
     const app = await renderApp({ user: reader, path: `news/${blockedPost.id}` });
 
     await pressControl('Report or block');
@@ -34,7 +37,8 @@ describe('feed', () => {
     await screen.findByText('Spammer is blocked');
     await app.openLink('news');
 
-    expect((await findCard(otherPost.id)).getByLabelText('Comments (1)')).toBeOnTheScreen();
+    const otherCard = await findCard(otherPost.id);
+    expect(await otherCard.findByLabelText('Comments (1)')).toBeOnTheScreen();
     expect(screen.queryByText(blockedPost.text)).toBeNull();
     await pressControl(otherPost.text);
     expect(await screen.findByText(otherComment.text)).toBeOnTheScreen();
@@ -45,6 +49,7 @@ describe('feed', () => {
     const author = await createUser();
     const post = await createPendingPost(author);
     await decideNewsContent(post, 'This is an advertisement.');
+    restrictNewsToPosts(author, [post]);
 
     await renderApp({ user: author, path: 'news' });
 
@@ -66,7 +71,9 @@ describe('feed', () => {
   });
 
   test('a cached post opens after a cold start offline', async () => {
-    const post = await createApprovedPost(await createUser());
+    const author = await createUser();
+    const post = await createApprovedPost(author);
+    restrictNewsToPosts(author, [post]);
     const app = await renderApp({ guestAcceptedTerms: true, path: 'news' });
     await waitForPersistedText(post.text);
 
@@ -75,7 +82,7 @@ describe('feed', () => {
     await pressControl(post.text);
 
     expect(await screen.findByRole('heading', { name: 'Post' })).toBeOnTheScreen();
-    expect(screen.getByText(post.text)).toBeOnTheScreen();
+    expect(await screen.findByText(post.text)).toBeOnTheScreen();
   });
 
   test('a link to a deleted post says so', async () => {
@@ -118,7 +125,15 @@ describe('comments', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     expect(screen.getByText('What time?')).toBeOnTheScreen();
     expect(screen.getByLabelText('Comments (0)')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
+  });
+
+  test('sending a comment empties the input', async () => {
+    await openPostAsReader();
+
+    await fillField('Write a comment', 'What time?');
+    await pressControl('Send');
+
+    await waitFor(() => expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(''));
   });
 
   test('a failed comment keeps its text and shows the cause', async () => {
@@ -172,6 +187,20 @@ describe('comments', () => {
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     expect(screen.queryByText('Too rude.')).toBeNull();
+  });
+
+  test('submitting a published comment without changes keeps it published', async () => {
+    const reader = await createUser();
+    const post = await createApprovedPost(await createUser());
+    await createApprovedComment(reader, post.id);
+    await renderApp({ user: reader, path: `news/${post.id}` });
+
+    await pressControl('Manage comment');
+    await pressControl('Edit');
+    await pressControl('Submit for review');
+
+    await screen.findByText(/Nothing has changed/);
+    expect(await getPost(reader, post.id)).toMatchObject({ commentCount: 1 });
   });
 
   test('deleting a comment lowers the count', async () => {

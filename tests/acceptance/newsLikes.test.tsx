@@ -31,7 +31,7 @@ test('a like shows before the server answers and rolls back when it fails', asyn
   releaseResponse();
 
   expect(await screen.findByLabelText('Like (0)')).toBeOnTheScreen();
-  expect(screen.getByText('Try later.')).toBeOnTheScreen();
+  expect(await screen.findByText('Try later.')).toBeOnTheScreen();
 });
 
 test('three quick taps end liked in the app and on the server', async () => {
@@ -43,17 +43,21 @@ test('three quick taps end liked in the app and on the server', async () => {
 
   await waitFor(() => expect(countLikeRequests()).toBe(3));
   await waitFor(async () => expect((await getPost(reader, post.id)).liked).toBe(true));
-  expect(screen.getByLabelText('Unlike (1)')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Unlike (1)')).toBeOnTheScreen();
 });
 
 test('a like stays a like when another device has already liked the post', async () => {
-  const { reader, post } = await openPostAsReader();
-  await screen.findByLabelText('Like (0)');
+  const reader = await createUser();
+  const post = await createApprovedPost(await createUser());
+  const stalePost = await getPost(reader, post.id);
   await reader.api.post('/news/{id}/like', { path: { id: post.id } });
+  const restoreRequests = interceptRequests('get', '/news/:id', () => HttpResponse.json(stalePost));
+  await renderApp({ user: reader, path: `news/${post.id}` });
 
   await pressControl('Like (0)');
 
   await waitFor(() => expect(countLikeRequests()).toBe(2));
+  restoreRequests();
   await waitFor(async () => expect((await getPost(reader, post.id)).likeCount).toBe(1));
 });
 

@@ -29,7 +29,7 @@ test('a new listing', async ({ app }) => {
   await fillTexts(app, '自行车', '儿童自行车 16 寸，带辅助轮，骑了半年。');
   await app.fillField(t('listings:price.price'), '120');
   await app.pressControl(t('listings:editor.submit'));
-  await app.captureWithText(t('listings:editor.draftSaved'), 'invalid');
+  await app.captureWithText(t('listings:drafts.saved'), 'invalid');
 
   await app.getByText(t('listings:editor.changeCategory')).click();
   await app.pressControl(t('common:category.hire'));

@@ -77,8 +77,8 @@ test('reports', async ({ app }) => {
   await app.captureWithText(t('moderation:reports.count', { count: 2 }), 'reports');
   await app.getByRole('button', t('moderation:reports.act')).first().click();
   await app.captureWithText(t('moderation:reports.actTitle'), 'remedies');
-  await app.stubRequests('/moderation/reports', EMPTY_PAGE);
-  await openAsModerator(app, 'moderation?tab=reports');
+  const { user } = await createUser({ nickname: '包装组小周' });
+  await openAsModerator(app, `moderation?tab=reports&userId=${user.id}`);
   await app.captureWithText(t('moderation:reports.emptyTitle'), 'no-reports');
 });
 

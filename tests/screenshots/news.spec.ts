@@ -63,7 +63,7 @@ test('detail', async ({ app }) => {
   await app.failRequests('/news/*/comments');
   await app.fillField(t('news:comments.inputLabel'), '明天还有吗？想带家里人一起去。');
   await app.pressControl(t('news:comments.send'));
-  await expect(app.page.getByRole('alert').filter({ visible: true })).toBeVisible();
+  await expect(app.page.getByRole('alert').filter({ visible: true }).first()).toBeVisible();
   await app.capture('comment-failed');
 });
 
@@ -114,7 +114,7 @@ test('composer', async ({ app, page }) => {
   await app.capture('invalid');
 
   await app.fillField(t('news:composer.textLabel'), POST_TEXT);
-  await expect(app.getByText(t('news:composer.draftSaved'))).toBeVisible();
+  await expect(app.getByText(t('listings:drafts.saved'))).toBeVisible();
   await app.holdRequests('/news');
   await page.reload();
   await app.captureWithText(t('news:composer.draftRestored'), 'draft');
@@ -123,15 +123,10 @@ test('composer', async ({ app, page }) => {
   await app.capture('submitting');
 });
 
-test('my posts and editing', async ({ app, page }) => {
+test('my posts and editing', async ({ app }) => {
   await app.open('me/news', { user: await signInResident() });
   await app.captureWithText('买卖信息请发到', 'default');
 
-  await page
-    .getByTestId(/^news-post-/)
-    .filter({ hasText: '买卖信息请发到' })
-    .getByRole('button', { name: t('news:post.manage') })
-    .click();
-  await app.pressControl(t('common:actions.edit'));
+  await app.getByRole('button', t('news:review.revise')).last().click();
   await app.captureWithText(t('news:composer.editTitle'), 'edit');
 });

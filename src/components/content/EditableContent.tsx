@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { QueryFallback } from '@/components/query/QueryFallback';
@@ -11,34 +13,38 @@ type OwnedContent = { ownerId: string; takenDownAt?: string };
 
 type EditableContentProps<Content> = {
   query: QueryState<Content>;
-  texts: Record<'title' | 'removed' | 'notEditable' | 'takenDown' | 'notOwner', string>;
+  /** The locale namespace that has the editor's title and refusals. */
+  namespace: 'listings' | 'products';
   renderForm: (content: Content) => ReactNode;
 };
 
 /** Renders the form for content that the account may edit, and otherwise the reason why not. */
 export function EditableContent<Content extends OwnedContent>({
   query,
-  texts,
+  namespace,
   renderForm,
 }: EditableContentProps<Content>) {
+  const { t } = useTranslation([namespace, 'common']);
+  const navigation = useNavigation();
   const content = getUsableData(query);
   const accountId = useSession((session) => session.user?.id);
 
   if (content && content.ownerId === accountId && !content.takenDownAt) return renderForm(content);
   return (
-    <Screen scroll title={texts.title}>
+    <Screen scroll title={t('editor.editTitle')}>
       {content ? (
         <EmptyState
           icon="lock-closed"
           hue="indigo"
-          title={texts.notEditable}
-          message={content.takenDownAt ? texts.takenDown : texts.notOwner}
+          title={t('editor.notEditable')}
+          message={t(content.takenDownAt ? 'status.takenDown' : 'editor.notOwner')}
+          action={{ label: t('common:actions.goBack'), onPress: navigation.goBack }}
         />
       ) : (
         <QueryFallback
           query={query}
           skeleton={<SkeletonRows imageSize={0} />}
-          removedTitle={texts.removed}
+          removedTitle={t('detail.removed')}
         />
       )}
     </Screen>

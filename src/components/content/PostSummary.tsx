@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export const POST_COVER_SIZE = 60;
 
 type PostSummaryProps = {
   cover: ReactNode;
   title: string;
-
   details: string;
   tag: ReactNode;
   onPress: () => void;
@@ -20,6 +20,7 @@ type PostSummaryProps = {
 
 /** The top of a card for one of the user's own listings, products or drafts. */
 export function PostSummary({ cover, title, details, tag, onPress, children }: PostSummaryProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable onPress={onPress} style={styles.summary}>
       {cover}
@@ -28,12 +29,15 @@ export function PostSummary({ cover, title, details, tag, onPress, children }: P
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          {tag}
+          {!isNarrow && tag}
         </View>
         {children}
-        <Text variant="caption" color="textMuted">
-          {details}
-        </Text>
+        <View style={styles.detailsRow}>
+          {isNarrow && tag}
+          <Text variant="caption" color="textMuted" style={styles.details}>
+            {details}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
@@ -49,5 +53,12 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
+  detailsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  details: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 export const inbox = {
   title: 'Inbox',
   unread: 'Unread',
-  markAllRead: 'Read all',
+  markAllRead: 'Mark all read',
   emptyTitle: 'No messages yet',
-  emptyMessage: 'Review results, expiring posts and order updates arrive here.',
+  emptyMessage: 'Review results, expiry reminders and order updates arrive here.',
 };

@@ -10,11 +10,11 @@ export const listings = {
     hire: 'Find workers',
     seekJob: 'Find work',
     sell: 'Sell used goods',
-    wantBuy: 'Ask for used goods',
-    propertyOffer: 'Rooms, shops, workshops',
+    wantBuy: 'Buy used goods',
+    propertyOffer: 'Homes and shops',
     propertyWant: 'Find a place',
-    service: 'Repairs, moving, cleaning',
-    cooperation: 'Partners and agents',
+    service: 'Repairs, moving',
+    cooperation: 'Find partners',
     kidswear: 'Factories, stalls',
     processing: 'Makers, orders',
     surplus: 'Lots, clearance',
@@ -38,6 +38,7 @@ export const listings = {
     noMatchesForQuery: 'Try fewer or shorter words.',
     trySuggestion: 'Browse the category above instead.',
     noMatchesForFilters: 'Try removing a filter.',
+    searchAllCategories: 'Search all categories',
     clearFilters: 'Clear filters',
   },
   search: {
@@ -68,9 +69,13 @@ export const listings = {
   detail: {
     title: 'Listing',
     removed: 'This listing is no longer available',
-    reminder: 'Check the details and see the goods in person. Never transfer money in advance.',
-    jobReminder:
-      'Check who you are dealing with. Never pay a deposit or hand over your ID for a job.',
+    reminder: {
+      goods: 'Check the details and see the goods in person. Never transfer money in advance.',
+      job: 'Check who you are dealing with. Never pay a deposit or hand over your ID for a job.',
+      property: 'Visit the property and check who owns it. Never pay before you sign.',
+      service: 'Check who you are dealing with and agree a price. Never transfer money in advance.',
+    },
+    closeListing: 'Close listing',
     signInToCall: 'Sign in to call',
     addFavorite: 'Save to favourites',
     removeFavorite: 'Remove from favourites',
@@ -93,7 +98,8 @@ export const listings = {
     expired: 'This listing has expired. Renew it to publish it again.',
     rejected: 'This listing was not approved.',
     rejectedTitle: 'Not approved',
-    takenDown: 'A moderator took this down. It cannot be edited or renewed.',
+    takenDown:
+      'A moderator took this down, so it cannot be edited or renewed. Your inbox has the reason.',
   },
   editor: {
     createTitle: 'New listing',
@@ -118,7 +124,6 @@ export const listings = {
     location: 'Location',
     submit: 'Submit for review',
     submitted: 'Submitted. We will tell you once it is reviewed.',
-    draftSaved: 'Draft saved',
     offline: 'You are offline. Your draft is saved; submit it when you reconnect.',
     reviewAgain: 'After you submit, the listing is hidden until it is approved again.',
     changedElsewhere:
@@ -155,7 +160,7 @@ export const listings = {
     },
   },
   drafts: {
-    title: 'Drafts',
+    saved: 'Draft saved',
     untitled: 'Untitled',
   },
   mine: {
@@ -163,7 +168,7 @@ export const listings = {
     newsPosts: 'News posts',
     onlyDrafts: 'Finish your draft to publish it',
     emptyForStatus: 'Nothing with this status',
-    expiresOn: 'Closes {{date}}',
+    expiresOn: 'Expires {{date}}',
     fixAndResubmit: 'Edit and resubmit',
     renew: 'Renew',
     renewed: 'Published again',
@@ -177,7 +182,7 @@ export const listings = {
   favorites: {
     title: 'Favourites',
     empty: 'No favourites yet',
-    emptyMessage: 'Tap the heart on a listing to keep it here.',
+    emptyMessage: 'Tap a listing’s heart to save it.',
     browse: 'Browse listings',
     unavailable: 'No longer available',
     unknownTitle: 'Saved listing',

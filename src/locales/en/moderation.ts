@@ -9,11 +9,12 @@ export const moderation = {
   userFilter: {
     message: 'Showing only {{name}}',
     unnamed: 'this user',
-    clear: 'Show all',
   },
+  showAll: 'Show all',
   tools: {
     title: 'Tools',
     orderCases: 'Order cases',
+    openCaseCount: '{{count}} open',
     orderCasesHint: 'Stalled orders, after-sales appeals and failed refunds',
     couriers: 'Courier points',
     couriersHint: 'Add, edit or import points',
@@ -72,7 +73,7 @@ export const moderation = {
     edited: 'Edited',
     parent: {
       comment: 'On the post: {{excerpt}}',
-      product: 'In the entry: {{excerpt}}',
+      product: 'Storefront: {{excerpt}}',
     },
     flags: {
       keyword: 'Contains {{passages}}',
@@ -86,11 +87,14 @@ export const moderation = {
     grant: 'Grant',
     approved: 'Approved',
     emptyTitle: 'The queue is clear',
+    showAllTypes: 'Show all types',
+    emptyForType: 'Nothing of this type is waiting',
     emptyMessage: 'New submissions appear here as they arrive.',
   },
   bulk: {
     select: 'Select',
     selectAll: 'Select all',
+    approveSelected: 'Approve selected',
     approve: 'Approve {{count}}',
     approved: '{{count}} approved',
     partlyApproved: '{{count}} approved; {{skippedCount}} had been edited or decided',
@@ -117,7 +121,8 @@ export const moderation = {
     added: '(added: {{text}})',
   },
   reports: {
-    count: 'Reported by {{count}}',
+    count_one: '{{count}} report',
+    count_other: '{{count}} reports',
     more: '{{count}} more',
     deleted: 'The author deleted this. The copy above is from the report.',
     purged: 'The account was deleted and its content erased',
@@ -128,7 +133,7 @@ export const moderation = {
     actTitle: 'Choose an action',
     takeDownHint: 'Hides it from everyone; can be restored',
     emptyTitle: 'No open reports',
-    emptyMessage: 'Reports from residents appear here, grouped by what they concern.',
+    emptyMessage: 'Reports from residents appear here.',
   },
   users: {
     searchPlaceholder: 'Search by phone or nickname',
@@ -152,7 +157,7 @@ export const moderation = {
     roleHint: {
       merchant: 'Runs a store, its menu and orders',
       rider: 'Delivers orders',
-      productManager: 'Adds products to industry entries',
+      productManager: 'Adds products to their storefront',
       moderator: 'Reviews content and manages all users',
     },
     granted: '{{role}} role granted',
@@ -162,7 +167,7 @@ export const moderation = {
       'Moderators see every phone number and can take content down, suspend users and change roles.',
     grantConfirm: 'Grant',
     revokeTitle: 'Revoke the {{role}} role from {{name}}?',
-    revokeMessage: 'It takes effect at once, and they are told.',
+    revokeMessage: 'It takes effect now, and they are notified.',
     revokeMerchantMessage:
       'Their store is hidden at once, and its open orders are cancelled and refunded.',
     revokeConfirm: 'Revoke',
@@ -189,7 +194,7 @@ export const moderation = {
     restoreTitle: 'Restore this?',
     restoreMessage: 'It returns to the state it was in, and the author is told.',
     restored: 'Restored',
-    emptyTitle: 'Nothing is taken down',
+    emptyTitle: 'Nothing taken down',
     emptyMessage: 'What you take down stays here and can be restored.',
   },
   keywords: {
@@ -251,7 +256,7 @@ export const moderation = {
     blockHint: 'Hides everything they publish',
     blockTitle: 'Block {{name}}?',
     blockMessage:
-      'You will no longer see their listings, products, posts or comments. They are not told. You can unblock them in Me.',
+      'You will no longer see anything they publish. They are not notified, and you can unblock them from the Me tab.',
     blockConfirm: 'Block',
     blocked: '{{name}} is blocked',
     manageUser: 'Manage this user',
@@ -260,7 +265,7 @@ export const moderation = {
   prompts: {
     report: {
       title: 'What is wrong?',
-      message: 'A moderator will look at it. They will not learn who reported them.',
+      message: 'A moderator will review it. The person you report will not know it was you.',
       presets: {
         scam: 'Looks like a scam',
         untrue: 'False information',
@@ -274,7 +279,7 @@ export const moderation = {
     },
     reportStore: {
       title: 'What is wrong?',
-      message: 'A moderator will look at it. They will not learn who reported them.',
+      message: 'A moderator will review it. The person you report will not know it was you.',
       presets: {
         safety: 'Food safety',
         untrue: 'False information',
@@ -286,7 +291,7 @@ export const moderation = {
     },
     reportUser: {
       title: 'What is wrong?',
-      message: 'A moderator will look at it. They will not learn who reported them.',
+      message: 'A moderator will review it. The person you report will not know it was you.',
       presets: {
         scam: 'Looks like a scam',
         abuse: 'Abuse or harassment',

@@ -44,7 +44,6 @@ export const products = {
   },
   drafts: {
     untitled: 'Unnamed product',
-    saved: 'Draft saved',
   },
   editor: {
     createTitle: 'New product',

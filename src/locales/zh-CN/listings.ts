@@ -38,6 +38,7 @@ export const listings = {
     noMatchesForQuery: '换个短一点的词试试',
     trySuggestion: '到上面的分类里看看吧',
     noMatchesForFilters: '少选几个条件试试',
+    searchAllCategories: '在全部分类中搜索',
     clearFilters: '清除筛选',
   },
   search: {
@@ -68,8 +69,13 @@ export const listings = {
   detail: {
     title: '信息详情',
     removed: '这条信息已经看不到了',
-    reminder: '请核实信息，当面验货，不要提前转账。',
-    jobReminder: '请核实对方身份，找工作不交押金、不押证件。',
+    reminder: {
+      goods: '请核实信息，当面验货，不要提前转账。',
+      job: '请核实对方身份，找工作不交押金、不押证件。',
+      property: '请实地看房、核实产权，签约前不要转账。',
+      service: '请核实对方身份，先谈好价格，不要提前转账。',
+    },
+    closeListing: '关闭信息',
     signInToCall: '登录后拨打',
     addFavorite: '收藏',
     removeFavorite: '取消收藏',
@@ -92,7 +98,7 @@ export const listings = {
     expired: '这条信息已到期，可以重新发布。',
     rejected: '这条信息没有通过审核。',
     rejectedTitle: '没有通过审核',
-    takenDown: '已被管理员下架，不能编辑或重新发布。',
+    takenDown: '已被审核员下架，不能编辑或重新发布，原因见消息。',
   },
   editor: {
     createTitle: '发布信息',
@@ -117,7 +123,6 @@ export const listings = {
     location: '位置',
     submit: '提交审核',
     submitted: '已提交，审核后会通知你',
-    draftSaved: '草稿已保存',
     offline: '当前没有网络，草稿会自动保存，联网后再提交',
     reviewAgain: '提交后需要重新审核，通过前别人看不到。',
     changedElsewhere: '这条信息在别处改过，提交会覆盖那些修改。',
@@ -153,7 +158,7 @@ export const listings = {
     },
   },
   drafts: {
-    title: '草稿',
+    saved: '草稿已保存',
     untitled: '还没写标题',
   },
   mine: {

@@ -9,11 +9,12 @@ export const moderation = {
   userFilter: {
     message: '只看 {{name}}',
     unnamed: '这位用户',
-    clear: '显示全部',
   },
+  showAll: '显示全部',
   tools: {
     title: '管理工具',
     orderCases: '订单纠纷',
+    openCaseCount: '{{count}} 件待处理',
     orderCasesHint: '超时订单、售后申诉和失败的退款',
     couriers: '快递网点',
     couriersHint: '添加、修改或批量导入网点',
@@ -71,8 +72,8 @@ export const moderation = {
     },
     edited: '已修改',
     parent: {
-      comment: '评论于：{{excerpt}}',
-      product: '所属：{{excerpt}}',
+      comment: '原动态：{{excerpt}}',
+      product: '所属商家：{{excerpt}}',
     },
     flags: {
       keyword: '含{{passages}}',
@@ -86,11 +87,14 @@ export const moderation = {
     grant: '开通',
     approved: '已通过',
     emptyTitle: '都审完了',
-    emptyMessage: '有新内容提交时会自动出现在这里。',
+    showAllTypes: '查看其他待审',
+    emptyForType: '这一类审完了',
+    emptyMessage: '新提交的内容会出现在这里。',
   },
   bulk: {
     select: '选择',
     selectAll: '全选',
+    approveSelected: '通过所选',
     approve: '通过所选 {{count}} 条',
     approved: '已通过 {{count}} 条',
     partlyApproved: '已通过 {{count}} 条，{{skippedCount}} 条已被修改或处理',
@@ -117,7 +121,8 @@ export const moderation = {
     added: '（新增：{{text}}）',
   },
   reports: {
-    count: '{{count}} 人举报',
+    count_one: '{{count}} 人举报',
+    count_other: '{{count}} 人举报',
     more: '另有 {{count}} 条举报',
     deleted: '作者已删除这条内容，以上是举报时的留存',
     purged: '账号已注销，内容已清除',
@@ -128,7 +133,7 @@ export const moderation = {
     actTitle: '如何处理？',
     takeDownHint: '不再公开显示，之后可以恢复',
     emptyTitle: '没有待处理的举报',
-    emptyMessage: '居民的举报会按对象归在一起显示。',
+    emptyMessage: '居民的举报会出现在这里。',
   },
   users: {
     searchPlaceholder: '搜索手机号或昵称',
@@ -224,7 +229,7 @@ export const moderation = {
       addKeyword: '添加风险词',
       removeKeyword: '删除风险词',
       cancelOrder: '取消订单',
-      dismissOrderCase: '订单申诉不成立',
+      dismissOrderCase: '订单纠纷不成立',
       approveAfterSale: '同意售后',
       denyAfterSale: '拒绝售后',
       settleRefund: '线下退款',
@@ -247,8 +252,7 @@ export const moderation = {
     block: '屏蔽 {{name}}',
     blockHint: '不再看到对方发布的内容',
     blockTitle: '屏蔽 {{name}}？',
-    blockMessage:
-      '你将不再看到对方的信息、产品、动态和评论，对方不会收到通知。可以在“我的”里取消屏蔽。',
+    blockMessage: '你将看不到对方发布的内容，对方不会知道。可以在“我的”里取消屏蔽。',
     blockConfirm: '屏蔽',
     blocked: '已屏蔽 {{name}}',
     manageUser: '管理这位用户',
@@ -348,7 +352,7 @@ export const moderation = {
     suspend: {
       title: '封禁原因',
       message:
-        '对方的全部内容会立即隐藏，且不能再发布或下单。如果是商家，未完成的订单会取消并退款。封禁之后可以解除。',
+        '对方的内容会立即隐藏，不能再发布或下单；商家未完成的订单会取消并退款。之后可以解除。',
       presets: {
         fraud: '诈骗',
         repeated: '多次违规',

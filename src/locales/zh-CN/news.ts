@@ -21,7 +21,7 @@ export const news = {
   },
   detail: { title: '动态详情', removed: '这条动态看不到了' },
   comments: {
-    heading: '评论 · {{total}}',
+    heading: '评论',
     empty: '还没有评论',
     emptyMessage: '来说第一句吧',
     closed: '动态公开后，大家才能评论',
@@ -42,7 +42,6 @@ export const news = {
     placeholder: '身边的新鲜事、失物招领、想问街坊的事……',
     imagesLabel: '照片',
     guideline: '动态审核通过后公开。请如实、友善地发言，买卖和招工请发到分类信息。',
-    draftSaved: '草稿已保存',
     draftRestored: '已恢复上次的草稿',
     discardTitle: '放弃这份草稿？',
     offline: '当前没有网络，草稿会保留，联网后再提交',
@@ -53,6 +52,7 @@ export const news = {
     editHint: '修改后需要重新审核，通过前其他人看不到。',
     pending: '审核通过前，只有你自己能看到',
     rejected: '没有通过审核，可以修改后重新提交',
-    takenDown: '已被审核员下架，只有你自己能看到',
+    revise: '修改',
+    takenDown: '已被审核员下架，原因见消息',
   },
 };

@@ -42,7 +42,6 @@ export const products = {
   },
   drafts: {
     untitled: '未命名产品',
-    saved: '草稿已保存',
   },
   editor: {
     createTitle: '添加产品',

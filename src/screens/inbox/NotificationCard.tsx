@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Schemas } from '@/lib/api/client';
 import { joinDetails } from '@/lib/text';
@@ -20,9 +21,15 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress }: NotificationCardProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { title, body, read, createdAt } = notification;
   const { icon, hue } = getNotificationTarget(notification);
   const age = formatRelativeTime(createdAt);
+  const ageLabel = (
+    <Text variant="caption" color="textMuted">
+      {age}
+    </Text>
+  );
 
   return (
     <Card
@@ -39,13 +46,12 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           <Text weight={read ? 'regular' : 'semibold'} style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {age}
-          </Text>
+          {!isNarrow && ageLabel}
         </View>
         <Text variant="secondary" color="textMuted">
           {body}
         </Text>
+        {isNarrow && ageLabel}
       </View>
     </Card>
   );

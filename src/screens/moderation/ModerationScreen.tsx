@@ -64,7 +64,7 @@ function UserFilterNotice({ userId, onClear }: { userId: string; onClear: () => 
       tone="accent"
       icon="person"
       message={t('userFilter.message', { name })}
-      action={{ label: t('userFilter.clear'), onPress: onClear }}
+      action={{ label: t('showAll'), onPress: onClear }}
     />
   );
 }

@@ -16,7 +16,8 @@ import { useConfig } from '@/lib/api/config';
 import type { ListingFilters } from '@/lib/api/listings';
 import { getPriceUnits } from '@/lib/listingForm';
 
-import { NO_PRICE_FILTER, PriceFilter } from './PriceFilter';
+import { PriceFilter } from './PriceFilter';
+import { NO_PRICE_FILTER } from './PriceRangeSheet';
 import { formatListingKind } from '../components/listingLabels';
 
 const AGE_OPTIONS_DAYS = [1, 3, 7, 30];

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +34,7 @@ export function ListingResults({
   bottomPadding,
 }: ListingResultsProps) {
   const { t } = useTranslation('listings');
+  const navigation = useNavigation();
   const [filters, setFilters] = useState<ListingFilters>({});
   const request = {
     ...filters,
@@ -63,7 +65,11 @@ export function ListingResults({
     const message = t(
       suggestedCategories.length > 0 ? 'list.trySuggestion' : 'list.noMatchesForQuery',
     );
-    return { icon: 'search', title: t('list.noMatches'), message };
+    const action = category && {
+      label: t('list.searchAllCategories'),
+      onPress: () => navigation.dispatch(StackActions.push('ListingList', { query, ownerId })),
+    };
+    return { icon: 'search', title: t('list.noMatches'), message, action };
   }
 
   return (

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 type CategoryGridProps = {
   categories: readonly ListingCategory[];
@@ -15,6 +16,7 @@ type CategoryGridProps = {
 
 export function CategoryGrid({ categories, onSelect }: CategoryGridProps) {
   const { t } = useTranslation('common');
+  const isNarrow = useIsNarrow();
   return (
     <Card padded={false} style={styles.grid}>
       {categories.map((category) => (
@@ -25,7 +27,7 @@ export function CategoryGrid({ categories, onSelect }: CategoryGridProps) {
           style={styles.cell}
         >
           <IconTile icon={CATEGORIES[category].icon} hue={CATEGORIES[category].hue} />
-          <Text variant="caption" align="center" style={styles.label}>
+          <Text variant="caption" align="center" style={!isNarrow && styles.label}>
             {t(`category.${category}`)}
           </Text>
         </Touchable>

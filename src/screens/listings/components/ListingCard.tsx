@@ -43,9 +43,11 @@ export const ListingCard = memo(function ListingCard({
         url={listing.coverUrl}
       />
       <View style={styles.body}>
-        <Text weight="semibold" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.titleArea}>
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        </View>
         {CATEGORIES[category].isIndustry && priceFen === undefined ? (
           <ViewDetailsLabel />
         ) : (
@@ -86,7 +88,8 @@ export function ListingGridSkeleton() {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   body: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  title: { flexGrow: 1, fontSize: 15, lineHeight: 21 },
+  titleArea: { flexGrow: 1 },
+  title: { fontSize: 15, lineHeight: 21 },
   kind: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonCard: { flexGrow: 1, flexBasis: '40%' },

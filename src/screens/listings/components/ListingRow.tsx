@@ -18,6 +18,8 @@ import { ListingCover } from './ListingCover';
 import { formatListingKind } from './listingLabels';
 import { useOpenListing } from './useOpenListing';
 
+const NARROW_COVER_SIZE = 56;
+
 type ListingRowProps = {
   listing: ListingSummary;
   /** Matches of this search query are highlighted. */
@@ -41,7 +43,12 @@ export const ListingRow = memo(function ListingRow({
   const { isIndustry } = CATEGORIES[category];
   return (
     <Card onPress={openListing} style={styles.row}>
-      <ListingCover size={coverSize} category={category} title={title} url={listing.coverUrl} />
+      <ListingCover
+        size={isNarrow ? NARROW_COVER_SIZE : coverSize}
+        category={category}
+        title={title}
+        url={listing.coverUrl}
+      />
       <View style={styles.body}>
         <View style={!isNarrow && styles.titleRow}>
           <HighlightedText
@@ -59,6 +66,7 @@ export const ListingRow = memo(function ListingRow({
             maxFen={listing.priceMaxFen}
             unit={listing.priceUnit}
             size={isNarrow ? 'small' : 'regular'}
+            shortensRange={isNarrow}
           />
         )}
         <HighlightedText

@@ -1,5 +1,6 @@
 import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import type { Schemas } from '@/lib/api/client';
+import { formatDate } from '@/lib/time';
 import { i18n } from '@/locales/i18n';
 
 type CategorizedListing = { category: ListingCategory; propertyDeal?: Schemas['PropertyDeal'] };
@@ -10,6 +11,10 @@ export function formatListingKind({ category, propertyDeal }: CategorizedListing
     return i18n.t(`listings:propertyKind.${category}.${propertyDeal}`);
   }
   return i18n.t(`common:category.${category}`);
+}
+
+export function formatExpiry(expiresAt: string | undefined): string | undefined {
+  return expiresAt && i18n.t('listings:mine.expiresOn', { date: formatDate(expiresAt) });
 }
 
 export function formatPriceLabel(category: ListingCategory | undefined): string {

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   poster: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 48 },
   posterTexts: { flex: 1 },
-  action: { minWidth: '36%', maxWidth: '42%' },
+  action: { minWidth: '36%', maxWidth: '50%' },
 });

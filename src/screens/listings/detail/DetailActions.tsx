@@ -9,6 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { APP_LINK_PREFIX } from '@/constants/links';
 import type { Listing } from '@/lib/api/listings';
 
+import { getListingState } from '../components/listingState';
+
 /** Share, report and block. */
 export function DetailActions({
   listing,
@@ -19,7 +21,7 @@ export function DetailActions({
 }) {
   const { t } = useTranslation(['listings', 'common']);
   const navigation = useNavigation();
-  const isPublic = listing.status === 'approved' && !listing.takenDownAt;
+  const { isPublic } = getListingState(listing);
 
   // The message omits the phone number, which only the rate-limited detail route reveals.
   async function shareListing() {

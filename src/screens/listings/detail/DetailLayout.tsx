@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { ImageGallery } from '@/components/media/ImageGallery';
@@ -9,8 +10,9 @@ import type { Listing } from '@/lib/api/listings';
 import { DetailActions } from './DetailActions';
 import { formatListingKind } from '../components/listingLabels';
 
-const GALLERY_HEIGHT = 300;
-const STOREFRONT_HEIGHT = 210;
+// Fractions of the window's height, so that the title stays in view on a short screen.
+const GALLERY_HEIGHT_RATIO = 0.36;
+const STOREFRONT_HEIGHT_RATIO = 0.25;
 
 type DetailLayoutProps = {
   listing: Listing;
@@ -23,6 +25,8 @@ type DetailLayoutProps = {
 export function DetailLayout({ listing, ...screenProps }: DetailLayoutProps) {
   const { title, imageUrls } = listing;
   const { isIndustry } = CATEGORIES[listing.category];
+  const windowHeight = useWindowDimensions().height;
+  const heightRatio = isIndustry ? STOREFRONT_HEIGHT_RATIO : GALLERY_HEIGHT_RATIO;
   const hasHero = isIndustry || imageUrls.length > 0;
 
   function renderHero(height: number) {
@@ -37,7 +41,7 @@ export function DetailLayout({ listing, ...screenProps }: DetailLayoutProps) {
     <HeroScreen
       {...screenProps}
       title={hasHero ? title : formatListingKind(listing)}
-      heroHeight={isIndustry ? STOREFRONT_HEIGHT : GALLERY_HEIGHT}
+      heroHeight={Math.round(windowHeight * heightRatio)}
       renderHero={hasHero ? renderHero : undefined}
       renderActions={(variant) => <DetailActions listing={listing} variant={variant} />}
     />

@@ -1,17 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MapPreview } from '@/components/map/MapPreview';
-import { Notice } from '@/components/ui/Notice';
 import { Price } from '@/components/ui/Price';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { CATEGORIES } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
 import type { Listing } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
 
+import { TradeReminder } from './TradeReminder';
 import { formatListingKind } from '../components/listingLabels';
 
 export function ListingBody({ listing }: { listing: Listing }) {
@@ -49,16 +47,6 @@ export function ListingBody({ listing }: { listing: Listing }) {
 export function ListingLocation({ listing: { lat, lng, title, areaName } }: { listing: Listing }) {
   if (lat === undefined || lng === undefined) return null;
   return <MapPreview coordinates={{ lat, lng }} title={title} address={areaName} />;
-}
-
-export function TradeReminder({ listing }: { listing: Listing }) {
-  const { t } = useTranslation('listings');
-  return (
-    <Notice
-      icon="shield-checkmark"
-      message={t(CATEGORIES[listing.category].isJob ? 'detail.jobReminder' : 'detail.reminder')}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

@@ -6,19 +6,17 @@ import { ImageGrid } from '@/components/media/ImageGrid';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ProductGrid } from '@/components/products/ProductGrid';
 import { ViewDetailsLabel } from '@/components/store/ViewDetailsLabel';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
 import { Price } from '@/components/ui/Price';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import type { Listing } from '@/lib/api/listings';
-import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
-import { formatDate } from '@/lib/time';
 
-import { ListingLocation, TradeReminder } from './ListingBody';
+import { ListingLocation } from './ListingBody';
+import { StorefrontDetails } from './StorefrontDetails';
+import { TradeReminder } from './TradeReminder';
 import { formatListingKind } from '../components/listingLabels';
 
 type StorefrontTab = 'intro' | 'products';
@@ -78,38 +76,6 @@ export function StorefrontBody({ listing }: { listing: Listing }) {
         <StorefrontDetails listing={listing} />
       </Sheet>
     </>
-  );
-}
-
-function StorefrontDetails({ listing }: { listing: Listing }) {
-  const { t } = useTranslation('listings');
-  return (
-    <ListSection title={listing.title}>
-      <ListRow
-        icon="pricetag-outline"
-        title={t('filter.category')}
-        value={formatListingKind(listing)}
-      />
-      {listing.areaName ? (
-        <ListRow icon="map-outline" title={t('filter.area')} value={listing.areaName} />
-      ) : null}
-      <ListRow icon="person-outline" title={t('detail.contact')} value={listing.owner.nickname} />
-      <ListRow
-        icon="call-outline"
-        title={t('detail.phone')}
-        value={formatPhone(listing.contactPhone)}
-      />
-      <ListRow
-        icon="shirt-outline"
-        title={t('detail.productCount')}
-        value={String(listing.productCount)}
-      />
-      <ListRow
-        icon="calendar-outline"
-        title={t('filter.age')}
-        value={formatDate(listing.publishedAt ?? listing.submittedAt)}
-      />
-    </ListSection>
   );
 }
 

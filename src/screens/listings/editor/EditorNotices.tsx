@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { DraftSavedLabel } from '@/components/content/DraftSavedLabel';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import type { Listing } from '@/lib/api/listings';
 import { trimText } from '@/lib/text';
 import { findListingDraft, useListingDrafts } from '@/state/listingDrafts';
@@ -12,15 +10,9 @@ import { findListingDraft, useListingDrafts } from '@/state/listingDrafts';
 import type { EditorDraft } from './editorTypes';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
 
-export function DraftSavedLabel({ draftId }: { draftId: string }) {
-  const { t } = useTranslation('listings');
+export function DraftStatus({ draftId }: { draftId: string }) {
   const isSaved = useListingDrafts().some(({ id }) => id === draftId);
-  if (!isSaved) return null;
-  return (
-    <Text variant="caption" color="textMuted" align="right" style={styles.savedLabel}>
-      {t('editor.draftSaved')}
-    </Text>
-  );
+  return isSaved && <DraftSavedLabel />;
 }
 
 type ResumeDraftNoticeProps = { currentDraft: EditorDraft; onResume: (draft: EditorDraft) => void };
@@ -61,5 +53,3 @@ export function EditNotices({ listing, draft }: { listing: Listing; draft: Edito
     </>
   );
 }
-
-const styles = StyleSheet.create({ savedLabel: { flexShrink: 1, paddingRight: spacing.md } });

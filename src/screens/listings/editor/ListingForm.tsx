@@ -14,7 +14,7 @@ import { listingFormSchema, TITLE_LIMITS } from '@/lib/listingForm';
 
 import { CategoryFields } from './CategoryFields';
 import { DescriptionField } from './DescriptionField';
-import { DraftSavedLabel, EditNotices, ResumeDraftNotice } from './EditorNotices';
+import { DraftStatus, EditNotices, ResumeDraftNotice } from './EditorNotices';
 import type { EditorDraft } from './editorTypes';
 import { ListingLocationField } from './ListingLocationField';
 import { PriceAndPhoneFields } from './PriceAndPhoneFields';
@@ -39,7 +39,7 @@ export function ListingForm({ draft, editedListing, onResumeDraft }: ListingForm
   return (
     <FormScreen
       title={t(editedListing ? 'editor.editTitle' : 'editor.createTitle')}
-      headerRight={<DraftSavedLabel draftId={draft.id} />}
+      headerRight={<DraftStatus draftId={draft.id} />}
       offlineMessage={t('editor.offline')}
       footer={
         <EditorFooter

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EditableContent } from '@/components/content/EditableContent';
 import { parseCategory, type ListingCategory } from '@/constants/categories';
@@ -55,18 +54,11 @@ function NewListingEditor({
 }
 
 function ExistingListingEditor({ listingId }: { listingId: string }) {
-  const { t } = useTranslation('listings');
   const listingQuery = useListing(listingId);
   return (
     <EditableContent
       query={listingQuery}
-      texts={{
-        title: t('editor.editTitle'),
-        removed: t('detail.removed'),
-        notEditable: t('editor.notEditable'),
-        takenDown: t('status.takenDown'),
-        notOwner: t('editor.notOwner'),
-      }}
+      namespace="listings"
       renderForm={(listing) => {
         const draft = findListingDraft(listingId) ?? {
           id: listingId,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhoneField, PriceField } from '@/components/form/TextField';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { getPriceUnits } from '@/lib/listingForm';
 
 import type { ListingFormMethods } from './editorTypes';
@@ -20,6 +21,7 @@ type PriceFieldsProps = { form: ListingFormMethods; category: ListingCategory };
 export function PriceAndPhoneFields({ form, category }: PriceFieldsProps) {
   const { t } = useTranslation(['listings', 'common']);
   const { control } = form;
+  const isNarrow = useIsNarrow();
   const [hadUpperPrice] = useState(() => form.getValues('priceMax') !== '');
   return (
     <View style={styles.fields}>
@@ -45,7 +47,7 @@ export function PriceAndPhoneFields({ form, category }: PriceFieldsProps) {
         control={control}
         name="contactPhone"
         label={t('editor.contactPhone')}
-        style={styles.field}
+        style={isNarrow ? styles.fullWidthField : styles.field}
       />
     </View>
   );
@@ -60,16 +62,11 @@ function PriceUnitPicker({ form, category }: PriceFieldsProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const unitName = t(`common:price.unit.${priceUnit}`);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <Touchable
         aria-label={t('editor.priceUnitValue', { unit: unitName })}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
         style={styles.unit}
       >
         <Text variant="secondary" color="textMuted">
@@ -96,6 +93,7 @@ const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.lg },
   priceField: { flexGrow: 1, flexBasis: 184 },
   field: { flexGrow: 1, flexBasis: 150 },
+  fullWidthField: { width: '100%' },
   unit: {
     flexDirection: 'row',
     alignItems: 'center',

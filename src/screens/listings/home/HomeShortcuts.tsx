@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { CATEGORIES, LISTING_CATEGORIES, type ListingCategory } from '@/constants/categories';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { useConfig } from '@/lib/api/config';
 
@@ -55,6 +56,7 @@ export function HomeShortcuts() {
 function TradeTile({ category, onPress }: { category: ListingCategory; onPress: () => void }) {
   const { t } = useTranslation(['listings', 'common']);
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const label = t(`common:category.${category}`);
   return (
     <Card padded={false} accessibilityLabel={label} onPress={onPress} style={styles.tradeTile}>
@@ -70,9 +72,11 @@ function TradeTile({ category, onPress }: { category: ListingCategory; onPress: 
       <Text variant="secondary" weight="bold" color="onFill" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
-      <Text variant="caption" color="onFill" maxFontSizeMultiplier={1.15}>
-        {t(`tagline.${category}`)}
-      </Text>
+      {!isNarrow && (
+        <Text variant="caption" color="onFill" maxFontSizeMultiplier={1.15}>
+          {t(`tagline.${category}`)}
+        </Text>
+      )}
     </Card>
   );
 }

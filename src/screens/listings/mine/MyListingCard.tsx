@@ -9,11 +9,12 @@ import { ContentStatusTag } from '@/components/ui/ContentStatusTag';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Listing } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
-import { formatDate, formatRelativeTime } from '@/lib/time';
+import { formatRelativeTime } from '@/lib/time';
 
-import { useOwnerActions } from './useOwnerActions';
+import { useOwnerActions } from '../components/useOwnerActions';
 import { ListingCover } from '../components/ListingCover';
-import { formatListingKind } from '../components/listingLabels';
+import { formatExpiry, formatListingKind } from '../components/listingLabels';
+import { getListingState } from '../components/listingState';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
 import { useOpenListing } from '../components/useOpenListing';
 
@@ -23,9 +24,9 @@ export function MyListingCard({ listing }: { listing: Listing }) {
   const isOnline = useIsOnline();
   const openListing = useOpenListing(listing.id);
   const actions = useOwnerActions(listing);
-  const { status, expiresAt } = listing;
-  const isTakenDown = listing.takenDownAt !== undefined;
-  const isPublic = status === 'approved' && !isTakenDown;
+  const { status } = listing;
+  const { isTakenDown, isPublic, canRenew } = getListingState(listing);
+  const expiry = isPublic ? formatExpiry(listing.expiresAt) : undefined;
   const buttonProps = { size: 'small', variant: 'secondary', disabled: !isOnline } as const;
 
   return (
@@ -42,8 +43,7 @@ export function MyListingCard({ listing }: { listing: Listing }) {
         title={listing.title}
         details={joinDetails(
           formatListingKind(listing),
-          formatRelativeTime(listing.submittedAt),
-          isPublic && expiresAt && t('mine.expiresOn', { date: formatDate(expiresAt) }),
+          expiry ?? formatRelativeTime(listing.submittedAt),
         )}
         tag={<ContentStatusTag status={status} isTakenDown={isTakenDown} />}
         onPress={openListing}
@@ -62,7 +62,7 @@ export function MyListingCard({ listing }: { listing: Listing }) {
             onPress={() => navigation.navigate('PostEditor', { listingId: listing.id })}
           />
         )}
-        {status === 'closed' && !isTakenDown && (
+        {canRenew && (
           <Button {...buttonProps} variant="primary" label={t('mine.renew')} {...actions.renew} />
         )}
       </PostActions>

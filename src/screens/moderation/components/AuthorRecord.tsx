@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +10,7 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { joinDetails } from '@/lib/text';
 
-/** One line with an author's history, which opens their user page. */
+/** An author's history, which opens their user page. */
 export function AuthorRecord({ user }: { user: Schemas['ManagedUser'] }) {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
@@ -23,18 +23,24 @@ export function AuthorRecord({ user }: { user: Schemas['ManagedUser'] }) {
       onPress={() => navigation.navigate('ManagedUser', { userId: user.id })}
       style={styles.row}
     >
-      <Text variant="caption" color="textMuted" style={styles.text}>
-        {joinDetails(
-          user.nickname,
-          accountAgeDays > 0
-            ? t('record.joined', { count: accountAgeDays })
-            : t('record.joinedToday'),
-          t('record.approved', { count: approvedCount }),
-          t('record.rejected', { count: rejectedCount }),
-          takedownCount > 0 && t('record.takenDown', { count: takedownCount }),
-          user.suspendedAt && t('users.suspended'),
-        )}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {joinDetails(
+            user.nickname,
+            accountAgeDays > 0
+              ? t('record.joined', { count: accountAgeDays })
+              : t('record.joinedToday'),
+          )}
+        </Text>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {joinDetails(
+            t('record.approved', { count: approvedCount }),
+            t('record.rejected', { count: rejectedCount }),
+            takedownCount > 0 && t('record.takenDown', { count: takedownCount }),
+            user.suspendedAt && t('users.suspended'),
+          )}
+        </Text>
+      </View>
       <Icon name="chevron-forward" size={12} color="textMuted" />
     </Touchable>
   );
@@ -42,5 +48,6 @@ export function AuthorRecord({ user }: { user: Schemas['ManagedUser'] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 28 },
+  texts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   text: { flexShrink: 1 },
 });

@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', gap: spacing.sm },
-  field: { minWidth: 32 },
+  field: { minWidth: 48 },
   value: { flex: 1 },
   kept: { color: colors.text },
   removed: { color: colors.danger, textDecorationLine: 'line-through' },

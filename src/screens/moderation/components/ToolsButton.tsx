@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, type SheetOption } from '@/components/overlay/OptionSheet';
-import { formatChoiceLabel } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { useOrderCases } from '@/lib/api/consoles';
+import { joinDetails } from '@/lib/text';
 
 type ToolRoute = 'OrderCases' | 'Takedowns' | 'RiskKeywords' | 'CourierDirectory';
 
@@ -13,16 +13,15 @@ export function ToolsButton() {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(false);
-  const orderCaseCount = useOrderCases().data?.length;
+  const orderCaseCount = useOrderCases().data?.length ?? 0;
   const options: SheetOption<ToolRoute>[] = [
     {
       value: 'OrderCases',
       icon: 'receipt-outline',
-      label: formatChoiceLabel({
-        value: 'OrderCases',
-        label: t('tools.orderCases'),
-        count: orderCaseCount,
-      }),
+      label: joinDetails(
+        t('tools.orderCases'),
+        orderCaseCount > 0 && t('tools.openCaseCount', { count: orderCaseCount }),
+      ),
       description: t('tools.orderCasesHint'),
     },
     {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 
@@ -14,7 +14,7 @@ export function useOneTapAction(
   const previousCards = useRef(cards);
   const lastShiftTime = useRef(0);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const hasShifted = previousCards.current?.some(
       ({ targetId }, index) => cards?.[index]?.targetId !== targetId,
     );

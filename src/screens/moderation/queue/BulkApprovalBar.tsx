@@ -43,7 +43,11 @@ export function BulkApprovalBar({ selection }: { selection: CommentSelection }) 
           <Text>{t('bulk.selectAll')}</Text>
         </Checkbox>
         <Button
-          label={t('bulk.approve', { count: selectedComments.length })}
+          label={
+            selectedComments.length > 0
+              ? t('bulk.approve', { count: selectedComments.length })
+              : t('bulk.approveSelected')
+          }
           disabled={!isOnline || selectedComments.length === 0}
           loading={approveComments.isPending}
           onPress={() => void approveSelection()}

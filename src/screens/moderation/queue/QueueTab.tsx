@@ -43,6 +43,13 @@ export function QueueTab({ ownerId, counts }: QueueTabProps) {
   const { listRef, removeAndScroll } = useNextCardScroll<QueueItem>();
   const isBulkMode = filter === 'comment';
   const selection = useCommentSelection(isBulkMode ? (queue.data ?? []) : []);
+  const emptyTexts =
+    filter === 'all'
+      ? { title: t('queue.emptyTitle'), message: t('queue.emptyMessage') }
+      : {
+          title: t('queue.emptyForType'),
+          action: { label: t('queue.showAllTypes'), onPress: () => setFilter('all') },
+        };
 
   function renderItem(item: QueueItem, index: number) {
     const { targetType, targetId, contentVersion } = item;
@@ -93,12 +100,7 @@ export function QueueTab({ ownerId, counts }: QueueTabProps) {
         getItemType={(item) => item.targetType}
         renderItem={renderItem}
         skeleton={<CardSkeletons />}
-        empty={{
-          icon: 'checkmark-done',
-          hue: 'green',
-          title: t('queue.emptyTitle'),
-          message: t('queue.emptyMessage'),
-        }}
+        empty={{ icon: 'checkmark-done', hue: 'green', ...emptyTexts }}
       />
       {selection.hasCandidates && <BulkApprovalBar selection={selection} />}
       {reasonSheet}

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import type { Schemas } from '@/lib/api/client';
 
@@ -11,7 +11,7 @@ type QueueItem = Schemas['ModerationQueueItem'];
 export function useReadVersions(items: readonly QueueItem[] | undefined) {
   const versionsById = useRef(new Map<string, number>());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const previous = versionsById.current;
     versionsById.current = new Map(
       items?.map(({ targetId, contentVersion }) => [

@@ -55,7 +55,13 @@ export function UsersTab() {
         query={users}
         keyExtractor={(user) => user.id}
         renderItem={(user) => <UserCard user={user} />}
-        empty={{ icon: 'people', title: t('users.emptyTitle'), message: t('users.emptyMessage') }}
+        empty={{
+          icon: 'people',
+          title: t('users.emptyTitle'),
+          ...(filter === 'all'
+            ? { message: t('users.emptyMessage') }
+            : { action: { label: t('showAll'), onPress: () => setFilter('all') } }),
+        }}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { DraftSavedLabel } from '@/components/content/DraftSavedLabel';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
@@ -9,14 +9,12 @@ import { confirmAction } from '@/components/overlay/confirmAction';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { hasErrorCode } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
 import { useSaveNewsPost, type NewsPost } from '@/lib/api/news';
 
-import { MAX_POST_LENGTH } from '../newsRules';
+import { isPublic, MAX_POST_LENGTH } from '../newsRules';
 import { usePostForm } from './usePostForm';
 
 export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
@@ -38,6 +36,8 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
 
   // `mutateAsync` also deletes the draft when the user leaves before the answer.
   const submitPost = form.handleSubmit(async ({ text, images }) => {
+    if (editedPost && isPublic(editedPost) && draft.isUnchanged())
+      return showToast(t('common:drafts.unchanged'), 'info');
     draft.saveDraft();
     try {
       await saving.mutateAsync({ input: { text, imageUrls: images }, idempotencyKey, editedPost });
@@ -62,13 +62,7 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
     <FormScreen
       title={t(editedPost ? 'composer.editTitle' : 'composer.title')}
       offlineMessage={t('composer.offline')}
-      headerRight={
-        draft.hasDraft && (
-          <Text variant="caption" color="textMuted" style={styles.draftStatus}>
-            {t('composer.draftSaved')}
-          </Text>
-        )
-      }
+      headerRight={draft.hasDraft && <DraftSavedLabel />}
       footer={
         <Button
           label={t('review.submit')}
@@ -89,6 +83,7 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
       {editedPost?.rejectReason ? <Notice tone="danger" message={editedPost.rejectReason} /> : null}
       <TextField
         multiline
+        autoFocus={!editedPost}
         control={form.control}
         name="text"
         label={t('composer.textLabel')}
@@ -110,5 +105,3 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ draftStatus: { marginRight: spacing.md } });

@@ -31,9 +31,12 @@ export function usePostForm(editedPost: NewsPost | undefined) {
     defaultValues: draft ? { text: draft.text, images: draft.images } : initialValues,
   });
 
+  function isUnchanged({ text, images } = form.getValues()): boolean {
+    return JSON.stringify({ text, images }) === JSON.stringify(initialValues);
+  }
+
   const autosave = useFormAutosave(form, ({ text, images }) => {
-    const isUnchanged = JSON.stringify({ text, images }) === JSON.stringify(initialValues);
-    setDraft(isUnchanged ? undefined : { text, images, idempotencyKey });
+    setDraft(isUnchanged({ text, images }) ? undefined : { text, images, idempotencyKey });
   });
 
   function deleteDraft() {
@@ -46,6 +49,7 @@ export function usePostForm(editedPost: NewsPost | undefined) {
     idempotencyKey,
     hasDraft: draft !== undefined,
     isDraftRestored,
+    isUnchanged,
     saveDraft: autosave.saveNow,
     /** For a submitted post: deletes the draft and stops saving. */
     finishDraft() {

@@ -7,6 +7,7 @@ import { showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { useCreateComment } from '@/lib/api/comments';
@@ -47,7 +48,9 @@ function CommentInput({ postId, inputRef }: CommentInputProps) {
   const characterCount = countCharacters(draft?.text ?? '');
   const validation = commentTextSchema.safeParse(draft?.text ?? '');
   const validationMessage = characterCount > 0 ? validation.error?.issues[0]?.message : undefined;
-  const errorMessage = validationMessage ?? (creation.error && getErrorMessage(creation.error));
+  const errorMessage =
+    validationMessage ?? (creation.error ? getErrorMessage(creation.error) : undefined);
+  useAnnouncement(errorMessage);
 
   // A retry of the same text reuses its key; changed text is another comment.
   function changeText(text: string) {
@@ -121,6 +124,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
     color: colors.text,
     fontSize: 16,
+    lineHeight: 24,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useComments } from '@/lib/api/comments';
 import { useNewsPost } from '@/lib/api/news';
+import { joinDetails } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useSession } from '@/state/session';
 
@@ -69,7 +70,10 @@ export function NewsDetailScreen({ route, navigation }: ScreenProps<'NewsDetail'
                 />
                 <SectionHeader
                   size="small"
-                  title={t('comments.heading', { total: post.commentCount })}
+                  title={joinDetails(
+                    t('comments.heading'),
+                    post.commentCount > 0 && String(post.commentCount),
+                  )}
                 />
               </>
             }

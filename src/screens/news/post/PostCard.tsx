@@ -82,7 +82,10 @@ export const PostCard = memo(function PostCard({ post, detail }: PostCardProps) 
           />
         </View>
       ) : (
-        <ReviewNotice {...post} />
+        <ReviewNotice
+          {...post}
+          onRevise={() => navigation.navigate('NewsComposer', { postId: post.id })}
+        />
       )}
     </Card>
   );

@@ -54,18 +54,11 @@ function NewProductEditor({ initialDraftId, listingId }: NewProductEditorProps) 
 }
 
 function ExistingProductEditor({ productId }: { productId: string }) {
-  const { t } = useTranslation('products');
   const productQuery = useProduct(productId);
   return (
     <EditableContent
       query={productQuery}
-      texts={{
-        title: t('editor.editTitle'),
-        removed: t('detail.removed'),
-        notEditable: t('editor.notEditable'),
-        takenDown: t('status.takenDown'),
-        notOwner: t('editor.notOwner'),
-      }}
+      namespace="products"
       renderForm={(product) => {
         const draft = findProductDraft(productId) ?? {
           id: productId,

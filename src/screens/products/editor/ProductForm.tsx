@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { DraftSavedLabel } from '@/components/content/DraftSavedLabel';
 import { EditorFooter } from '@/components/form/EditorFooter';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import type { IndustryEntry, Product } from '@/lib/api/products';
 import { NAME_LIMITS, productFormSchema } from '@/lib/productForm';
 import { useProductDrafts } from '@/state/productDrafts';
@@ -32,7 +30,7 @@ export function ProductForm({ draft, entries, editedProduct }: ProductFormProps)
   return (
     <FormScreen
       title={t(editedProduct ? 'editor.editTitle' : 'editor.createTitle')}
-      headerRight={<DraftSavedLabel draftId={draft.id} />}
+      headerRight={<DraftStatus draftId={draft.id} />}
       offlineMessage={t('editor.offline')}
       footer={
         <EditorFooter
@@ -73,15 +71,9 @@ export function ProductForm({ draft, entries, editedProduct }: ProductFormProps)
   );
 }
 
-function DraftSavedLabel({ draftId }: { draftId: string }) {
-  const { t } = useTranslation('products');
+function DraftStatus({ draftId }: { draftId: string }) {
   const isSaved = useProductDrafts().some(({ id }) => id === draftId);
-  if (!isSaved) return null;
-  return (
-    <Text variant="caption" color="textMuted" align="right" style={styles.savedLabel}>
-      {t('drafts.saved')}
-    </Text>
-  );
+  return isSaved && <DraftSavedLabel />;
 }
 
 function EditNotices({ product, editedVersion }: { product: Product; editedVersion?: number }) {
@@ -96,5 +88,3 @@ function EditNotices({ product, editedVersion }: { product: Product; editedVersi
     </>
   );
 }
-
-const styles = StyleSheet.create({ savedLabel: { flexShrink: 1, paddingRight: spacing.md } });

@@ -13,8 +13,8 @@ import {
 } from '@/lib/api/listings';
 import { findListingDraft, useListingDraftWriter } from '@/state/listingDrafts';
 
-/** The press handler and progress of each button on the owner's card. */
-export function useOwnerActions({ id, category }: Listing) {
+/** The press handler and progress of each of the owner's buttons. */
+export function useOwnerActions({ id, category }: Listing, onDeleted?: () => void) {
   const { t } = useTranslation(['listings', 'common']);
   const runGuarded = useGuardedAction();
   const closeListing = useCloseListing();
@@ -44,6 +44,7 @@ export function useOwnerActions({ id, category }: Listing) {
     deleteImageFiles(findListingDraft(id)?.values.images ?? []);
     deleteDraft(id);
     showToast(t('common:states.deleted'));
+    onDeleted?.();
   }
 
   async function confirmDelete() {
