@@ -1,3 +1,5 @@
+import type { ViewProps } from 'react-native';
+
 import { DISABLED_OPACITY, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -13,6 +15,7 @@ type ChipProps = {
   trailingIcon?: IconName;
   disabled?: boolean;
   accessibilityLabel?: string;
+  onLayout?: ViewProps['onLayout'];
 };
 
 export function Chip({
@@ -23,6 +26,7 @@ export function Chip({
   trailingIcon,
   disabled,
   accessibilityLabel = label,
+  onLayout,
 }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'onFill' : 'text';
@@ -32,6 +36,7 @@ export function Chip({
       aria-selected={selected}
       disabled={disabled}
       hitSlop={spacing.xs}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, disabled && styles.disabled]}
     >

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { Chip } from './Chip';
+
+/** The distance from the left edge to which a pressed chip scrolls, so that its neighbours show. */
+const PRESSED_CHIP_INSET = 120;
 
 export type Choice<Value> = { value: Value; label: string; count?: number };
 
@@ -12,9 +15,10 @@ export function formatChoiceLabel({ label, count }: Choice<unknown>): string {
 }
 
 /** One scrolling line of chips. It spans the screen and applies the screen margin itself. */
-export function ChipScroller({ children }: { children: ReactNode }) {
+export function ChipScroller({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -41,18 +45,28 @@ type ChipRowProps<Value> = {
 
 /** A single choice among chips. */
 export function ChipRow<Value>({ options, value, onChange, wrap = false }: ChipRowProps<Value>) {
-  const Container = wrap ? ChipGroup : ChipScroller;
-  return (
-    <Container>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          label={formatChoiceLabel(option)}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Container>
+  const scrollerRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef(new Map<Value, number>());
+
+  function selectValue(selectedValue: Value) {
+    const offset = chipOffsets.current.get(selectedValue) ?? 0;
+    scrollerRef.current?.scrollTo({ x: Math.max(offset - PRESSED_CHIP_INSET, 0) });
+    onChange(selectedValue);
+  }
+
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      onLayout={(event) => chipOffsets.current.set(option.value, event.nativeEvent.layout.x)}
+      label={formatChoiceLabel(option)}
+      selected={option.value === value}
+      onPress={() => selectValue(option.value)}
+    />
+  ));
+  return wrap ? (
+    <ChipGroup>{chips}</ChipGroup>
+  ) : (
+    <ChipScroller ref={scrollerRef}>{chips}</ChipScroller>
   );
 }
 

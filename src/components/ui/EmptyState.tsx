@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, hue, action }: EmptyStateProp
   return (
     <View style={styles.container}>
       <IconTile icon={icon} hue={hue} size={88} style={styles.tile} />
-      <Text role="heading" variant="section" align="center">
+      <Text role="heading" variant="section" align="center" style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: 56,
   },
   tile: { marginBottom: spacing.sm },
+  title: { maxWidth: 280 },
   action: { minWidth: 160, marginTop: spacing.md },
 });
