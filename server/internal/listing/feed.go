@@ -91,7 +91,9 @@ func applyFilter(query *gorm.DB, filter Filter, now time.Time) *gorm.DB {
 	query = whereIfSet(query, "coalesce(listings.price_max_fen, listings.price_fen) >= ?", filter.MinPriceFen)
 	query = whereIfSet(query, "listings.price_fen <= ?", filter.MaxPriceFen)
 	if filter.MaxAgeDays != nil {
-		query = query.Where("listings.published_at >= ?", now.Add(-time.Duration(*filter.MaxAgeDays)*day))
+		// The subquery hides the bound from the planner. Its statistics include the closed listings, so it would
+		// expect far too few recent ones, plan every request anew and skip the search index.
+		query = query.Where("listings.published_at >= (SELECT ?::timestamptz)", now.Add(-time.Duration(*filter.MaxAgeDays)*day))
 	}
 	return query
 }

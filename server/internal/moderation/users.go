@@ -8,40 +8,8 @@ import (
 	"gorm.io/gorm"
 
 	"zhenhao/server/internal/database"
-	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/model"
 )
-
-// UserFilter selects users. Zero fields match everyone.
-type UserFilter struct {
-	// Query is part of a phone number or of a nickname.
-	Query       string
-	Role        model.Role
-	IsSuspended *bool
-}
-
-// SearchUsers returns the users that match filter, newest first.
-func (s *Service) SearchUsers(ctx context.Context, filter UserFilter, cursor *string) (database.Page[model.ManagedUser], error) {
-	db := s.DB.WithContext(ctx)
-	query := db.Model(&model.ManagedUser{})
-	if text := input.TrimText(filter.Query); text != "" {
-		matches := db.Where("nickname ILIKE ?", input.BuildContainsPattern(text))
-		if digits := input.NormalizePhone(text); digits != "" {
-			matches = matches.Or("phone LIKE ?", input.BuildContainsPattern(digits))
-		}
-		query = query.Where(matches)
-	}
-	if filter.Role != "" {
-		query = query.Where("? = ANY (roles)", filter.Role)
-	}
-	if filter.IsSuspended != nil {
-		query = query.Where("(suspended_at IS NOT NULL) = ?", *filter.IsSuspended)
-	}
-	return database.FindPage(query, database.Order{TimeColumn: "created_at", IDColumn: "id"}, cursor,
-		func(user model.ManagedUser) database.Cursor {
-			return database.Cursor{Time: user.CreatedAt, ID: user.ID}
-		})
-}
 
 // GetUser returns a user with their moderation record.
 func (s *Service) GetUser(ctx context.Context, id uuid.UUID) (model.ManagedUser, error) {

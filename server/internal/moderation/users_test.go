@@ -2,60 +2,20 @@ package moderation_test
 
 import (
 	"net/http"
-	"net/url"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"zhenhao/server/dev/local"
 	"zhenhao/server/internal/apptest"
 	"zhenhao/server/internal/model"
 	"zhenhao/server/internal/openapi"
 )
 
-func (f fixture) searchUserIDs(query string) []uuid.UUID {
-	users := apptest.Decode[openapi.ManagedUserPage](f.moderator.Get("/moderation/users?" + query)).Items
-	return lo.Map(users, func(user openapi.ManagedUser, _ int) uuid.UUID { return user.ID })
-}
-
 func (f fixture) suspendThroughAPI(user *apptest.Client) *apptest.Response {
 	return f.moderator.Put(buildUserPath(user, "/suspension"), JSON{"reason": "诈骗"})
-}
-
-func TestUserSearchAcceptsPhonesAndNicknamesAsTyped(t *testing.T) {
-	f := newFixture(t)
-	user := f.NewUserWith(local.UserOptions{Phone: "13712345678", Nickname: "Lily童装"})
-
-	for _, query := range []string{"13712345678", "+86 137-1234-5678", "１３７１２３４５６７８", "12345678", " lily ", "童装"} {
-		assert.Equal(t, []uuid.UUID{user.ID}, f.searchUserIDs("q="+url.QueryEscape(query)), query)
-	}
-}
-
-func TestUserSearchTreatsWildcardsLiterally(t *testing.T) {
-	f := newFixture(t)
-
-	for _, query := range []string{"%", "_", "-"} {
-		assert.Empty(t, f.searchUserIDs("q="+url.QueryEscape(query)), query)
-	}
-}
-
-func TestUserSearchCombinesQueryAndRole(t *testing.T) {
-	f := newFixture(t)
-	f.NewUserWith(local.UserOptions{Nickname: "张阿姨"})
-	rider := f.NewUserWith(local.UserOptions{Nickname: "张师傅", Roles: []model.Role{model.RoleRider}})
-
-	assert.Equal(t, []uuid.UUID{rider.ID}, f.searchUserIDs("role=rider&q="+url.QueryEscape("张")))
-}
-
-func TestUserSearchFiltersSuspended(t *testing.T) {
-	f := newFixture(t)
-	f.SuspendUser(f.author.ID)
-
-	assert.Equal(t, []uuid.UUID{f.author.ID}, f.searchUserIDs("suspended=true"))
 }
 
 func TestUserContentListsEveryStateNewestFirst(t *testing.T) {
