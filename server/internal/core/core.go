@@ -19,6 +19,11 @@ type Core struct {
 	Secret []byte
 }
 
+// GetStoredNow returns the current time as PostgreSQL would return it, so that a response matches later reads.
+func (c Core) GetStoredNow() time.Time {
+	return c.Clock.Now().Truncate(time.Microsecond).Local()
+}
+
 // Town describes the town that a deployment serves. Coordinates are WGS-84.
 type Town struct {
 	Name     string         `env:"TOWN_NAME,notEmpty"`

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -17,6 +18,9 @@ import (
 
 // PageSize is the number of items in a full page of any list.
 const PageSize = 20
+
+// PageLimit selects the rows that NewPage takes.
+const PageLimit = ConstantLimit(PageSize + 1)
 
 const (
 	timestampByteCount = 8
@@ -61,6 +65,27 @@ type Order struct {
 	Ascending  bool
 }
 
+// String returns the ORDER BY list.
+func (o Order) String() string {
+	if o.Ascending {
+		return o.TimeColumn + ", " + o.IDColumn
+	}
+	return o.TimeColumn + " DESC, " + o.IDColumn + " DESC"
+}
+
+// SelectAfter restricts query to the rows that follow cursor. A nil cursor restricts nothing.
+func (o Order) SelectAfter(query *gorm.DB, cursor *string) (*gorm.DB, error) {
+	if cursor == nil {
+		return query, nil
+	}
+	after, err := DecodeCursor(*cursor)
+	if err != nil {
+		return nil, err
+	}
+	comparison := lo.Ternary(o.Ascending, ">", "<")
+	return query.Where("("+o.TimeColumn+", "+o.IDColumn+") "+comparison+" (?, ?)", after.Time, after.ID), nil
+}
+
 // Page is one page of a list. Items is never nil; NextCursor is nil on the last page.
 type Page[T any] struct {
 	Items      []T
@@ -80,20 +105,12 @@ func NewPage[T any](rows []T, getCursor func(T) Cursor) Page[T] {
 
 // FindPage runs query for the page that follows cursor, or for the first page when cursor is nil.
 func FindPage[T any](query *gorm.DB, order Order, cursor *string, getCursor func(T) Cursor) (Page[T], error) {
-	comparison, direction := "<", " DESC"
-	if order.Ascending {
-		comparison, direction = ">", ""
+	query, err := order.SelectAfter(query, cursor)
+	if err != nil {
+		return Page[T]{}, err
 	}
-	if cursor != nil {
-		after, err := DecodeCursor(*cursor)
-		if err != nil {
-			return Page[T]{}, err
-		}
-		query = query.Where("("+order.TimeColumn+", "+order.IDColumn+") "+comparison+" (?, ?)", after.Time, after.ID)
-	}
-	rows := make([]T, 0, PageSize+1)
-	query = query.Order(order.TimeColumn + direction + ", " + order.IDColumn + direction).Clauses(ConstantLimit(PageSize + 1))
-	if err := query.Find(&rows).Error; err != nil {
+	rows := make([]T, 0, PageLimit)
+	if err := query.Order(order.String()).Clauses(PageLimit).Find(&rows).Error; err != nil {
 		return Page[T]{}, fmt.Errorf("find page ordered by %s: %w", order.TimeColumn, err)
 	}
 	return NewPage(rows, getCursor), nil

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"zhenhao/server/dev/local"
 	"zhenhao/server/internal/apptest"
@@ -39,6 +40,18 @@ func TestEveryFieldIsStored(t *testing.T) {
 	stored := apptest.Decode[apptest.JSON](owner.Post("/listings", body))
 
 	assert.JSONEq(t, string(lo.Must(json.Marshal(body))), string(lo.Must(json.Marshal(lo.PickByKeys(stored, lo.Keys(body))))))
+}
+
+func TestCreationResponseEqualsALaterRead(t *testing.T) {
+	server := apptest.NewServer(t)
+	owner := server.NewUser()
+	require.NoError(t, server.DB.Model(&model.User{ID: owner.ID}).Update("avatar_url", owner.UploadImage()).Error)
+	server.Clock.Advance(1500 * time.Nanosecond)
+
+	response := owner.Post("/listings", apptest.BuildListingBody(nil))
+
+	laterRead := owner.Get(buildPath(apptest.Decode[openapi.Listing](response)))
+	assert.JSONEq(t, string(laterRead.Body), string(response.Body))
 }
 
 func TestPostingRequiresTheTerms(t *testing.T) {

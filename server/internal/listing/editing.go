@@ -24,7 +24,7 @@ func (s *Service) CreateListing(ctx context.Context, viewer model.Viewer, submit
 	if err != nil {
 		return Detail{}, err
 	}
-	now := s.Clock.Now()
+	now := s.GetStoredNow()
 	id, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, id uuid.UUID) error {
 		if err := s.creationQuota.Consume(tx, viewer.ID.String(), now); err != nil {
 			return err
@@ -43,7 +43,11 @@ func (s *Service) CreateListing(ctx context.Context, viewer model.Viewer, submit
 	if err != nil {
 		return Detail{}, err
 	}
-	return s.findDetail(ctx, viewer, id)
+	if isRepeatedRequest := listing.ID != id; isRepeatedRequest {
+		return s.findDetail(ctx, viewer, id)
+	}
+	// A new listing is nobody's favorite and has no products, so it needs no query.
+	return Detail{Listing: listing, OwnerNickname: viewer.Nickname, OwnerAvatarURL: viewer.AvatarURL}, nil
 }
 
 // UpdateListing replaces version contentVersion of viewer's listing and returns it to the moderation queue.

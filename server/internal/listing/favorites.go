@@ -63,12 +63,11 @@ func (s *Service) ListFavorites(ctx context.Context, viewer model.Viewer, cursor
 	}
 
 	ids := lo.Map(page.Items, func(favorite Favorite, _ int) uuid.UUID { return favorite.ListingID })
-	var summaries []*Summary
-	err = db.Table(table).Select(summaryColumns).Scopes(model.ScopePublic(table, viewer)).Where("listings.id IN ?", ids).Find(&summaries).Error
+	summaries, err := findSummaries(db.Table(table).Select(summaryColumns).Scopes(model.ScopePublic(table, viewer)).Where("listings.id IN ?", ids))
 	if err != nil {
 		return page, fmt.Errorf("read favorite listings: %w", err)
 	}
-	summariesByID := lo.KeyBy(summaries, func(summary *Summary) uuid.UUID { return summary.ID })
+	summariesByID := lo.KeyBy(lo.ToSlicePtr(summaries), func(summary *Summary) uuid.UUID { return summary.ID })
 	for index, favorite := range page.Items {
 		page.Items[index].Listing = summariesByID[favorite.ListingID]
 	}

@@ -12,32 +12,12 @@ import (
 	"zhenhao/server/internal/model"
 )
 
-const (
-	maxQueryLength = 100
-	// cardColumns are the columns of a Summary apart from its excerpt.
-	cardColumns = `listings.id, listings.owner_id, listings.category, listings.title, listings.image_urls[1] AS cover_url,
-		listings.price_fen, listings.price_max_fen, listings.price_unit, listings.property_deal, listings.area_name,
-		listings.published_at`
-	summaryColumns = cardColumns + ", " + excerptColumn
+const maxQueryLength = 100
+
+var (
+	feedOrder   = database.Order{TimeColumn: "listings.published_at", IDColumn: "listings.id"}
+	newestFirst = feedOrder.String()
 )
-
-var feedOrder = database.Order{TimeColumn: "listings.published_at", IDColumn: "listings.id"}
-
-// Summary is what a card shows of a public listing.
-type Summary struct {
-	ID           uuid.UUID
-	OwnerID      uuid.UUID
-	Category     model.Category
-	Title        string
-	Excerpt      string
-	CoverURL     *string
-	PriceFen     *int64
-	PriceMaxFen  *int64
-	PriceUnit    *model.PriceUnit
-	PropertyDeal *model.PropertyDeal
-	AreaName     *string
-	PublishedAt  time.Time
-}
 
 // Filter narrows the public listings. A nil or empty field does not filter.
 type Filter struct {
@@ -60,12 +40,18 @@ func (s *Service) ListListings(
 		return database.Page[Summary]{}, err
 	}
 	db := s.DB.WithContext(ctx)
-	filtered := applyFilter(db.Table(table), filter, s.Clock.Now())
-	if terms := input.SplitSearchTerms(filter.Query); len(terms) > 0 {
-		return search{db: db, candidates: filtered, viewer: viewer, terms: terms, category: filter.Category}.findPage(cursor)
+	candidates, err := feedOrder.SelectAfter(applyFilter(db.Table(table), filter, s.Clock.Now()), cursor)
+	if err != nil {
+		return database.Page[Summary]{}, err
 	}
-	query := filtered.Select(summaryColumns).Scopes(model.ScopePublic(table, viewer))
-	return database.FindPage(query, feedOrder, cursor, getFeedCursor)
+	var summaries []Summary
+	if terms := input.SplitSearchTerms(filter.Query); len(terms) > 0 {
+		summaries, err = search{db: db, candidates: candidates, viewer: viewer, terms: terms, category: filter.Category}.findMatches()
+	} else {
+		summaries, err = findSummaries(candidates.Select(summaryColumns).Scopes(model.ScopePublic(table, viewer)).
+			Order(newestFirst).Clauses(database.PageLimit))
+	}
+	return database.NewPage(summaries, getFeedCursor), err
 }
 
 func validateFilter(filter Filter) error {
@@ -103,8 +89,4 @@ func whereIfSet[T any](query *gorm.DB, condition string, value *T) *gorm.DB {
 		return query
 	}
 	return query.Where(condition, *value)
-}
-
-func getFeedCursor(summary Summary) database.Cursor {
-	return database.Cursor{Time: summary.PublishedAt, ID: summary.ID}
 }

@@ -14,32 +14,23 @@ import (
 const (
 	// recentCandidateCount is the number of newest listings that a search scans before it uses the index.
 	recentCandidateCount = 400
-	newestFirst          = "listings.published_at DESC, listings.id DESC"
 	// matchColumns select the whole description, from which buildExcerpt cuts the matching part.
 	matchColumns = cardColumns + ", listings.description AS excerpt"
-	pageLimit    = database.ConstantLimit(database.PageSize + 1)
 )
 
 // search finds the listings whose search text contains every term.
 type search struct {
 	db *gorm.DB
-	// candidates selects the listings that pass the filters.
+	// candidates selects the listings that pass the filters and follow the cursor.
 	candidates *gorm.DB
 	viewer     model.Viewer
 	terms      []string
 	category   *model.Category
 }
 
-// findPage first scans the newest listings, which fills the page of a frequent term without reading
+// findMatches first scans the newest listings, which fills the page of a frequent term without reading
 // its thousands of index entries. Rarer terms fall through to the index.
-func (s search) findPage(cursor *string) (database.Page[Summary], error) {
-	if cursor != nil {
-		after, err := database.DecodeCursor(*cursor)
-		if err != nil {
-			return database.Page[Summary]{}, err
-		}
-		s.candidates = s.candidates.Where("(listings.published_at, listings.id) < (?, ?)", after.Time, after.ID)
-	}
+func (s search) findMatches() ([]Summary, error) {
 	// A session lets several subqueries extend the same conditions.
 	s.candidates = s.candidates.Where("listings.status = 'approved'").Session(&gorm.Session{})
 
@@ -48,19 +39,17 @@ func (s search) findPage(cursor *string) (database.Page[Summary], error) {
 		matches, err = s.findIndexedMatches()
 	}
 	if err != nil {
-		return database.Page[Summary]{}, fmt.Errorf("search listings: %w", err)
+		return nil, fmt.Errorf("search listings: %w", err)
 	}
 	for index := range matches {
 		matches[index].Excerpt = buildExcerpt(matches[index].Excerpt, s.terms)
 	}
-	return database.NewPage(matches, getFeedCursor), nil
+	return matches, nil
 }
 
 func (s search) findRecentMatches() ([]Summary, error) {
 	recent := s.candidates.Order(newestFirst).Clauses(database.ConstantLimit(recentCandidateCount))
-	var matches []Summary
-	err := s.selectMatches(s.db.Table("(?) AS listings", recent)).Order(newestFirst).Clauses(pageLimit).Find(&matches).Error
-	return matches, err
+	return findSummaries(s.selectMatches(s.db.Table("(?) AS listings", recent)).Order(newestFirst).Clauses(database.PageLimit))
 }
 
 // findIndexedMatches probes the token index once per week of publication, newest week first. Sorting by the
@@ -72,11 +61,9 @@ func (s search) findIndexedMatches() ([]Summary, error) {
 		`get_search_tokens(listings.search_text, listings.category, get_week_number(listings.published_at))
 			@> prefix_with_week(?::text[], weeks.number)`, buildQueryTokens(s.terms, s.category))
 
-	var matches []Summary
-	err := s.db.Table(`generate_series((?), (?), -1) WITH ORDINALITY AS weeks (number, position)
+	return findSummaries(s.db.Table(`generate_series((?), (?), -1) WITH ORDINALITY AS weeks (number, position)
 		CROSS JOIN LATERAL (? OFFSET 0) AS listings`, newestWeek, oldestWeek, weekMatches).
-		Select("listings.*").Order("weeks.position, " + newestFirst).Clauses(pageLimit).Find(&matches).Error
-	return matches, err
+		Select("listings.*").Order("weeks.position, " + newestFirst).Clauses(database.PageLimit))
 }
 
 // selectMatches passes the patterns through a subquery. The planner's estimate is then the same for all terms,

@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"slices"
 
+	"github.com/samber/lo"
+
 	"zhenhao/server/internal/input"
 	"zhenhao/server/internal/model"
 )
@@ -48,7 +50,7 @@ func buildListing(submitted Input, areas []string) (model.Listing, error) {
 		PriceFen:     submitted.PriceFen,
 		PriceMaxFen:  validator.CleanPriceRange("priceFen", submitted.PriceFen, "priceMaxFen", submitted.PriceMaxFen),
 		PropertyDeal: submitted.PropertyDeal,
-		ImageURLs:    submitted.ImageURLs,
+		ImageURLs:    lo.CoalesceSliceOrEmpty(submitted.ImageURLs),
 		Lat:          submitted.Lat,
 		Lng:          submitted.Lng,
 	}

@@ -73,6 +73,8 @@ type Block struct {
 type Viewer struct {
 	ID        uuid.UUID
 	SessionID uuid.UUID
+	Nickname  string
+	AvatarURL *string
 	Roles     StringArray
 	// TermsVersion is the version that the account accepted, or empty.
 	TermsVersion string

@@ -31,7 +31,8 @@ func (s *Service) SearchUsers(ctx context.Context, filter UserFilter, cursor *st
 		}
 		// The page is selected from users, because managed_users would count the record of every match.
 		query := applyUserFilter(tx.Table("users").Select("id, created_at"), filter)
-		page, err = database.FindPage(query, database.Order{TimeColumn: "created_at", IDColumn: "id"}, cursor,
+		order := database.Order{TimeColumn: "created_at", IDColumn: "id"}
+		page, err = database.FindPage(query, order, cursor,
 			func(user model.ManagedUser) database.Cursor {
 				return database.Cursor{Time: user.CreatedAt, ID: user.ID}
 			})
@@ -39,7 +40,7 @@ func (s *Service) SearchUsers(ctx context.Context, filter UserFilter, cursor *st
 			return err
 		}
 		ids := lo.Map(page.Items, func(user model.ManagedUser, _ int) uuid.UUID { return user.ID })
-		return tx.Order("created_at DESC, id DESC").Find(&page.Items, "id IN ?", ids).Error
+		return tx.Order(order.String()).Find(&page.Items, "id IN ?", ids).Error
 	})
 	return page, err
 }

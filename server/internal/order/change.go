@@ -75,7 +75,7 @@ func changeOpenOrdersOfUser(tx *gorm.DB, userID uuid.UUID, now time.Time, modify
 func (s *Service) runChange(ctx context.Context, orderID uuid.UUID, modify func(change) error) (*model.Order, error) {
 	var order *model.Order
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		order, err = changeOrder(tx, orderID, s.getStoredNow(), modify)
+		order, err = changeOrder(tx, orderID, s.GetStoredNow(), modify)
 		return err
 	})
 	return order, err
@@ -100,11 +100,6 @@ func (s *Service) runAction(
 
 func (c change) authorize(viewer model.Viewer, candidates ...Action) (Action, error) {
 	return selectAction(c.order, getParties(c.order, viewer), c.now, candidates)
-}
-
-// getStoredNow returns the current time at PostgreSQL's precision, so that a response matches later reads.
-func (s *Service) getStoredNow() time.Time {
-	return s.Clock.Now().Truncate(time.Microsecond)
 }
 
 func findOrder(db *gorm.DB, orderID uuid.UUID) (*model.Order, error) {

@@ -20,7 +20,7 @@ func (s *Service) PlaceOrder(ctx context.Context, viewer model.Viewer, cart Cart
 	if err != nil {
 		return View{}, err
 	}
-	now := s.getStoredNow()
+	now := s.GetStoredNow()
 	var order *model.Order
 	orderID, err := idempotency.Create(ctx, s.DB, viewer.ID, now, func(tx *gorm.DB, id uuid.UUID) (err error) {
 		if order, err = s.buildOrder(tx, viewer, cart, now); err != nil {

@@ -59,8 +59,8 @@ func (m *Manager) Authenticate(ctx context.Context, token string) (model.Viewer,
 	}
 	var viewer model.Viewer
 	result := m.DB.WithContext(ctx).Raw(`
-		SELECT users.id, sessions.id AS session_id, users.roles, COALESCE(users.terms_version, '') AS terms_version,
-			users.suspended_at IS NOT NULL AS is_suspended
+		SELECT users.id, sessions.id AS session_id, users.nickname, users.avatar_url, users.roles,
+			COALESCE(users.terms_version, '') AS terms_version, users.suspended_at IS NOT NULL AS is_suspended
 		FROM sessions JOIN users ON users.id = sessions.user_id
 		WHERE sessions.id = ? AND users.deletion_requested_at IS NULL`, claims.ID).Find(&viewer)
 	if result.Error != nil {
