@@ -15,6 +15,10 @@ func maskOrder(order model.Order, parties partySet) model.Order {
 	}
 	if !parties.has(partyCustomer) && !parties.has(partyStore) && !parties.has(partyModerator) {
 		order.AfterSale, order.Refunds = nil, nil
+		// A refund of a completed order would reveal its after-sales case.
+		if order.Status == model.OrderCompleted {
+			order.RefundedFen, order.PayState = 0, model.PayPaid
+		}
 	}
 	// The rider's ID would lead to the full nickname that maskRider hides.
 	if !parties.has(partyStore) && !parties.has(partyAssignedRider) {

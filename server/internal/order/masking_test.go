@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"zhenhao/server/internal/apptest"
 	"zhenhao/server/internal/model"
@@ -63,4 +64,17 @@ func TestCustomerDoesNotLearnTheRidersID(t *testing.T) {
 	f := newFixture(t)
 	response := f.customer.Get(buildPath(f.placeClaimedOrder(), "")).RequireSuccess()
 	assert.NotContains(t, string(response.Body), f.rider.ID.String())
+}
+
+func TestRiderDoesNotSeeAnAfterSaleRefund(t *testing.T) {
+	f := newFixture(t)
+	orderID := f.openAfterSale(f.placePaidOrder())
+	decideAfterSale(f.merchant, orderID, approval).RequireSuccess()
+	f.RunJobs()
+	require.Equal(t, openapi.PayStateRefunded, getOrder(f.customer, orderID).PayState)
+
+	riderView := getOrder(f.rider, orderID)
+
+	assert.Zero(t, riderView.RefundedFen)
+	assert.Equal(t, openapi.PayStatePaid, riderView.PayState)
 }
