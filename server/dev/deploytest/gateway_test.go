@@ -21,11 +21,11 @@ import (
 	"zhenhao/server/internal/webhook"
 )
 
-// gateway plays the operator's SMS and payment adapter, as docs/gateways.md and docs/payments.md specify it.
+// gateway simulates the operator's SMS and payment adapter, as docs/gateways.md and docs/payments.md specify it.
 type gateway struct {
 	url    string
 	signer *webhook.Client
-	// isHanging makes every request wait until its caller gives up.
+	// isHanging makes every request wait until its caller disconnects.
 	isHanging atomic.Bool
 
 	mutex        sync.Mutex

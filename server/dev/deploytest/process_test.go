@@ -3,11 +3,12 @@
 package deploytest
 
 import (
-	"fmt"
 	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
+	"strconv"
+	"sync"
 	"syscall"
 	"testing"
 	"time"
@@ -89,13 +90,21 @@ func (p *process) readLog() string {
 	return string(output)
 }
 
-// reservePort returns a loopback port that was free a moment ago.
+// reservedPorts keeps two processes that have not started yet from receiving the same port.
+var reservedPorts sync.Map
+
+// reservePort returns a free loopback port that no earlier call returned.
 func reservePort(t *testing.T) string {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return fmt.Sprint(listener.Addr().(*net.TCPAddr).Port)
+	for {
+		listener, err := net.Listen("tcp", "127.0.0.1:0")
+		require.NoError(t, err)
+		port := strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
+		require.NoError(t, listener.Close())
+		if _, isReserved := reservedPorts.LoadOrStore(port, true); !isReserved {
+			return port
+		}
+	}
 }
 
 // waitUntil retries check until it returns nil, and stops the test with its last error after waitTimeout.

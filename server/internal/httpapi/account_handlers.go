@@ -28,7 +28,9 @@ func (s *Server) AcceptTerms(ctx context.Context, request openapi.AcceptTermsReq
 	return openapi.AcceptTerms200JSONResponse(convertAccount(updated)), err
 }
 
-func (s *Server) UpdateProfile(ctx context.Context, request openapi.UpdateProfileRequestObject) (openapi.UpdateProfileResponseObject, error) {
+func (s *Server) UpdateProfile(
+	ctx context.Context, request openapi.UpdateProfileRequestObject,
+) (openapi.UpdateProfileResponseObject, error) {
 	updated, err := s.Accounts.SubmitProfile(ctx, getViewer(ctx).ID, request.Body.Nickname, request.Body.AvatarURL)
 	return openapi.UpdateProfile200JSONResponse(convertAccount(updated)), err
 }

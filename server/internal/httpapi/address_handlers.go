@@ -10,7 +10,6 @@ import (
 	"zhenhao/server/internal/openapi"
 )
 
-// ListAddresses handles GET /addresses.
 func (s *Server) ListAddresses(ctx context.Context, _ openapi.ListAddressesRequestObject) (openapi.ListAddressesResponseObject, error) {
 	addresses, err := s.Addresses.ListAddresses(ctx, getViewer(ctx))
 	if err != nil {
@@ -20,26 +19,23 @@ func (s *Server) ListAddresses(ctx context.Context, _ openapi.ListAddressesReque
 	return openapi.ListAddresses200JSONResponse{Items: items}, nil
 }
 
-// CreateAddress handles POST /addresses.
-func (s *Server) CreateAddress(ctx context.Context, request openapi.CreateAddressRequestObject) (openapi.CreateAddressResponseObject, error) {
+func (s *Server) CreateAddress(
+	ctx context.Context, request openapi.CreateAddressRequestObject,
+) (openapi.CreateAddressResponseObject, error) {
 	created, err := s.Addresses.CreateAddress(ctx, getViewer(ctx), convertAddressInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.CreateAddress201JSONResponse(convertAddress(created)), nil
+	return openapi.CreateAddress201JSONResponse(convertAddress(created)), err
 }
 
-// UpdateAddress handles PUT /addresses/{id}.
-func (s *Server) UpdateAddress(ctx context.Context, request openapi.UpdateAddressRequestObject) (openapi.UpdateAddressResponseObject, error) {
+func (s *Server) UpdateAddress(
+	ctx context.Context, request openapi.UpdateAddressRequestObject,
+) (openapi.UpdateAddressResponseObject, error) {
 	updated, err := s.Addresses.UpdateAddress(ctx, getViewer(ctx), request.ID, convertAddressInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.UpdateAddress200JSONResponse(convertAddress(updated)), nil
+	return openapi.UpdateAddress200JSONResponse(convertAddress(updated)), err
 }
 
-// DeleteAddress handles DELETE /addresses/{id}.
-func (s *Server) DeleteAddress(ctx context.Context, request openapi.DeleteAddressRequestObject) (openapi.DeleteAddressResponseObject, error) {
+func (s *Server) DeleteAddress(
+	ctx context.Context, request openapi.DeleteAddressRequestObject,
+) (openapi.DeleteAddressResponseObject, error) {
 	if err := s.Addresses.DeleteAddress(ctx, getViewer(ctx), request.ID); err != nil {
 		return nil, err
 	}

@@ -53,7 +53,9 @@ func (s *Server) PolishText(ctx context.Context, request openapi.PolishTextReque
 	return openapi.PolishText200JSONResponse{Text: polished}, err
 }
 
-func (s *Server) TranscribeAudio(ctx context.Context, request openapi.TranscribeAudioRequestObject) (openapi.TranscribeAudioResponseObject, error) {
+func (s *Server) TranscribeAudio(
+	ctx context.Context, request openapi.TranscribeAudioRequestObject,
+) (openapi.TranscribeAudioResponseObject, error) {
 	data, err := readFilePart(request.Body)
 	if err != nil {
 		return nil, err
@@ -62,12 +64,16 @@ func (s *Server) TranscribeAudio(ctx context.Context, request openapi.Transcribe
 	return openapi.TranscribeAudio200JSONResponse{Text: transcript}, err
 }
 
-func (s *Server) ListAiMessages(ctx context.Context, request openapi.ListAiMessagesRequestObject) (openapi.ListAiMessagesResponseObject, error) {
+func (s *Server) ListAiMessages(
+	ctx context.Context, request openapi.ListAiMessagesRequestObject,
+) (openapi.ListAiMessagesResponseObject, error) {
 	page, err := s.Assistant.ListMessages(ctx, getViewer(ctx).ID, request.Params.Cursor)
 	return openapi.ListAiMessages200JSONResponse{Items: convertAIMessages(page.Items), NextCursor: page.NextCursor}, err
 }
 
-func (s *Server) ClearAiMessages(ctx context.Context, _ openapi.ClearAiMessagesRequestObject) (openapi.ClearAiMessagesResponseObject, error) {
+func (s *Server) ClearAiMessages(
+	ctx context.Context, _ openapi.ClearAiMessagesRequestObject,
+) (openapi.ClearAiMessagesResponseObject, error) {
 	return openapi.ClearAiMessages204Response{}, s.Assistant.ClearMessages(ctx, getViewer(ctx).ID)
 }
 

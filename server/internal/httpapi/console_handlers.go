@@ -9,30 +9,24 @@ import (
 	"zhenhao/server/internal/order"
 )
 
-// ListMerchantOrders implements openapi.StrictServerInterface.
-func (s *Server) ListMerchantOrders(ctx context.Context, request openapi.ListMerchantOrdersRequestObject) (openapi.ListMerchantOrdersResponseObject, error) {
+func (s *Server) ListMerchantOrders(
+	ctx context.Context, request openapi.ListMerchantOrdersRequestObject,
+) (openapi.ListMerchantOrdersResponseObject, error) {
 	page, err := s.Orders.ListMerchantOrders(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.ListMerchantOrders200JSONResponse(convertOrderPage(page)), nil
+	return openapi.ListMerchantOrders200JSONResponse(convertOrderPage(page)), err
 }
 
-// ListRiderOrders implements openapi.StrictServerInterface.
-func (s *Server) ListRiderOrders(ctx context.Context, request openapi.ListRiderOrdersRequestObject) (openapi.ListRiderOrdersResponseObject, error) {
+func (s *Server) ListRiderOrders(
+	ctx context.Context, request openapi.ListRiderOrdersRequestObject,
+) (openapi.ListRiderOrdersResponseObject, error) {
 	page, err := s.Orders.ListRiderOrders(ctx, getViewer(ctx), order.Filter(request.Params.Filter), request.Params.Cursor)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.ListRiderOrders200JSONResponse(convertOrderPage(page)), nil
+	return openapi.ListRiderOrders200JSONResponse(convertOrderPage(page)), err
 }
 
-// GetMerchantSummary implements openapi.StrictServerInterface.
-func (s *Server) GetMerchantSummary(ctx context.Context, _ openapi.GetMerchantSummaryRequestObject) (openapi.GetMerchantSummaryResponseObject, error) {
+func (s *Server) GetMerchantSummary(
+	ctx context.Context, _ openapi.GetMerchantSummaryRequestObject,
+) (openapi.GetMerchantSummaryResponseObject, error) {
 	summary, err := s.Orders.GetMerchantSummary(ctx, getViewer(ctx))
-	if err != nil {
-		return nil, err
-	}
 	return openapi.GetMerchantSummary200JSONResponse{
 		PendingCount:       summary.PendingCount,
 		OpenAfterSaleCount: summary.OpenAfterSaleCount,
@@ -43,20 +37,18 @@ func (s *Server) GetMerchantSummary(ctx context.Context, _ openapi.GetMerchantSu
 		StoreCashFen:       summary.StoreCashFen,
 		RefundFen:          summary.RefundFen,
 		RiderCash:          convertCashTotals(summary.RiderCash),
-	}, nil
+	}, err
 }
 
-// GetRiderSummary implements openapi.StrictServerInterface.
-func (s *Server) GetRiderSummary(ctx context.Context, _ openapi.GetRiderSummaryRequestObject) (openapi.GetRiderSummaryResponseObject, error) {
+func (s *Server) GetRiderSummary(
+	ctx context.Context, _ openapi.GetRiderSummaryRequestObject,
+) (openapi.GetRiderSummaryResponseObject, error) {
 	summary, err := s.Orders.GetRiderSummary(ctx, getViewer(ctx))
-	if err != nil {
-		return nil, err
-	}
 	return openapi.GetRiderSummary200JSONResponse{
 		CompletedCount: summary.CompletedCount,
 		DeliveryFen:    summary.DeliveryFen,
 		StoreCash:      convertCashTotals(summary.StoreCash),
-	}, nil
+	}, err
 }
 
 func convertCashTotals(totals []order.CashTotal) []openapi.CashTotal {

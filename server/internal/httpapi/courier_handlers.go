@@ -31,14 +31,14 @@ func (s *Server) ListCourierPoints(
 func (s *Server) CreateCourierPoint(
 	ctx context.Context, request openapi.CreateCourierPointRequestObject,
 ) (openapi.CreateCourierPointResponseObject, error) {
-	point, err := s.Couriers.CreatePoint(ctx, getViewer(ctx), parseCourierPointInput(*request.Body))
+	point, err := s.Couriers.CreatePoint(ctx, getViewer(ctx), convertCourierPointInput(*request.Body))
 	return openapi.CreateCourierPoint201JSONResponse(convertCourierPoint(point)), err
 }
 
 func (s *Server) UpdateCourierPoint(
 	ctx context.Context, request openapi.UpdateCourierPointRequestObject,
 ) (openapi.UpdateCourierPointResponseObject, error) {
-	point, err := s.Couriers.UpdatePoint(ctx, getViewer(ctx), request.ID, parseCourierPointInput(*request.Body))
+	point, err := s.Couriers.UpdatePoint(ctx, getViewer(ctx), request.ID, convertCourierPointInput(*request.Body))
 	return openapi.UpdateCourierPoint200JSONResponse(convertCourierPoint(point)), err
 }
 
@@ -58,7 +58,7 @@ func (s *Server) GetCourierImportTemplate(
 func (s *Server) PreviewCourierImport(
 	ctx context.Context, request openapi.PreviewCourierImportRequestObject,
 ) (openapi.PreviewCourierImportResponseObject, error) {
-	file, err := openCourierImportFile(request.Body, request.Params.Datum, request.Params.Encoding)
+	file, err := readCourierImportFile(request.Body, request.Params.Datum, request.Params.Encoding)
 	if err != nil {
 		return nil, err
 	}
@@ -69,7 +69,7 @@ func (s *Server) PreviewCourierImport(
 func (s *Server) ImportCourierPoints(
 	ctx context.Context, request openapi.ImportCourierPointsRequestObject,
 ) (openapi.ImportCourierPointsResponseObject, error) {
-	file, err := openCourierImportFile(request.Body, request.Params.Datum, request.Params.Encoding)
+	file, err := readCourierImportFile(request.Body, request.Params.Datum, request.Params.Encoding)
 	if err != nil {
 		return nil, err
 	}
@@ -77,7 +77,7 @@ func (s *Server) ImportCourierPoints(
 	return openapi.ImportCourierPoints200JSONResponse(convertImportPlan(plan, locale.FromContext(ctx))), err
 }
 
-func openCourierImportFile(
+func readCourierImportFile(
 	body *multipart.Reader, datum *openapi.CourierFileDatum, encoding *openapi.CourierFileEncoding,
 ) (courier.ImportFile, error) {
 	content, err := readFilePart(body)
@@ -88,7 +88,7 @@ func openCourierImportFile(
 	}, err
 }
 
-func parseCourierPointInput(body openapi.CourierPointInput) courier.PointInput {
+func convertCourierPointInput(body openapi.CourierPointInput) courier.PointInput {
 	return courier.PointInput{
 		Name:        body.Name,
 		Type:        model.CourierPointType(body.Type),

@@ -10,35 +10,30 @@ import (
 	"zhenhao/server/internal/openapi"
 )
 
-// CreateMenuItem handles POST /stores/{id}/items.
-func (s *Server) CreateMenuItem(ctx context.Context, request openapi.CreateMenuItemRequestObject) (openapi.CreateMenuItemResponseObject, error) {
+func (s *Server) CreateMenuItem(
+	ctx context.Context, request openapi.CreateMenuItemRequestObject,
+) (openapi.CreateMenuItemResponseObject, error) {
 	item, err := s.Stores.CreateItem(ctx, getViewer(ctx), request.ID, convertMenuItemInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.CreateMenuItem201JSONResponse(convertMenuItem(item)), nil
+	return openapi.CreateMenuItem201JSONResponse(convertMenuItem(item)), err
 }
 
-// UpdateMenuItem handles PUT /menu-items/{id}.
-func (s *Server) UpdateMenuItem(ctx context.Context, request openapi.UpdateMenuItemRequestObject) (openapi.UpdateMenuItemResponseObject, error) {
+func (s *Server) UpdateMenuItem(
+	ctx context.Context, request openapi.UpdateMenuItemRequestObject,
+) (openapi.UpdateMenuItemResponseObject, error) {
 	item, err := s.Stores.UpdateItem(ctx, getViewer(ctx), request.ID, convertMenuItemInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.UpdateMenuItem200JSONResponse(convertMenuItem(item)), nil
+	return openapi.UpdateMenuItem200JSONResponse(convertMenuItem(item)), err
 }
 
-// SetMenuItemAvailability handles PUT /menu-items/{id}/availability.
-func (s *Server) SetMenuItemAvailability(ctx context.Context, request openapi.SetMenuItemAvailabilityRequestObject) (openapi.SetMenuItemAvailabilityResponseObject, error) {
+func (s *Server) SetMenuItemAvailability(
+	ctx context.Context, request openapi.SetMenuItemAvailabilityRequestObject,
+) (openapi.SetMenuItemAvailabilityResponseObject, error) {
 	item, err := s.Stores.SetItemAvailability(ctx, getViewer(ctx), request.ID, request.Body.Available)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.SetMenuItemAvailability200JSONResponse(convertMenuItem(item)), nil
+	return openapi.SetMenuItemAvailability200JSONResponse(convertMenuItem(item)), err
 }
 
-// DeleteMenuItem handles DELETE /menu-items/{id}.
-func (s *Server) DeleteMenuItem(ctx context.Context, request openapi.DeleteMenuItemRequestObject) (openapi.DeleteMenuItemResponseObject, error) {
+func (s *Server) DeleteMenuItem(
+	ctx context.Context, request openapi.DeleteMenuItemRequestObject,
+) (openapi.DeleteMenuItemResponseObject, error) {
 	if err := s.Stores.DeleteItem(ctx, getViewer(ctx), request.ID); err != nil {
 		return nil, err
 	}

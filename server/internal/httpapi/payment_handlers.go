@@ -12,17 +12,16 @@ import (
 	"zhenhao/server/internal/openapi"
 )
 
-// CreateOrderPayment implements openapi.StrictServerInterface.
-func (s *Server) CreateOrderPayment(ctx context.Context, request openapi.CreateOrderPaymentRequestObject) (openapi.CreateOrderPaymentResponseObject, error) {
+func (s *Server) CreateOrderPayment(
+	ctx context.Context, request openapi.CreateOrderPaymentRequestObject,
+) (openapi.CreateOrderPaymentResponseObject, error) {
 	attempt, err := s.Orders.StartPayment(ctx, getViewer(ctx), request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.CreateOrderPayment201JSONResponse{ID: attempt.ID, PaymentURL: *attempt.PaymentURL}, nil
+	return openapi.CreateOrderPayment201JSONResponse{ID: attempt.ID, PaymentURL: lo.FromPtr(attempt.PaymentURL)}, err
 }
 
-// ReceivePaymentCallback implements openapi.StrictServerInterface.
-func (s *Server) ReceivePaymentCallback(ctx context.Context, request openapi.ReceivePaymentCallbackRequestObject) (openapi.ReceivePaymentCallbackResponseObject, error) {
+func (s *Server) ReceivePaymentCallback(
+	ctx context.Context, request openapi.ReceivePaymentCallbackRequestObject,
+) (openapi.ReceivePaymentCallbackResponseObject, error) {
 	body, err := io.ReadAll(request.Body)
 	if err != nil {
 		return nil, fmt.Errorf("read callback body: %w", err)

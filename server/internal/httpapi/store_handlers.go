@@ -10,29 +10,20 @@ import (
 	"zhenhao/server/internal/openapi"
 )
 
-// ListStores handles GET /stores.
 func (s *Server) ListStores(ctx context.Context, request openapi.ListStoresRequestObject) (openapi.ListStoresResponseObject, error) {
 	page, err := s.Stores.ListStores(ctx, getViewer(ctx), foodstore.ListQuery{
 		Text:   lo.FromPtr(request.Params.Q),
 		Filter: foodstore.Filter(lo.FromPtr(request.Params.Filter)),
 		Cursor: request.Params.Cursor,
 	})
-	if err != nil {
-		return nil, err
-	}
-	return openapi.ListStores200JSONResponse{Items: lo.Map(page.Items, convertStoreSummary), NextCursor: page.NextCursor}, nil
+	return openapi.ListStores200JSONResponse{Items: lo.Map(page.Items, convertStoreSummary), NextCursor: page.NextCursor}, err
 }
 
-// GetStore handles GET /stores/{id}.
 func (s *Server) GetStore(ctx context.Context, request openapi.GetStoreRequestObject) (openapi.GetStoreResponseObject, error) {
 	detail, err := s.Stores.GetStore(ctx, getViewer(ctx), request.ID)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.GetStore200JSONResponse(convertStoreDetail(detail)), nil
+	return openapi.GetStore200JSONResponse(convertStoreDetail(detail)), err
 }
 
-// GetMyStore handles GET /me/store.
 func (s *Server) GetMyStore(ctx context.Context, _ openapi.GetMyStoreRequestObject) (openapi.GetMyStoreResponseObject, error) {
 	detail, exists, err := s.Stores.FindOwnStore(ctx, getViewer(ctx))
 	if err != nil {
@@ -44,31 +35,19 @@ func (s *Server) GetMyStore(ctx context.Context, _ openapi.GetMyStoreRequestObje
 	return openapi.GetMyStore200JSONResponse{Store: new(convertStoreDetail(detail))}, nil
 }
 
-// CreateStore handles POST /stores.
 func (s *Server) CreateStore(ctx context.Context, request openapi.CreateStoreRequestObject) (openapi.CreateStoreResponseObject, error) {
 	detail, err := s.Stores.CreateStore(ctx, getViewer(ctx), convertStoreInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.CreateStore201JSONResponse(convertStoreDetail(detail)), nil
+	return openapi.CreateStore201JSONResponse(convertStoreDetail(detail)), err
 }
 
-// UpdateStore handles PUT /stores/{id}.
 func (s *Server) UpdateStore(ctx context.Context, request openapi.UpdateStoreRequestObject) (openapi.UpdateStoreResponseObject, error) {
 	detail, err := s.Stores.UpdateStore(ctx, getViewer(ctx), request.ID, convertStoreInput(request.Body))
-	if err != nil {
-		return nil, err
-	}
-	return openapi.UpdateStore200JSONResponse(convertStoreDetail(detail)), nil
+	return openapi.UpdateStore200JSONResponse(convertStoreDetail(detail)), err
 }
 
-// SetStoreOpen handles PUT /stores/{id}/open.
 func (s *Server) SetStoreOpen(ctx context.Context, request openapi.SetStoreOpenRequestObject) (openapi.SetStoreOpenResponseObject, error) {
 	detail, err := s.Stores.SetOpen(ctx, getViewer(ctx), request.ID, request.Body.Open)
-	if err != nil {
-		return nil, err
-	}
-	return openapi.SetStoreOpen200JSONResponse(convertStoreDetail(detail)), nil
+	return openapi.SetStoreOpen200JSONResponse(convertStoreDetail(detail)), err
 }
 
 func convertStoreInput(body *openapi.StoreInput) foodstore.StoreInput {

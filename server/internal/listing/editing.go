@@ -46,7 +46,7 @@ func (s *Service) CreateListing(ctx context.Context, viewer model.Viewer, submit
 	if isRepeatedRequest := listing.ID != id; isRepeatedRequest {
 		return s.findDetail(ctx, viewer, id)
 	}
-	// A new listing is nobody's favorite and has no products, so it needs no query.
+	// A new listing has no favorites and no products, so its detail needs no query.
 	return Detail{Listing: listing, OwnerNickname: viewer.Nickname, OwnerAvatarURL: viewer.AvatarURL}, nil
 }
 

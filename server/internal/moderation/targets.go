@@ -51,7 +51,7 @@ func findTarget(db *gorm.DB, targetType model.TargetType, id uuid.UUID) (model.M
 	return target, database.ReplaceNotFound(err, errTargetNotFound)
 }
 
-// lockTarget returns a target that nobody else can edit or decide until the action commits.
+// lockTarget returns a target that no other transaction can edit or decide until the action commits.
 // It refuses the moderator's own content while another moderator exists.
 func (a action) lockTarget(targetType model.TargetType, id uuid.UUID) (model.ModerationTarget, error) {
 	var lockedIDs []uuid.UUID

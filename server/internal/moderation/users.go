@@ -35,7 +35,7 @@ func (s *Service) runUserAction(ctx context.Context, moderatorID, userID uuid.UU
 	return user, err
 }
 
-// lockUser returns a user whom nobody else can change until the action commits.
+// lockUser returns a user that no other transaction can change until the action commits.
 func (a action) lockUser(id uuid.UUID) (model.User, error) {
 	var user model.User
 	err := a.tx.Clauses(database.ForNoKeyUpdate).Take(&user, "id = ?", id).Error

@@ -29,7 +29,7 @@ const (
 
 // Config holds the operator's settings.
 type Config struct {
-	// OrdersPerDay caps the orders per customer and day, so that one account cannot flood a store's queue.
+	// OrdersPerDay caps the orders per customer and day, so that one account cannot fill a store's queue.
 	OrdersPerDay int `env:"ORDERS_PER_DAY" envDefault:"50"`
 	// RemindersPerDay caps the reminder SMS per merchant and day.
 	RemindersPerDay int `env:"ORDER_REMINDERS_PER_DAY" envDefault:"20"`

@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	// requestTimeout leaves time to answer the app, which gives up after 15 seconds.
+	// requestTimeout leaves time to answer the app, whose request timeout is 15 seconds.
 	requestTimeout   = 8 * time.Second
 	maxResponseBytes = 64 << 10
 )
