@@ -17,6 +17,9 @@ import (
 // newRouter adds CORS for the browser preview, and the /dev routes, in front of the API.
 func newRouter(instance *app.App, fakes *local.Fakes) http.Handler {
 	engine := gin.New()
+	// The cors middleware skips a request without Origin, such as an <img>'s. The browser caches that response
+	// and reuses it for a later fetch of the same image, which then needs the header.
+	engine.Use(func(c *gin.Context) { c.Header("Access-Control-Allow-Origin", "*") })
 	engine.Use(cors.New(cors.Config{
 		AllowAllOrigins: true,
 		AllowMethods:    []string{"GET", "POST", "PUT", "PATCH", "DELETE"},
