@@ -21,7 +21,7 @@ import (
 	"zhenhao/server/internal/terms"
 )
 
-const maxAllocatedBytesPerOperation = 128 << 20
+const maxAllocatedBytesPerOperation = 64 << 20
 
 // badInputFixture is a user with every role who owns one of each resource, so that bad values get past the access checks.
 type badInputFixture struct {

@@ -125,11 +125,21 @@ func checkStorable(validator *input.Validator, field string, value any) {
 		validator.Check(utf8.ValidString(typed) && !strings.ContainsRune(typed, 0), field, messageUnsupportedCharacter)
 	case []any:
 		for index, element := range typed {
-			checkStorable(validator, field+"."+strconv.Itoa(index), element)
+			checkStorable(validator, extendFieldPath(field, strconv.Itoa(index)), element)
 		}
 	case map[string]any:
 		for _, name := range slices.Sorted(maps.Keys(typed)) {
-			checkStorable(validator, strings.TrimPrefix(field+"."+name, "."), typed[name])
+			checkStorable(validator, extendFieldPath(field, name), typed[name])
 		}
 	}
+}
+
+// extendFieldPath leaves a path of maxFieldPathBytes unchanged. Copying it at every level of a
+// deeply nested body would take memory quadratic in the body's size.
+func extendFieldPath(path, segment string) string {
+	const maxFieldPathBytes = 100
+	if len(path) >= maxFieldPathBytes {
+		return path
+	}
+	return strings.TrimPrefix(path+"."+segment, ".")
 }
