@@ -17,6 +17,16 @@ const UNAVAILABLE_MESSAGE = {
   en: 'The service is unavailable for now. Please try again shortly.',
 };
 
+/**
+ * Chromium drops a media query's change event if `matches` is read before the event is sent, and
+ * react-native-web reads it on each render. Reading from a separate list keeps every theme change.
+ */
+function preserveMediaQueryEvents(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** Drives the browser preview. Its locators skip covered screens, which stay in the DOM. */
 export class PreviewApp {
   constructor(
@@ -33,6 +43,7 @@ export class PreviewApp {
     const devTools = await this.page.context().newCDPSession(this.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
     await this.page.addInitScript((apiUrl) => (window.testApiUrl = apiUrl), getTestApiUrl());
+    await this.page.addInitScript(preserveMediaQueryEvents);
     // A static file of the same origin gives access to storage before the app runs.
     await this.page.goto(`${previewUrl}/metadata.json`);
     await this.page.evaluate((storedEntries) => {
