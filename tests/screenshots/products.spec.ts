@@ -3,6 +3,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { t } from '../support/browser/language';
 import { choosePictures } from '../support/browser/photos';
 import type { PreviewApp } from '../support/browser/PreviewApp';
+import { createApprovedListing } from '../support/listingFixtures';
 import {
   createApprovedProduct,
   createPendingProduct,
@@ -46,6 +47,14 @@ test('a storefront without products', async ({ app }) => {
 
   await app.open('me/products', { user: manager });
   await app.captureWithText(t('products:management.emptyTitle'), 'empty');
+});
+
+test('a storefront whose owner lacks the role', async ({ app }) => {
+  const owner = await createUser({ nickname: '王厂长' });
+  const entry = await createApprovedListing({ category: 'kidswear', title: '王记童装' }, owner);
+  await openProductsTab(app, entry.id, owner);
+  await app.getByRole('button', t('products:grid.contactOperator')).scrollIntoViewIfNeeded();
+  await app.capture('no-products-role');
 });
 
 test('the owner’s pending product without photos', async ({ app }) => {

@@ -13,7 +13,7 @@ export const couriers = {
     search: '搜网点名称或地址',
     empty: '还没有网点',
     emptyMessage: '网点信息正在整理，过些时候再来看看。',
-    emptyModeratorMessage: '可以用表格批量导入，也可以点右上角的“+”逐个添加。',
+    emptyModeratorMessage: '用表格批量导入，或点“+”逐个添加。',
     noMatch: '没有找到网点',
     noMatchMessage: '换个名称、路名或类型试试。',
     showAll: '查看全部网点',
