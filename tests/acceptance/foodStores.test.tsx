@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { HttpResponse } from 'msw';
 import { AccessibilityInfo } from 'react-native';
@@ -179,6 +179,16 @@ describe('cart', () => {
     await pressControl('Remove Dumplings');
 
     expect(screen.queryByText('Dumplings')).toBeNull();
+  });
+
+  test('its sheet leads to checkout', async () => {
+    await openStoreWithCart();
+    await pressControl('Cart, 2 selected');
+    await screen.findByRole('button', { name: 'Clear cart' });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Checkout' }).at(-1)!);
+
+    expect(await screen.findByRole('button', { name: 'Place order' })).toBeOnTheScreen();
   });
 
   test('it is emptied after a confirmation', async () => {

@@ -51,7 +51,7 @@ test('customer, merchant and rider take a delivery from cart to completion witho
   await test.step('the rider takes the order', async () => {
     const card = riderApp.page.getByTestId(/^order-/).filter({ hasText: storeName });
     await card.getByRole('button', { name: 'Take order 001' }).click(LIVE);
-    await expect(merchantApp.getByText('On the way here')).toBeVisible(LIVE);
+    await expect(merchantApp.getByText(/^Assigned$/)).toBeVisible(LIVE);
     await expect(customerApp.getByText('Z**')).toBeVisible(LIVE);
   });
 

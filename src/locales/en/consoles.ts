@@ -201,7 +201,7 @@ export const consoles = {
     awaitingDelivery: 'Waiting for delivery',
     noRider: 'Waiting for a rider',
     selfDelivery: 'Delivered by the store',
-    riderComing: 'On the way here',
+    riderComing: 'Assigned',
     riderLeft: 'Has the order',
     empty: {
       new: 'No new orders',
@@ -260,7 +260,7 @@ export const consoles = {
     succeeded: '{{amount}} refunded',
     stillPending: 'Still not refunded. Retries continue automatically.',
     settle: 'Mark paid',
-    settleTitle: 'Record a manual refund of {{amount}}',
+    settleTitle: 'Manual refund of {{amount}}',
     settleMessage:
       'First check that the provider has not sent this refund and that the customer has the money. Retries then stop.',
     settleReasons: {

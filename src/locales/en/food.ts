@@ -168,7 +168,7 @@ export const food = {
     payBefore: 'Pay {{amount}} by {{time}}, or the order is cancelled.',
     paymentFailed: 'The payment of {{amount}} did not go through. Try again by {{time}}.',
     acceptBefore: 'The order is cancelled if the store has not accepted it by {{time}}.',
-    payAtHandover: 'Pay {{amount}} when you get it.',
+    payAtHandover: 'Pay {{amount}} at handover.',
     pay: 'Pay now',
     payAgain: 'Pay again',
     paymentPageFailed: 'Could not open the payment page. Please try again.',

@@ -203,7 +203,7 @@ export const consoles = {
     riderLeft: '骑手已取餐',
     empty: {
       new: '暂无新订单',
-      newHint: '应用开着就会响铃，请调高音量',
+      newHint: '来单会响铃，请保持应用打开',
       closed: '店铺休息中',
       closedHint: '打开上方的开关，开始接单',
       active: '这里没有订单',

@@ -8,7 +8,6 @@ import { Price } from '@/components/ui/Price';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OrderQuote } from '@/lib/api/orders';
 
@@ -22,7 +21,6 @@ type CheckoutFooterProps = { storeId: string; checkout: Checkout };
 export function CheckoutFooter({ storeId, checkout }: CheckoutFooterProps) {
   const { t } = useTranslation('food');
   const isOnline = useIsOnline();
-  const isNarrow = useIsNarrow();
   const { quote, quoteQuery } = checkout;
   return (
     <>
@@ -32,7 +30,7 @@ export function CheckoutFooter({ storeId, checkout }: CheckoutFooterProps) {
           {quote && (
             <Price
               fen={quote.totalFen}
-              size={isNarrow ? undefined : 'large'}
+
               color={quoteQuery.isPlaceholderData ? 'textMuted' : 'price'}
             />
           )}
