@@ -172,6 +172,20 @@ test('bulk approval publishes only the ticked comments', async () => {
   expect(await getPost(await createUser(), post.id)).toMatchObject({ commentCount: 2 });
 });
 
+test('bulk approval says how many of the ticked comments are flagged', async () => {
+  const author = await createUser();
+  const post = await createApprovedPost(author);
+  const { text } = await createPendingComment(author, post.id);
+  await createPendingComment(author, post.id, text);
+  await createPendingComment(author, post.id);
+  await openQueueOf(author);
+  await pressControl('Comments');
+
+  await pressControl('Select all', 'checkbox');
+
+  expect(await screen.findByText('Selection includes 2 flagged')).toBeOnTheScreen();
+});
+
 test('a type without pending items leads back to the whole queue', async () => {
   const author = await createUser();
   const listing = await createPendingListing(author);

@@ -44,7 +44,7 @@ test('the queue', async ({ app }) => {
 test('the queue by type', async ({ app }) => {
   await openAsModerator(app, 'moderation');
   await pressByPrefix(app, t('moderation:queue.filter.comment'));
-  await app.getByRole('checkbox', t('moderation:bulk.select')).first().click();
+  await app.pressControl(t('moderation:bulk.selectAll'), 'checkbox');
   await app.capture('comments');
   await pressByPrefix(app, t('moderation:queue.filter.product'));
   await app.captureWithText(t('moderation:queue.parent.product', { excerpt: '' }), 'products');

@@ -94,6 +94,7 @@ export const moderation = {
   bulk: {
     select: 'Select',
     selectAll: 'Select all',
+    flagged: 'Selection includes {{count}} flagged',
     approveSelected: 'Approve selected',
     approve: 'Approve {{count}}',
     approved: '{{count}} approved',

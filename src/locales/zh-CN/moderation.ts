@@ -94,6 +94,7 @@ export const moderation = {
   bulk: {
     select: '选择',
     selectAll: '全选',
+    flagged: '所选中有 {{count}} 条带风险提示',
     approveSelected: '通过所选',
     approve: '通过所选 {{count}} 条',
     approved: '已通过 {{count}} 条',

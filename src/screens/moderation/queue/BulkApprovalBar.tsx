@@ -5,6 +5,7 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -16,7 +17,7 @@ export function BulkApprovalBar({ selection }: { selection: CommentSelection }) 
   const { t } = useTranslation('moderation');
   const isOnline = useIsOnline();
   const approveComments = useApproveComments();
-  const { selectedComments } = selection;
+  const { selectedComments, flaggedCount } = selection;
 
   // Approving the last comments unmounts the bar, which would drop the callbacks of `mutate`.
   async function approveSelection() {
@@ -34,6 +35,7 @@ export function BulkApprovalBar({ selection }: { selection: CommentSelection }) 
 
   return (
     <BottomBar>
+      {flaggedCount > 0 && <Notice message={t('bulk.flagged', { count: flaggedCount })} />}
       <View style={styles.row}>
         <Checkbox
           label={t('bulk.selectAll')}

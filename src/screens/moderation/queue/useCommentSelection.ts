@@ -12,6 +12,10 @@ function getVersionKey({ targetId, contentVersion }: QueueItem): string {
   return `${targetId}:${contentVersion}`;
 }
 
+function isFlagged({ flags }: QueueItem): boolean {
+  return flags.keywordMatches.length > 0 || flags.hasDuplicateText;
+}
+
 /** Tracks which of the loaded `comments` are ticked for bulk approval. */
 export function useCommentSelection(comments: readonly QueueItem[]) {
   const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
@@ -21,6 +25,7 @@ export function useCommentSelection(comments: readonly QueueItem[]) {
 
   return {
     selectedComments,
+    flaggedCount: selectedComments.filter(isFlagged).length,
     hasCandidates: candidates.length > 0,
     isFull: selectedComments.length >= Math.min(candidates.length, MAX_BULK_APPROVAL_COUNT),
     isSelected,
