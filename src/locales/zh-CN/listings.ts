@@ -98,7 +98,7 @@ export const listings = {
     expired: '这条信息已到期，可以重新发布。',
     rejected: '这条信息没有通过审核。',
     rejectedTitle: '没有通过审核',
-    takenDown: '已被审核员下架，不能编辑或重新发布，原因见消息。',
+    takenDown: '已被审核员下架，不能重发，原因见消息。',
   },
   editor: {
     createTitle: '发布信息',

@@ -50,7 +50,7 @@ export const news = {
     submit: '提交审核',
     submitted: '已提交，审核通过后大家就能看到',
     editHint: '修改后需要重新审核，通过前其他人看不到。',
-    pending: '审核通过前，只有你自己能看到',
+    pending: '通过审核前只有你能看到',
     rejected: '没有通过审核，可以修改后重新提交',
     revise: '修改',
     takenDown: '已被审核员下架，原因见消息',

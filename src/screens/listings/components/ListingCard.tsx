@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ViewDetailsLabel } from '@/components/store/ViewDetailsLabel';
 import { Card } from '@/components/ui/Card';
@@ -20,6 +20,8 @@ import { formatListingKind } from './listingLabels';
 import { useOpenListing } from './useOpenListing';
 
 const COVER_HEIGHT = 124;
+const TITLE_LINE_COUNT = 2;
+const TITLE_LINE_HEIGHT = 21;
 
 type ListingCardProps = { listing: ListingSummary; showsKind?: boolean };
 
@@ -31,6 +33,8 @@ export const ListingCard = memo(function ListingCard({
   // Subscribes the memoized card to language changes.
   useTranslation();
   const isNarrow = useIsNarrow();
+  // Cards of one height keep the grid's rows from overlapping while their cells are measured.
+  const titleHeight = TITLE_LINE_COUNT * TITLE_LINE_HEIGHT * useWindowDimensions().fontScale;
   const openListing = useOpenListing(listing.id);
   const { category, title, priceFen, priceMaxFen } = listing;
   return (
@@ -43,8 +47,8 @@ export const ListingCard = memo(function ListingCard({
         url={listing.coverUrl}
       />
       <View style={styles.body}>
-        <View style={styles.titleArea}>
-          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+        <View style={[styles.titleArea, { minHeight: titleHeight }]}>
+          <Text weight="semibold" numberOfLines={TITLE_LINE_COUNT} style={styles.title}>
             {title}
           </Text>
         </View>
@@ -89,7 +93,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   body: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
   titleArea: { flexGrow: 1 },
-  title: { fontSize: 15, lineHeight: 21 },
+  title: { fontSize: 15, lineHeight: TITLE_LINE_HEIGHT },
   kind: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonCard: { flexGrow: 1, flexBasis: '40%' },

@@ -11,12 +11,12 @@ import type { Listing } from '@/lib/api/listings';
 import { joinDetails } from '@/lib/text';
 import { formatRelativeTime } from '@/lib/time';
 
-import { useOwnerActions } from '../components/useOwnerActions';
 import { ListingCover } from '../components/ListingCover';
 import { formatExpiry, formatListingKind } from '../components/listingLabels';
 import { getListingState } from '../components/listingState';
 import { ListingStatusNotice } from '../components/ListingStatusNotice';
 import { useOpenListing } from '../components/useOpenListing';
+import { useOwnerActions } from '../components/useOwnerActions';
 
 export function MyListingCard({ listing }: { listing: Listing }) {
   const { t } = useTranslation(['listings', 'common']);
