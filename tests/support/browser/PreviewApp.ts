@@ -24,7 +24,10 @@ const UNAVAILABLE_MESSAGE = {
 function preserveMediaQueryEvents(): void {
   const matchMedia = window.matchMedia.bind(window);
   window.matchMedia = (query) =>
-    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+    Object.defineProperty(matchMedia(query), 'matches', {
+      configurable: true,
+      get: () => matchMedia(query).matches,
+    });
 }
 
 /** Drives the browser preview. Its locators skip covered screens, which stay in the DOM. */
