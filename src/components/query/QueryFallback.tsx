@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -16,12 +16,19 @@ type QueryFallbackProps = {
   removedTitle?: string;
 };
 
+/** A refetch clears the error of a query without data. Keeping it prevents a flash of the skeleton. */
+function useLatestError({ error, isFetched }: QueryState<unknown>): unknown {
+  const [previousError, setPreviousError] = useState(error);
+  if (error && error !== previousError) setPreviousError(error);
+  return error ?? (isFetched ? previousError : null);
+}
+
 /** What a query shows while it has no usable data. */
 export function QueryFallback({ query, skeleton, removedTitle }: QueryFallbackProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { error } = query;
+  const error = useLatestError(query);
   const backAction = navigation.canGoBack()
     ? { label: t('actions.goBack'), onPress: navigation.goBack }
     : undefined;

@@ -5,6 +5,7 @@ export type QueryState<Data> = {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;
+  isFetched: boolean;
   refetch: () => Promise<unknown>;
 };
 
