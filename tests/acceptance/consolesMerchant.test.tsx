@@ -197,6 +197,16 @@ describe('after-sales', () => {
     return () => getOrder(customer, id);
   }
 
+  test("the request's notification opens its case", async () => {
+    const { shop, customer } = await createFixture();
+    await openAfterSale(customer, shop);
+    await renderApp({ user: shop.merchant, path: 'inbox' });
+
+    await pressControl(/New after-sales request/);
+
+    expect(await screen.findByRole('button', { name: 'Approve refund 001' })).toBeOnTheScreen();
+  });
+
   test('a partial refund is converted to fen exactly', async () => {
     const reloadOrder = await submitRefund('９.９元');
 

@@ -5,7 +5,8 @@ import { RiderConsoleScreen } from '@/screens/consoles/rider/RiderConsoleScreen'
 import type { RouteTable } from '../routeDefinition';
 
 export type ConsolesParamList = {
-  MerchantConsole: undefined;
+  /** An `orderId` with an open after-sales case selects that tab. */
+  MerchantConsole: { orderId?: string } | undefined;
   RiderConsole: undefined;
   OrderCases: undefined;
 };

@@ -51,7 +51,7 @@ const NOTIFICATION_TARGETS: Record<Schemas['NotificationTargetType'], Notificati
   merchantOrder: {
     icon: 'storefront',
     hue: 'orange',
-    open: (navigation) => navigation.navigate('MerchantConsole'),
+    open: (navigation, orderId) => navigation.navigate('MerchantConsole', { orderId }),
   },
   riderOrder: {
     icon: 'bicycle',

@@ -43,13 +43,17 @@ function getEmptyQueueContent(
   };
 }
 
-export function MerchantConsole({ store }: { store: Schemas['StoreDetail'] }) {
+type MerchantConsoleProps = { store: Schemas['StoreDetail']; linkedOrderId?: string };
+
+export function MerchantConsole({ store, linkedOrderId }: MerchantConsoleProps) {
   const { t } = useTranslation('consoles');
   const navigation = useNavigation();
   const { orderAlert } = useAdapters();
-  const [tab, setTab] = useState<Tab>('new');
+  const [selectedTab, setTab] = useState<Tab>();
   const queue = useMerchantQueue('open');
   const afterSales = useMerchantQueue('openAfterSale');
+  const hasLinkedAfterSale = afterSales.data?.some((order) => order.id === linkedOrderId);
+  const tab = selectedTab ?? (hasLinkedAfterSale ? 'afterSales' : 'new');
   const newOrders = queue.data?.filter((order) => order.status === 'pending');
   const activeOrders = queue.data?.filter(
     (order) => order.status !== 'pending' && isOrderOpen(order),

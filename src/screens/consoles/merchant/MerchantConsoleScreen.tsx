@@ -10,11 +10,12 @@ import type { ScreenProps } from '@/navigation/types';
 import { MerchantConsole } from './MerchantConsole';
 import { OrderCardSkeleton } from '../components/OrderCardSkeleton';
 
-export function MerchantConsoleScreen({ navigation }: ScreenProps<'MerchantConsole'>) {
+export function MerchantConsoleScreen({ navigation, route }: ScreenProps<'MerchantConsole'>) {
   const { t } = useTranslation('consoles');
   const isOnline = useIsOnline();
   const store = useMyStore();
-  if (store.data) return <MerchantConsole store={store.data} />;
+  if (store.data)
+    return <MerchantConsole store={store.data} linkedOrderId={route.params?.orderId} />;
 
   return (
     <Screen title={t('merchant.title')}>
