@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
 import { loseNextResponse } from '../support/lostResponse';
+import { interceptRequests } from '../support/mockServer';
 import {
   createApprovedPost,
   createPendingPost,
@@ -46,6 +47,24 @@ test('a post with a photo is submitted as pending', async () => {
       imageUrls: expect.arrayContaining([expect.any(String)]),
     },
   ]);
+});
+
+test('a post submitted during an upload is sent once the upload has finished', async () => {
+  const { author } = await openComposer();
+  let releaseUpload = () => {};
+  const upload = new Promise<void>((resolve) => (releaseUpload = resolve));
+  interceptRequests('post', '/media', () => upload);
+  await fillField('Text', 'The night market opens today.');
+  await pressControl('Add photos');
+  await pressControl('Choose from library');
+  await screen.findByRole('button', { name: /^Photo 1 of/ });
+  await pressControl('Submit for review');
+  await screen.findByRole('button', { name: 'Submitting after the upload', busy: true });
+
+  releaseUpload();
+
+  await screen.findByText('Pending');
+  expect((await listOwnPosts(author))[0]?.imageUrls).not.toHaveLength(0);
 });
 
 test('a blank post is refused beside the field', async () => {

@@ -1,10 +1,12 @@
 import { useNavigation, StackActions } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DraftSavedLabel } from '@/components/content/DraftSavedLabel';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { ImageUploadGrid } from '@/components/media/ImageUploadGrid';
+import { usePendingUploads } from '@/components/media/usePendingUploads';
 import { confirmAction } from '@/components/overlay/confirmAction';
 import { showErrorToast, showToast } from '@/components/overlay/toast';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +16,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
 import { useSaveNewsPost, type NewsPost } from '@/lib/api/news';
 
-import { isPublic, MAX_POST_LENGTH } from '../newsRules';
+import { isPublic, MAX_POST_LENGTH, postTextSchema } from '../newsRules';
 import { usePostForm } from './usePostForm';
 
 export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
@@ -23,6 +25,7 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
   const isOnline = useIsOnline();
   const saving = useSaveNewsPost();
   const { form, idempotencyKey, ...draft } = usePostForm(editedPost);
+  const uploads = usePendingUploads(useWatch({ control: form.control, name: 'images' }));
 
   function reportFailure(error: unknown) {
     if (hasErrorCode(error, 'idempotency_key_reused') && error.resourceId) {
@@ -35,7 +38,7 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
   }
 
   // `mutateAsync` also deletes the draft when the user leaves before the answer.
-  const submitPost = form.handleSubmit(async ({ text, images }) => {
+  const sendPost = form.handleSubmit(async ({ text, images }) => {
     if (editedPost && isPublic(editedPost) && draft.isUnchanged())
       return showToast(t('common:drafts.unchanged'), 'info');
     draft.saveDraft();
@@ -48,6 +51,11 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
     showToast(t('review.submitted'));
     if (navigation.isFocused()) navigation.goBack();
   });
+
+  async function submitPost() {
+    if (postTextSchema.safeParse(form.getValues('text')).success) await uploads.waitForUploads();
+    await sendPost();
+  }
 
   async function discardDraft() {
     const isConfirmed = await confirmAction({
@@ -65,9 +73,9 @@ export function PostForm({ editedPost }: { editedPost?: NewsPost }) {
       headerRight={draft.hasDraft && <DraftSavedLabel />}
       footer={
         <Button
-          label={t('review.submit')}
+          label={t(uploads.isWaiting ? 'common:drafts.submitAfterUpload' : 'review.submit')}
           disabled={!isOnline}
-          loading={saving.isPending}
+          loading={uploads.isWaiting || saving.isPending}
           onPress={submitPost}
         />
       }
