@@ -7,6 +7,7 @@ import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 
+import { ListCell } from './ListCell';
 import { PagedListFooter, type ListQueryState } from './PagedListFooter';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryFallback, RefreshErrorNotice } from './QueryFallback';
@@ -57,6 +58,7 @@ export function PagedList<Item>({
       {...listProps}
       data={items ?? []}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={styles.gutter}>
           {header ? <View style={styles.header}>{header}</View> : null}
