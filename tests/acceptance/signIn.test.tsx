@@ -66,6 +66,17 @@ describe('requesting a code', () => {
     expect(await screen.findByRole('button', { name: 'Resend code' })).toBeEnabled();
   });
 
+  test('too soon after another request, shows the countdown instead of an error', async () => {
+    const phone = createRandomPhone();
+    await guestApi.post('/auth/code', { body: { phone } });
+    await renderApp({ path: 'sign-in' });
+
+    await requestCode(phone);
+
+    await screen.findByLabelText('Verification code');
+    await waitFor(() => expect(screen.queryByText(/Wait \d+ seconds/)).toBeNull());
+  });
+
   test('too soon after another request, still takes the earlier code', async () => {
     const phone = createRandomPhone();
     await guestApi.post('/auth/code', { body: { phone } });
@@ -106,6 +117,29 @@ describe('entering the code', () => {
     await fillField('Verification code', createWrongCode(await getSmsCode(phone)));
 
     expect(await screen.findByText('That code is wrong. Attempts left: 4.')).toBeOnTheScreen();
+  });
+
+  test('a refused code leaves the field', async () => {
+    const phone = createRandomPhone();
+    await renderApp({ path: 'sign-in' });
+    await requestCode(phone);
+    await screen.findByLabelText('Verification code');
+
+    await fillField('Verification code', createWrongCode(await getSmsCode(phone)));
+
+    await screen.findByText(/That code is wrong/);
+    expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
+  });
+
+  test('a pasted SMS signs in', async () => {
+    const phone = createRandomPhone();
+    await renderApp({ path: 'sign-in' });
+    await requestCode(phone);
+    await screen.findByLabelText('Verification code');
+
+    await fillField('Verification code', `【镇好】验证码${await getSmsCode(phone)}，5分钟内有效`);
+
+    expect(await screen.findByText('Signed in')).toBeOnTheScreen();
   });
 
   test('the sixth digit signs in, with one request', async () => {

@@ -6,10 +6,16 @@ import { TextField } from '@/components/form/TextField';
 import type { FormFieldProps } from '@/components/form/useFormField';
 import { i18n } from '@/locales/i18n';
 
-/** Outputs six ASCII digits. Spaces and full-width digits are accepted. */
+function extractCode(text: string): string {
+  const normalizedText = text.normalize('NFKC');
+  const [code, ...otherCodes] = normalizedText.match(/\b\d{6}\b/g) ?? [];
+  return code && otherCodes.length === 0 ? code : normalizedText.replace(/\s/g, '');
+}
+
+/** Outputs six ASCII digits. Accepts spaces, full-width digits and a pasted SMS. */
 export const codeSchema = z
   .string()
-  .transform((text) => text.normalize('NFKC').replace(/\s/g, ''))
+  .transform(extractCode)
   .refine((code) => /^\d{6}$/.test(code), { error: () => i18n.t('account:code.invalid') });
 
 type CodeFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output, string> & {

@@ -27,15 +27,17 @@ export function useCodeDelivery(request: CodeRequest, typedPhone: string) {
         if (recipient !== undefined && recipient !== phone) return;
         // The previous code is still valid, so it has to be possible to enter it.
         markSent(phone, error.retryAfterSeconds ?? 0);
+        request.reset();
       },
     });
   }
 
+  const currentPhone = parseMobilePhone(typedPhone);
   return {
     sendCode,
     remainingSeconds,
-    isSent: recipient !== undefined && recipient === parseMobilePhone(typedPhone),
+    isSent: recipient !== undefined && recipient === currentPhone,
     isSending: request.isPending,
-    error: request.error,
+    error: request.variables === currentPhone ? request.error : null,
   };
 }

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { showToast } from '@/components/overlay/toast';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRequestSignInCode, useSignIn } from '@/lib/api/auth';
-import { getErrorMessage } from '@/lib/api/errors';
+import { getErrorMessage, hasErrorStatus } from '@/lib/api/errors';
 import { applyFieldErrors } from '@/lib/api/formErrors';
 import { mobilePhoneSchema } from '@/lib/fieldSchemas';
 import { i18n } from '@/locales/i18n';
@@ -48,6 +48,8 @@ export function useSignInForm() {
       const { restored } = await signIn.mutateAsync({ phone: values.phone, code: values.code });
       showToast(t(restored ? 'signIn.restored' : 'signIn.success'));
     } catch (error) {
+      // Editing a refused code would send it again, and each attempt counts.
+      if (hasErrorStatus(error, 422)) form.setValue('code', '');
       if (!applyFieldErrors(error, form))
         form.setError('root', { message: getErrorMessage(error) });
     }
