@@ -1,9 +1,10 @@
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { ConfirmDialog } from './ConfirmDialog';
 import { ReasonSheet } from './ReasonSheet';
 
 const FIELD_TOP = 240;
@@ -52,6 +53,43 @@ test('a preset is submitted as the reason', async () => {
   fireEvent.press(screen.getByText('Send'));
 
   await waitFor(() => expect(onSubmit).toHaveBeenCalledWith('Spam'));
+});
+
+test('a preset replaces another preset', () => {
+  render(<Example presets={['Spam', 'Fraud']} />);
+  fireEvent.press(screen.getByText('Spam'));
+
+  fireEvent.press(screen.getByText('Fraud'));
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Fraud');
+});
+
+test('a preset is appended to typed text', () => {
+  render(<Example />);
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Took my deposit');
+
+  fireEvent.press(screen.getByText('Spam'));
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Took my deposit, Spam');
+});
+
+test.each([
+  ['Discard', 1],
+  ['Keep editing', 0],
+])('closing with typed text asks first, and "%s" closes %i times', async (answer, closeCount) => {
+  const onClose = jest.fn();
+  render(
+    <>
+      <Example onClose={onClose} />
+      <ConfirmDialog />
+    </>,
+  );
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Took my deposit');
+  fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+
+  await act(async () => fireEvent.press(screen.getByText(answer)));
+
+  expect(onClose).toHaveBeenCalledTimes(closeCount);
 });
 
 test('the reason is empty when the sheet opens again', async () => {

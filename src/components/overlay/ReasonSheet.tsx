@@ -11,7 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createTextSchema } from '@/lib/fieldSchemas';
+import { appendPreset } from '@/lib/reasonPresets';
 
+import { confirmDiscard } from './confirmDiscard';
 import { Sheet } from './Sheet';
 
 const MAX_REASON_LENGTH = 200;
@@ -23,7 +25,7 @@ type ReasonSheetProps = {
   onClose: () => void;
   title: string;
   message?: string;
-  /** Pressing a preset copies it into the text field, where it can be edited. */
+  /** A pressed preset replaces another preset in the text field, and is appended to typed text. */
   presets: readonly string[];
   submitLabel: string;
   /** Receives the trimmed reason. The caller closes the sheet once it is saved. */
@@ -39,6 +41,7 @@ export function ReasonSheet({
   presets,
   submitLabel,
   onSubmit,
+  onClose,
   destructive,
   loading,
   error,
@@ -47,11 +50,20 @@ export function ReasonSheet({
   const { t } = useTranslation('common');
   const isOnline = useIsOnline();
   useAnnouncement(error);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(reasonSchema),
     defaultValues: { reason: '' },
   });
   const presetOptions = presets.map((preset) => ({ value: preset, label: preset }));
+
+  function hasTypedText(): boolean {
+    const reason = getValues('reason').trim();
+    return reason !== '' && !presets.includes(reason);
+  }
+
+  async function requestClose() {
+    if (!hasTypedText() || (await confirmDiscard())) onClose();
+  }
 
   const footer = (
     <>
@@ -68,7 +80,7 @@ export function ReasonSheet({
   );
 
   return (
-    <Sheet {...sheetProps} onClosed={() => reset()} footer={footer}>
+    <Sheet {...sheetProps} onClose={requestClose} onClosed={() => reset()} footer={footer}>
       {message ? (
         <Text variant="secondary" color="textMuted">
           {message}
@@ -78,7 +90,14 @@ export function ReasonSheet({
         control={control}
         name="reason"
         render={({ field }) => (
-          <ChipRow wrap options={presetOptions} value={field.value} onChange={field.onChange} />
+          <ChipRow
+            wrap
+            options={presetOptions}
+            value={field.value}
+            onChange={(preset) =>
+              field.onChange(hasTypedText() ? appendPreset(field.value, preset) : preset)
+            }
+          />
         )}
       />
       <TextField

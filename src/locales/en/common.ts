@@ -56,7 +56,11 @@ export const common = {
       tooLarge: 'The amount cannot exceed {{max}}',
     },
   },
-  reason: { label: 'Reason', placeholder: 'Choose one above or write your own' },
+  reason: {
+    presetSeparator: ', ',
+    label: 'Reason',
+    placeholder: 'Choose one above or write your own',
+  },
   phone: { dialFailed: 'This device cannot make calls. Please dial {{phone}}.' },
   price: {
     negotiable: 'Negotiable',

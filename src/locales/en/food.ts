@@ -209,7 +209,6 @@ export const food = {
       quality: 'Food quality',
       late: 'Very late',
     },
-    presetSeparator: ', ',
     photos: 'Photos',
     photosHint: 'Only the store and moderators see them.',
     process: 'If the store declines, or does not answer in 24 hours, you can ask a moderator.',

@@ -56,7 +56,7 @@ export const common = {
       tooLarge: '金额不能超过 {{max}}',
     },
   },
-  reason: { label: '原因', placeholder: '点选上面的原因，或自己填写' },
+  reason: { presetSeparator: '，', label: '原因', placeholder: '点选上面的原因，或自己填写' },
   phone: { dialFailed: '这台设备不能打电话，请手动拨打 {{phone}}' },
   price: {
     negotiable: '面议',

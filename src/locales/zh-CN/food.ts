@@ -208,7 +208,6 @@ export const food = {
       quality: '菜品质量问题',
       late: '送达太晚',
     },
-    presetSeparator: '，',
     photos: '照片',
     photosHint: '只有商家和管理员能看到',
     process: '商家拒绝或 24 小时未回复，你可以请管理员介入',

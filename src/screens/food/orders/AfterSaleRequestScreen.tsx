@@ -22,6 +22,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useOrder, useRequestAfterSale, type Order } from '@/lib/api/orders';
 import { imageListSchema } from '@/lib/draftImages';
 import { createTextSchema } from '@/lib/fieldSchemas';
+import { appendPreset } from '@/lib/reasonPresets';
 import type { ScreenProps } from '@/navigation/types';
 
 import { StoreTitleRow } from '../StoreTitleRow';
@@ -65,9 +66,7 @@ function RequestForm({ order }: { order: Order }) {
   });
 
   function appendReason(preset: string) {
-    const reason = form.getValues('reason').trim();
-    if (reason.includes(preset)) return;
-    form.setValue('reason', reason ? reason + t('afterSale.presetSeparator') + preset : preset, {
+    form.setValue('reason', appendPreset(form.getValues('reason'), preset), {
       shouldDirty: true,
       shouldValidate: true,
     });
