@@ -56,7 +56,8 @@ export function createNodeSocket() {
     });
     // "close" follows every error; without a listener Node would throw it.
     socket.on('error', () => {});
-    return socket;
+    // `close()` starts a 30 s timer for the closing handshake, which would outlive the test.
+    return { send: (text: string) => socket.send(text), close: () => socket.terminate() };
   }
   return { ...({ connect } satisfies SocketAdapter), openSockets };
 }

@@ -7,7 +7,12 @@ import { invalidateTopic } from '@/lib/api/topics';
 function mountOrderQuery() {
   const queryClient = createQueryClient();
   const queryFn = jest.fn().mockResolvedValueOnce('pending').mockResolvedValue('accepted');
-  const options = { queryKey: ['order'], queryFn, meta: { topics: ['order'] } } as const;
+  const options = {
+    queryKey: ['order'],
+    queryFn,
+    staleTime: Infinity,
+    meta: { topics: ['order'] },
+  } as const;
   const observer = new QueryObserver(queryClient, options);
   observer.subscribe(() => {});
   return { queryClient, queryFn, observer };
