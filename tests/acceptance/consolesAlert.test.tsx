@@ -67,6 +67,16 @@ test('outside the console a banner opens the queue', async () => {
   expect(await screen.findByLabelText('Accept 001')).toBeOnTheScreen();
 });
 
+test('the banner returns to the new orders of a console that was left on another tab', async () => {
+  await openWithWaitingOrder('merchant');
+  await pressControl('Today', 'tab');
+  await pressControl('Store settings');
+
+  await pressControl('1 new order waiting');
+
+  expect(await screen.findByLabelText('Accept 001')).toBeOnTheScreen();
+});
+
 test('the header of a screen moves down by the height of the banner', async () => {
   await openWithWaitingOrder('merchant/menu');
   await screen.findByText('Noodles');

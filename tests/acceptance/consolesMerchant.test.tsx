@@ -7,7 +7,7 @@ import {
   takeDownStore,
 } from '../support/foodFixtures';
 import { confirmDialog, fillField, pressControl } from '../support/interactions';
-import { failRequests } from '../support/mockServer';
+import { failRequests, sentRequests } from '../support/mockServer';
 import { createNodeSocket } from '../support/nodeAdapters';
 import {
   cancelOrderAsStore,
@@ -48,6 +48,23 @@ test('offline, the queue stays readable with its buttons disabled', async () => 
 
   await screen.findByText('You are offline and cannot receive new orders.');
   expect(screen.getByRole('button', { name: 'Accept 001' })).toBeDisabled();
+});
+
+test('the second half of a double tap does not accept the next order', async () => {
+  const { shop, customer, openConsole } = await createFixture();
+  await placeOrder(customer, shop);
+  const { id } = await placeOrder(customer, shop);
+  await openConsole();
+  await screen.findByRole('button', { name: 'Accept 002' });
+  const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await pressControl('Accept 001');
+  await screen.findByRole('tab', { name: 'New 1' });
+  await pressControl('Accept 002');
+  frozenClock.mockRestore();
+
+  expect((await getOrder(customer, id)).status).toBe('pending');
+  expect(sentRequests.filter((line) => line.startsWith('PATCH'))).toHaveLength(1);
 });
 
 test('polling finds a new order when the socket delivers nothing', async () => {

@@ -1,12 +1,13 @@
 import { OrderCasesScreen } from '@/screens/consoles/cases/OrderCasesScreen';
+import type { MerchantTab } from '@/screens/consoles/merchant/MerchantConsole';
 import { MerchantConsoleScreen } from '@/screens/consoles/merchant/MerchantConsoleScreen';
 import { RiderConsoleScreen } from '@/screens/consoles/rider/RiderConsoleScreen';
 
 import type { RouteTable } from '../routeDefinition';
 
 export type ConsolesParamList = {
-  /** An `orderId` with an open after-sales case selects that tab. */
-  MerchantConsole: { orderId?: string } | undefined;
+  /** Without `tab`, an `orderId` with an open after-sales case selects that tab. */
+  MerchantConsole: { tab?: MerchantTab; orderId?: string } | undefined;
   RiderConsole: undefined;
   OrderCases: undefined;
 };

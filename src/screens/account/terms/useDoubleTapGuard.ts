@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/timing';
 
 /** Returns true while a tap could be the second half of the double tap that opened the screen. */
 export function useDoubleTapGuard(): boolean {

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { use, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction } from '@/components/overlay/confirmAction';
@@ -12,6 +12,7 @@ import { formatPickupNumber } from '@/lib/pickupNumber';
 
 import { actionStyles } from './ActionRow';
 import type { CancelAction } from './CancelButton';
+import { QueueShiftContext } from './OrderQueue';
 
 type ActionButtonProps = Pick<ComponentProps<typeof Button>, 'variant' | 'size'> & {
   order: Order;
@@ -23,6 +24,7 @@ export function ActionButton({ order, action, variant = 'primary', size }: Actio
   const { t } = useTranslation('consoles');
   const isOnline = useIsOnline();
   const mutation = useConsoleAction(order.id, action);
+  const hasJustShifted = use(QueueShiftContext);
   if (!order.actions.includes(action)) return null;
 
   const number = formatPickupNumber(order.pickupNumber);
@@ -54,7 +56,10 @@ export function ActionButton({ order, action, variant = 'primary', size }: Actio
 
   async function runAction() {
     const confirmation = getConfirmation();
-    if (confirmation && !(await confirmAction({ ...confirmation, confirmLabel: label }))) return;
+    const isIntended = confirmation
+      ? await confirmAction({ ...confirmation, confirmLabel: label })
+      : !hasJustShifted();
+    if (!isIntended) return;
     try {
       // The callbacks of `mutate` would not run, because the card has usually left its list by then.
       await mutation.mutateAsync(undefined);

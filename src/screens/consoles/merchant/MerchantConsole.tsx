@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { useMerchantQueue } from '@/lib/api/consoles';
 import { isOrderOpen } from '@/lib/api/orders';
+import type { ScreenProps } from '@/navigation/types';
 
 import { ActiveOrders } from './ActiveOrders';
 import { AfterSaleCard } from './AfterSaleCard';
@@ -23,7 +23,7 @@ import { StoreBar } from './StoreBar';
 import { CancellationNotice } from '../components/CancellationNotice';
 import { OrderQueue } from '../components/OrderQueue';
 
-type Tab = 'new' | 'active' | 'afterSales' | 'today';
+export type MerchantTab = 'new' | 'active' | 'afterSales' | 'today';
 
 function getEmptyQueueContent(
   store: Schemas['StoreDetail'],
@@ -43,17 +43,16 @@ function getEmptyQueueContent(
   };
 }
 
-type MerchantConsoleProps = { store: Schemas['StoreDetail']; linkedOrderId?: string };
+type MerchantConsoleProps = ScreenProps<'MerchantConsole'> & { store: Schemas['StoreDetail'] };
 
-export function MerchantConsole({ store, linkedOrderId }: MerchantConsoleProps) {
+export function MerchantConsole({ store, navigation, route }: MerchantConsoleProps) {
   const { t } = useTranslation('consoles');
-  const navigation = useNavigation();
   const { orderAlert } = useAdapters();
-  const [selectedTab, setTab] = useState<Tab>();
   const queue = useMerchantQueue('open');
   const afterSales = useMerchantQueue('openAfterSale');
-  const hasLinkedAfterSale = afterSales.data?.some((order) => order.id === linkedOrderId);
-  const tab = selectedTab ?? (hasLinkedAfterSale ? 'afterSales' : 'new');
+  const hasLinkedAfterSale = afterSales.data?.some((order) => order.id === route.params?.orderId);
+  const tab = route.params?.tab ?? (hasLinkedAfterSale ? 'afterSales' : 'new');
+  const setTab = (selectedTab: MerchantTab) => navigation.setParams({ tab: selectedTab });
   const newOrders = queue.data?.filter((order) => order.status === 'pending');
   const activeOrders = queue.data?.filter(
     (order) => order.status !== 'pending' && isOrderOpen(order),
@@ -87,7 +86,7 @@ export function MerchantConsole({ store, linkedOrderId }: MerchantConsoleProps) 
       }
     >
       <View style={styles.controls}>
-        <SegmentedControl<Tab>
+        <SegmentedControl<MerchantTab>
           value={tab}
           onChange={setTab}
           options={[

@@ -15,7 +15,7 @@ export function MerchantConsoleScreen({ navigation, route }: ScreenProps<'Mercha
   const isOnline = useIsOnline();
   const store = useMyStore();
   if (store.data)
-    return <MerchantConsole store={store.data} linkedOrderId={route.params?.orderId} />;
+    return <MerchantConsole store={store.data} navigation={navigation} route={route} />;
 
   return (
     <Screen title={t('merchant.title')}>

@@ -60,7 +60,7 @@ function MerchantAlert({ isBannerHidden }: { isBannerHidden: boolean }) {
       <Button
         icon="notifications"
         label={label}
-        onPress={() => navigation.navigate('MerchantConsole', undefined, { pop: true })}
+        onPress={() => navigation.navigate('MerchantConsole', { tab: 'new' }, { pop: true })}
       />
     </View>
   );

@@ -1,9 +1,7 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { showErrorToast, showToast } from '@/components/overlay/toast';
-
-/** When a card leaves, the next one moves under the finger, where a tap meant for the first would hit it unread. */
-const COOLDOWN_MS = 400;
+import { useListShiftGuard } from '@/hooks/useListShiftGuard';
 
 /** Runs a one-tap action, such as an approval, on one of `cards`, and tracks which wait for the server. */
 export function useOneTapAction(
@@ -11,19 +9,10 @@ export function useOneTapAction(
   successMessage: string,
 ) {
   const [pendingIds, setPendingIds] = useState<readonly string[]>([]);
-  const previousCards = useRef(cards);
-  const lastShiftTime = useRef(0);
-
-  useLayoutEffect(() => {
-    const hasShifted = previousCards.current?.some(
-      ({ targetId }, index) => cards?.[index]?.targetId !== targetId,
-    );
-    if (hasShifted) lastShiftTime.current = Date.now();
-    previousCards.current = cards;
-  }, [cards]);
+  const hasJustShifted = useListShiftGuard(cards?.map((card) => card.targetId));
 
   async function runAction(targetId: string, submit: () => Promise<unknown>) {
-    if (Date.now() - lastShiftTime.current < COOLDOWN_MS) return;
+    if (hasJustShifted()) return;
     setPendingIds((ids) => [...ids, targetId]);
     try {
       await submit();

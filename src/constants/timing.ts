@@ -1,0 +1,1 @@
+export const DOUBLE_TAP_INTERVAL_MS = 400;
