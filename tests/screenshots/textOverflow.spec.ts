@@ -170,8 +170,8 @@ test('an order', async ({ app }) => {
 
   await captureLongText(app, 'merchant', fixture.merchant);
   await advanceOrder(fixture.merchant, order.id, ['accepted']);
-  await captureLongText(app, 'rider', rider);
   await claimOrder(rider, order.id);
+  await captureLongText(app, 'rider', rider);
   for (const path of ['orders', `orders/${order.id}`]) await captureLongText(app, path, customer);
 });
 
