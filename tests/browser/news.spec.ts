@@ -10,7 +10,7 @@ test('a resident publishes a post, then likes it and comments on it', async ({ a
   await app.fillField('Text', text);
   await app.pressControl('Submit for review');
   await app.pressControl(text);
-  await expect(app.getByText('Others can comment while the post is published.')).toBeVisible();
+  await expect(app.getByText('Comments open once the post is public.')).toBeVisible();
 
   for (const post of await listOwnPosts(user)) await decideNewsContent(post);
   await app.fillField('Write a comment', 'It starts at six.');
